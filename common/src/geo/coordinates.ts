@@ -1,0 +1,28 @@
+import polyline from '@mapbox/polyline';
+
+export interface Coordinate {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_M = 6_371_008.8;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Great-circle distance by the haversine formula. */
+export function computeDistanceM(from: Coordinate, to: Coordinate): number {
+  const latTerm = Math.sin(toRadians(to.lat - from.lat) / 2) ** 2;
+  const lngTerm = Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  const haversine = latTerm + Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * lngTerm;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
+}
+
+export function decodeGeometry(geometry: string): Coordinate[] {
+  return polyline.decode(geometry).map(([lat, lng]) => ({ lat, lng }));
+}
+
+export function encodeGeometry(points: Coordinate[]): string {
+  return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
+}
