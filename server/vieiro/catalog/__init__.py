@@ -1,0 +1,1 @@
+"""The guidebook in server/catalog: its file formats and its reader."""

@@ -1,0 +1,46 @@
+"""Reads one catalog file and reports a problem with its path and field."""
+
+from pathlib import Path
+from typing import TypeVar
+
+import yaml
+from pydantic import TypeAdapter, ValidationError
+
+T = TypeVar("T")
+
+# The C parser is ten times faster, but PyYAML can be built without it.
+SafeLoader = getattr(yaml, "CSafeLoader", yaml.SafeLoader)
+
+
+class CatalogError(ValueError):
+    def __init__(self, path: Path, field: str, problem: str) -> None:
+        super().__init__(": ".join(part for part in (str(path), field, problem) if part))
+
+
+def load_yaml(path: Path) -> object:
+    try:
+        return yaml.load(path.read_bytes(), Loader=SafeLoader)
+    except (OSError, ValueError, yaml.YAMLError) as error:
+        raise CatalogError(path, "", str(error)) from error
+
+
+def validate_document(path: Path, document: object, schema: type[T]) -> T:
+    try:
+        return TypeAdapter(schema).validate_python(document)
+    except ValidationError as error:
+        first_error = error.errors()[0]
+        field = ".".join(str(part) for part in first_error["loc"])
+        raise CatalogError(path, field, first_error["msg"]) from error
+
+
+def read_file(path: Path, schema: type[T]) -> T:
+    return validate_document(path, load_yaml(path), schema)
+
+
+def read_optional_file(path: Path, schema: type[T]) -> T:
+    """Treats a missing file as an empty mapping."""
+    return validate_document(path, load_yaml(path) if path.exists() else {}, schema)
+
+
+def list_files(directory: Path) -> list[Path]:
+    return sorted(directory.rglob("*.yaml"))

@@ -1,0 +1,78 @@
+"""Reads one stage and derives the figures that have no official value."""
+
+from pathlib import Path
+from typing import Any
+
+from vieiro.catalog.entries import StageEntry, StageTexts
+from vieiro.catalog.files import CatalogError, read_file, read_optional_file, validate_document
+from vieiro.catalog.schemas import CatalogStage
+from vieiro.content.schemas import Village
+from vieiro.content.vocabulary import FigureSource
+
+# Naismith's rule at a loaded walker's pace.
+WALKING_SPEED_KMH = 4.5
+ASCENT_RATE_M_PER_HOUR = 600
+DURATION_STEP_MIN = 5
+
+
+def read_stage(
+    directory: Path,
+    stage_id: str,
+    *,
+    route_id: str,
+    variant_id: str | None,
+    order: int,
+    start_km: float,
+) -> CatalogStage:
+    defining_stage_id, entry = read_stage_entry(directory / "stages" / f"{stage_id}.yaml")
+    texts_path = directory / "texts" / "stages" / f"{defining_stage_id}.yaml"
+    duration_min, duration_source = get_duration(entry)
+    line_points = sorted([*entry.villages, *entry.waypoints], key=lambda point: point.km)
+    return CatalogStage(
+        id=stage_id,
+        route_id=route_id,
+        variant_id=variant_id,
+        order=order,
+        from_name=entry.villages[0].name,
+        to_name=entry.villages[-1].name,
+        mode=entry.mode,
+        km=entry.official.km or entry.track_km,
+        km_source="official" if entry.official.km else "measured",
+        track_km=entry.track_km,
+        start_km=start_km,
+        duration_min=duration_min,
+        duration_source=duration_source,
+        difficulty=entry.official.difficulty,
+        ascent_m=entry.measured.ascent_m if entry.measured else None,
+        descent_m=entry.measured.descent_m if entry.measured else None,
+        max_elevation_m=entry.measured.max_elevation_m if entry.measured else None,
+        description=read_optional_file(texts_path, StageTexts).description,
+        track_slices=entry.track_slices,
+        villages=[Village.model_validate(village) for village in entry.villages],
+        approximate_line=[(point.lat, point.lng) for point in line_points],
+    )
+
+
+def read_stage_entry(path: Path) -> tuple[str, StageEntry]:
+    """Returns the id of the stage that defines the stretch, and the entry with overrides applied."""
+    document = read_file(path, dict[str, Any])
+    defining_stage_id = document.pop("same_as", None)
+    if defining_stage_id is None:
+        return path.stem, validate_document(path, document, StageEntry)
+
+    defining_path = path.parent / f"{defining_stage_id}.yaml"
+    if not defining_path.exists():
+        raise CatalogError(path, "same_as", f"unknown stage {defining_stage_id}")
+    shared_fields = read_file(defining_path, StageEntry).model_dump()
+    return defining_stage_id, validate_document(path, shared_fields | document, StageEntry)
+
+
+def get_duration(entry: StageEntry) -> tuple[int | None, FigureSource | None]:
+    if entry.official.duration_min:
+        return entry.official.duration_min, "official"
+    if entry.mode == "boat":
+        return None, None
+    length_km = entry.official.km or entry.track_km
+    ascent_m = entry.measured.ascent_m if entry.measured else 0
+    duration_min = 60 * (length_km / WALKING_SPEED_KMH + ascent_m / ASCENT_RATE_M_PER_HOUR)
+    return round(duration_min / DURATION_STEP_MIN) * DURATION_STEP_MIN, "estimated"
