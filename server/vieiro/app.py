@@ -1,0 +1,64 @@
+"""The application factory."""
+
+from importlib.metadata import version
+
+import anyio
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from vieiro.error_handlers import ContentTooLargeMiddleware, register_error_handlers
+from vieiro.errors import ErrorResponse
+from vieiro.routers import ROUTERS
+from vieiro.services import Services
+from vieiro.settings import Settings
+
+# A route that accepts more passes its own max_body_size to the route decorator.
+DEFAULT_MAX_BODY_SIZE_BYTES = 256 * 1024
+EXPOSED_HEADERS = [
+    "Accept-Ranges",
+    "Content-Disposition",
+    "Content-Length",
+    "Content-Range",
+    "ETag",
+    "Retry-After",
+]
+
+
+def get_operation_id(route: APIRoute) -> str:
+    """Names an operation after its function, so that moving a path keeps the generated types."""
+    return to_camel(route.name)
+
+
+def create_api() -> FastAPI:
+    """Builds the routes alone, which is enough to generate the OpenAPI document."""
+    api = FastAPI(
+        title="Vieiro API",
+        version=version("vieiro"),
+        generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.services = services
+    app.state.transaction_semaphore = anyio.Semaphore(services.database.max_concurrent_requests)
+    register_error_handlers(app)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_SIZE_BYTES)
+    app.add_middleware(ContentTooLargeMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=EXPOSED_HEADERS,
+    )
+    return app

@@ -1,0 +1,30 @@
+"""The operator CLI."""
+
+import json
+
+import typer
+
+from vieiro.app import create_api
+from vieiro.console import begin_command_transaction
+from vieiro.migrations import upgrade_database
+
+app = typer.Typer(
+    help="Operate the Vieiro server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_show_locals=False,
+)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Bring the database at DATABASE_URL to the latest schema."""
+    with begin_command_transaction() as session:
+        upgrade_database(session.connection())
+    typer.echo("The database schema is up to date.")
+
+
+@app.command("export-openapi")
+def export_openapi() -> None:
+    """Print the API's OpenAPI document."""
+    typer.echo(json.dumps(create_api().openapi(), indent=2))
