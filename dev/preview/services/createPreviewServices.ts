@@ -1,0 +1,46 @@
+import type { Services } from '../../../mobile/src/native/services';
+import { getSafeAreaMetrics } from '../phone/safeArea';
+import { appendLogEntry, getSimulatedTimeMs, switches } from '../sharedState';
+import { API_URL, PORTAL_URL } from '../urls';
+import { ImageView } from './ImageView';
+import { notifications } from './notifications';
+import {
+  openPersistentDatabase,
+  openPersistentFileStore,
+  secureStorage,
+  settingsStorage,
+} from './persistence';
+import { photoPicker } from './photoPicker';
+import { location, network, permissions } from './sensors';
+
+export async function createPreviewServices(): Promise<Services> {
+  const [database, files] = await Promise.all([
+    openPersistentDatabase(),
+    openPersistentFileStore(),
+  ]);
+  const { platform, appVersion, deviceLanguageTag } = switches.get();
+  return {
+    apiUrl: API_URL,
+    portalUrl: PORTAL_URL,
+    database,
+    files,
+    settingsStorage,
+    secureStorage,
+    location,
+    permissions,
+    network,
+    photoPicker,
+    ImageView,
+    notifications,
+    OnlineMap: null,
+    device: { platform, appVersion, preferredLanguageTags: [deviceLanguageTag] },
+    links: { openUrl: async (url) => appendLogEntry({ kind: 'link', url }) },
+    share: {
+      shareText: async (text) => appendLogEntry({ kind: 'sharedText', text }),
+      shareFile: async (path, mimeType) =>
+        appendLogEntry({ kind: 'sharedFile', path, mimeType, uri: await files.resolveUri(path) }),
+    },
+    clock: { getTimeMs: getSimulatedTimeMs },
+    safeAreaMetrics: getSafeAreaMetrics(),
+  };
+}
