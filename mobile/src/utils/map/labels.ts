@@ -1,0 +1,163 @@
+/** Greedy placement of town dots and names. */
+import {
+  containsPoint,
+  containsRect,
+  createSquare,
+  expandRect,
+  intersectsRect,
+  type Point,
+  type Rect,
+} from '@vieiro/common/geo/plane';
+
+import type { MapTown } from '../../native/mapProps';
+import { projectOntoFrame, type Frame } from './frame';
+import { LineGrid } from './lineGrid';
+
+export const MAX_TOWN_COUNT = 40;
+export const STAGE_END_STYLE = { radius: 6.5, fontSize: 13 };
+export const VILLAGE_STYLE = { radius: 4, fontSize: 11.5 };
+
+const MIN_VILLAGE_ZOOM = 10;
+const LABEL_GAP_PX = 4;
+const LABEL_SPACING_PX = 3;
+const LINE_HEIGHT_RATIO = 1.25;
+/** The sides of a dot on which its name can be, in order of preference. */
+const DIRECTIONS: Point[] = [
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+  { x: 0, y: -1 },
+  { x: 0, y: 1 },
+  { x: 1, y: -1 },
+  { x: 1, y: 1 },
+  { x: -1, y: -1 },
+  { x: -1, y: 1 },
+];
+
+export interface TownLabel {
+  rect: Rect;
+  /** The side of the dot that the label is on; each component is -1, 0 or 1. */
+  direction: Point;
+}
+
+export interface PlacedTown {
+  town: MapTown;
+  point: Point;
+  /** Null for a stage end whose name does not fit. */
+  label: TownLabel | null;
+}
+
+export interface LabelConstraints {
+  /** Pins and other symbols, which a name never overlaps. */
+  symbols: Rect[];
+  /** Views over the map, which a name never overlaps. */
+  overlays: Rect[];
+  /** A name avoids these lines where it can. */
+  lines: Point[][];
+}
+
+export function getTownStyle(town: MapTown): typeof VILLAGE_STYLE {
+  return town.ringColor ? STAGE_END_STYLE : VILLAGE_STYLE;
+}
+
+/** An upper estimate for the semibold system fonts; text cannot be measured synchronously. */
+function estimateTextWidth(text: string, fontSize: number): number {
+  const countMatches = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  const emCount =
+    0.62 * text.length +
+    0.3 * countMatches(/[mwMW]/g) +
+    0.12 * countMatches(/[A-ZÁÉÍÓÚÑ]/g) -
+    0.25 * countMatches(/[iíjlftrI .,'-]/g);
+  return emCount * fontSize;
+}
+
+function listCandidates(town: MapTown, anchor: Rect): TownLabel[] {
+  const { fontSize } = getTownStyle(town);
+  const halfWidth = estimateTextWidth(town.name, fontSize) / 2;
+  const halfHeight = (fontSize * LINE_HEIGHT_RATIO) / 2;
+  const clearance = expandRect(anchor, LABEL_GAP_PX);
+  return DIRECTIONS.map((direction) => {
+    const x = locateBeside(clearance.left, clearance.right, direction.x, halfWidth);
+    const y = locateBeside(clearance.top, clearance.bottom, direction.y, halfHeight);
+    // A diagonal label clears the anchor vertically, so it can move back towards it.
+    const shiftedX = direction.y === 0 ? x : x - direction.x * 2 * LABEL_GAP_PX;
+    const rect = {
+      left: shiftedX - halfWidth,
+      top: y - halfHeight,
+      right: shiftedX + halfWidth,
+      bottom: y + halfHeight,
+    };
+    return { rect, direction };
+  });
+}
+
+/** Returns the centre of an interval that is before (-1), centred on (0) or after (1) another. */
+function locateBeside(start: number, end: number, side: number, halfLength: number): number {
+  return (start + end) / 2 + side * ((end - start) / 2 + halfLength);
+}
+
+/** Stage ends come first, and within each kind the towns that are on screen. */
+function listTownsByPriority(towns: MapTown[], frame: Frame): Omit<PlacedTown, 'label'>[] {
+  const getRank = ({ town, point }: Omit<PlacedTown, 'label'>) =>
+    (containsPoint(frame.viewport, point) ? 0 : 2) + (town.ringColor ? 0 : 1);
+  return towns
+    .filter((town) => town.ringColor || frame.zoom >= MIN_VILLAGE_ZOOM)
+    .map((town) => ({ town, point: projectOntoFrame(town, frame) }))
+    .filter(({ point }) => containsPoint(frame.bounds, point))
+    .sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** Returns at most MAX_TOWN_COUNT towns. A village whose name does not fit is left out. */
+export function placeTowns(
+  towns: MapTown[],
+  frame: Frame,
+  { symbols, overlays, lines }: LabelConstraints,
+): PlacedTown[] {
+  const lineGrid = new LineGrid(lines, frame);
+  const entries = listTownsByPriority(towns, frame);
+  const rings = entries
+    .filter(({ town }) => town.ringColor)
+    .map(({ point }) => createSquare(point, STAGE_END_STYLE.radius));
+  const obstacles = [...symbols, ...overlays, ...rings];
+  const placedRects: Rect[] = [];
+  const placedTowns: PlacedTown[] = [];
+
+  for (const { town, point } of entries) {
+    if (placedTowns.length === MAX_TOWN_COUNT) break;
+    const dot = createSquare(point, getTownStyle(town).radius);
+    if (placedRects.some((rect) => intersectsRect(rect, dot))) continue;
+
+    // The name of a town that is under a pin goes beside that pin.
+    const coveringSymbols = symbols.filter((symbol) => intersectsRect(symbol, dot));
+    const anchor = coveringSymbols.reduce(uniteRects, dot);
+    const area = containsPoint(frame.viewport, point) ? frame.viewport : frame.bounds;
+    const nearby = [...obstacles, ...placedRects];
+    const label = selectCheapest(
+      listCandidates(town, anchor).filter(
+        ({ rect }) =>
+          containsRect(area, expandRect(rect, LABEL_SPACING_PX)) &&
+          !nearby.some((obstacle) => intersectsRect(obstacle, rect)),
+      ),
+      ({ rect }) => lineGrid.countCells(rect),
+    );
+    if (!label && !town.ringColor) continue;
+
+    placedRects.push(dot);
+    if (label) placedRects.push(expandRect(label.rect, LABEL_SPACING_PX));
+    placedTowns.push({ town, point, label });
+  }
+  return placedTowns;
+}
+
+function uniteRects(first: Rect, second: Rect): Rect {
+  return {
+    left: Math.min(first.left, second.left),
+    top: Math.min(first.top, second.top),
+    right: Math.max(first.right, second.right),
+    bottom: Math.max(first.bottom, second.bottom),
+  };
+}
+
+function selectCheapest<Item>(items: Item[], getCost: (item: Item) => number): Item | null {
+  const costs = items.map(getCost);
+  return items[costs.indexOf(Math.min(...costs))] ?? null;
+}
