@@ -1,1 +1,8 @@
-[]
+- { service: general, phone: '112', source_id: xunta-012 }
+- { service: ambulance, phone: '061', source_id: xunta-012 }
+- { service: guardia_civil, phone: '062', source_id: police-numbers }
+- { service: national_police, phone: '091', source_id: police-numbers }
+- { service: local_police, phone: '092', source_id: police-numbers }
+- { service: forest_fire, phone: '085', source_id: xunta-012 }
+- { service: violence_against_women, phone: '016', source_id: helpline-016 }
+- { service: pilgrim_office, phone: '+34981568846', source_id: pilgrim-office }

@@ -1,1 +1,94 @@
-[]
+# The municipalities of the stage villages, by INE code. Source: iet.
+- { id: '15002', name: Ames }
+- { id: '15006', name: Arzúa }
+- { id: '15010', name: Boimorto }
+- { id: '15012', name: Boqueixón }
+- { id: '15023', name: Cee }
+- { id: '15028', name: Corcubión }
+- { id: '15034', name: Dumbría }
+- { id: '15037', name: Fisterra }
+- { id: '15045', name: Mazaricos }
+- { id: '15046', name: Melide }
+- { id: '15052', name: Muxía }
+- { id: '15056', name: Negreira }
+- { id: '15065', name: Padrón }
+- { id: '15066', name: O Pino }
+- { id: '15078', name: Santiago de Compostela }
+- { id: '15080', name: Sobrado }
+- { id: '15082', name: Teo }
+- { id: '15083', name: Toques }
+- { id: '15089', name: Vedra }
+- { id: '27001', name: Abadín }
+- { id: '27004', name: Baleira }
+- { id: '27005', name: Barreiros }
+- { id: '27007', name: Begonte }
+- { id: '27011', name: Castroverde }
+- { id: '27016', name: Chantada }
+- { id: '27018', name: A Fonsagrada }
+- { id: '27020', name: Friol }
+- { id: '27022', name: Guitiriz }
+- { id: '27023', name: Guntín }
+- { id: '27027', name: Lourenzá }
+- { id: '27028', name: Lugo }
+- { id: '27030', name: Mondoñedo }
+- { id: '27031', name: Monforte de Lemos }
+- { id: '27032', name: Monterroso }
+- { id: '27040', name: Palas de Rei }
+- { id: '27041', name: Pantón }
+- { id: '27042', name: Paradela }
+- { id: '27045', name: Pedrafita do Cebreiro }
+- { id: '27047', name: A Pobra do Brollón }
+- { id: '27049', name: Portomarín }
+- { id: '27050', name: Quiroga }
+- { id: '27051', name: Ribadeo }
+- { id: '27055', name: Samos }
+- { id: '27057', name: Sarria }
+- { id: '27058', name: O Saviñao }
+- { id: '27061', name: Trabada }
+- { id: '27062', name: Triacastela }
+- { id: '27065', name: Vilalba }
+- { id: '32001', name: Allariz }
+- { id: '32002', name: Amoeiro }
+- { id: '32009', name: O Barco de Valdeorras }
+- { id: '32017', name: Carballeda de Valdeorras }
+- { id: '32021', name: Castrelo do Val }
+- { id: '32032', name: Xinzo de Limia }
+- { id: '32034', name: A Gudiña }
+- { id: '32036', name: Xunqueira de Ambía }
+- { id: '32039', name: Laza }
+- { id: '32048', name: A Mezquita }
+- { id: '32050', name: Monterrei }
+- { id: '32054', name: Ourense }
+- { id: '32055', name: Paderne de Allariz }
+- { id: '32061', name: Piñor }
+- { id: '32071', name: O Riós }
+- { id: '32072', name: A Rúa }
+- { id: '32075', name: San Cibrao das Viñas }
+- { id: '32076', name: San Cristovo de Cea }
+- { id: '32077', name: Sandiás }
+- { id: '32078', name: Sarreaus }
+- { id: '32079', name: Taboadela }
+- { id: '32082', name: Trasmiras }
+- { id: '32085', name: Verín }
+- { id: '32087', name: Vilamarín }
+- { id: '32088', name: Vilamartín de Valdeorras }
+- { id: '32089', name: Vilar de Barrio }
+- { id: '36002', name: Barro }
+- { id: '36005', name: Caldas de Reis }
+- { id: '36010', name: Catoira }
+- { id: '36016', name: Dozón }
+- { id: '36017', name: A Estrada }
+- { id: '36024', name: Lalín }
+- { id: '36033', name: Mos }
+- { id: '36038', name: Pontevedra }
+- { id: '36039', name: O Porriño }
+- { id: '36040', name: Portas }
+- { id: '36044', name: Pontecesures }
+- { id: '36045', name: Redondela }
+- { id: '36047', name: Rodeiro }
+- { id: '36052', name: Silleda }
+- { id: '36053', name: Soutomaior }
+- { id: '36055', name: Tui }
+- { id: '36056', name: Valga }
+- { id: '36058', name: Vilaboa }
+- { id: '36061', name: Vilanova de Arousa }

@@ -71,11 +71,11 @@ class WaypointEntry(Entry):
     km: float = Field(ge=0)
     lat: RegionLatitude
     lng: RegionLongitude
+    elevation_m: int | None = None
 
 
 class VillageEntry(WaypointEntry):
     name: Name
-    elevation_m: int | None = None
     municipality_id: MunicipalityId | None = None
     aliases: list[Name] | None = None
 
@@ -95,6 +95,7 @@ class MeasuredFigures(Entry):
 
 class StageEntry(Entry):
     mode: vocabulary.TravelMode = "foot"
+    to_name: Name | None = Field(default=None, description="Defaults to the last village.")
     official: OfficialFigures = OfficialFigures()
     measured: MeasuredFigures | None = None
     track_slices: list[TrackSlice] = []
@@ -119,6 +120,16 @@ class StageEntry(Entry):
             if waypoint.km >= length_km:
                 raise ValueError(f"waypoints: km={waypoint.km} is not before km={length_km}")
         return self
+
+
+class SharedStageEntry(Entry):
+    """A stage that repeats the stage same_as, except for the fields that it states."""
+
+    same_as: Identifier
+    joins_at_km: float = Field(default=0, ge=0, description="The km mark of same_as at km 0.")
+    official: OfficialFigures | None = None
+    measured: MeasuredFigures | None = None
+    track_slices: list[TrackSlice] | None = None
 
 
 class RouteTexts(Entry):

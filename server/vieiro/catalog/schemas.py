@@ -1,6 +1,6 @@
 """The catalog as the reader returns it: validated, with references and texts resolved."""
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from vieiro.catalog.entries import FestivalEntry, TrackSlice
 from vieiro.content import vocabulary
@@ -56,6 +56,7 @@ class CatalogStage(BaseModel):
     track_slices: list[TrackSlice]
     villages: list[Village]
     approximate_line: list[tuple[Latitude, Longitude]]
+    approximate_profile: list[tuple[float, int]] = Field(description="(km, elevation_m) pairs.")
 
 
 class CatalogResource(Resource):

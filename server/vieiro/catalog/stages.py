@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Any
 
-from vieiro.catalog.entries import StageEntry, StageTexts
+from vieiro.catalog.entries import SharedStageEntry, StageEntry, StageTexts
 from vieiro.catalog.files import CatalogError, read_file, read_optional_file, validate_document
 from vieiro.catalog.schemas import CatalogStage
 from vieiro.content.schemas import Village
@@ -34,7 +34,7 @@ def read_stage(
         variant_id=variant_id,
         order=order,
         from_name=entry.villages[0].name,
-        to_name=entry.villages[-1].name,
+        to_name=entry.to_name or entry.villages[-1].name,
         mode=entry.mode,
         km=entry.official.km or entry.track_km,
         km_source="official" if entry.official.km else "measured",
@@ -50,21 +50,29 @@ def read_stage(
         track_slices=entry.track_slices,
         villages=[Village.model_validate(village) for village in entry.villages],
         approximate_line=[(point.lat, point.lng) for point in line_points],
+        approximate_profile=[
+            (point.km, point.elevation_m)
+            for point in line_points
+            if entry.measured and point.elevation_m is not None
+        ],
     )
 
 
 def read_stage_entry(path: Path) -> tuple[str, StageEntry]:
     """Returns the id of the stage that defines the stretch, and the entry with overrides applied."""
     document = read_file(path, dict[str, Any])
-    defining_stage_id = document.pop("same_as", None)
-    if defining_stage_id is None:
+    if "same_as" not in document:
         return path.stem, validate_document(path, document, StageEntry)
 
-    defining_path = path.parent / f"{defining_stage_id}.yaml"
+    shared = validate_document(path, document, SharedStageEntry)
+    defining_path = path.parent / f"{shared.same_as}.yaml"
     if not defining_path.exists():
-        raise CatalogError(path, "same_as", f"unknown stage {defining_stage_id}")
-    shared_fields = read_file(defining_path, StageEntry).model_dump()
-    return defining_stage_id, validate_document(path, shared_fields | document, StageEntry)
+        raise CatalogError(path, "same_as", f"unknown stage {shared.same_as}")
+    defining = read_file(defining_path, StageEntry)
+    for point in [*defining.villages[1:], *defining.waypoints]:
+        point.km = round(point.km - shared.joins_at_km, 1)
+    overrides = shared.model_dump(exclude={"same_as", "joins_at_km"}, exclude_none=True)
+    return shared.same_as, validate_document(path, defining.model_dump() | overrides, StageEntry)
 
 
 def get_duration(entry: StageEntry) -> tuple[int | None, FigureSource | None]:

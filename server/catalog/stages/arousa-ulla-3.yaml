@@ -1,0 +1,3 @@
+# Padrón to Santiago de Compostela
+same_as: portuguese-6
+official: { difficulty: medium }

@@ -1,0 +1,2 @@
+# Arzúa to Arca (O Pino)
+same_as: french-7
