@@ -2,7 +2,6 @@ import numpy as np
 import pytest
 
 from vieiro.geo.distance import haversine_m
-from vieiro.geo.slices import TrackSlice, parse_track_slices
 from vieiro.geo.track import (
     Track,
     decode_track,
@@ -44,16 +43,3 @@ def test_simplifying_drops_a_collinear_vertex():
 def test_an_encoded_track_decodes_to_the_same_coordinates():
     coordinates = decode_track(encode_track(NORTHWARD_TRACK)).coordinates
     assert coordinates.tolist() == [[42.8, -7.6], [42.81, -7.6], [42.82, -7.6]]
-
-
-def test_a_leading_minus_reverses_a_slice():
-    assert parse_track_slices("-ES07a_03d:0.0:12.4 ES07a_04a:10:14") == [
-        TrackSlice("ES07a_03d", 0, 12.4, is_reversed=True),
-        TrackSlice("ES07a_04a", 10, 14, is_reversed=False),
-    ]
-
-
-@pytest.mark.parametrize("text", ["ES01c_26a", "ES01c_26a:5:2", "ES01c_26a:a:2"])
-def test_a_malformed_slice_is_named_in_the_error(text):
-    with pytest.raises(ValueError, match=text):
-        parse_track_slices(text)
