@@ -35,7 +35,11 @@ export function buildProfileGeometry(elevationsM: number[], plot: Rect): Profile
 
   const getPointAt = (fraction: number): Point => ({
     x: interpolateValue(plot.left, plot.right, clampValue(fraction, 0, 1)),
-    y: interpolateValue(floorY, plot.top, (sampleElevation(elevationsM, fraction)! - floorM) / spanM),
+    y: interpolateValue(
+      floorY,
+      plot.top,
+      (sampleElevation(elevationsM, fraction)! - floorM) / spanM,
+    ),
   });
   const points = elevationsM.map((_, index) => getPointAt(index / (elevationsM.length - 1)));
   const line = simplify(points, SIMPLIFY_TOLERANCE_PX, true);

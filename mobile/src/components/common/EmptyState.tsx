@@ -1,0 +1,45 @@
+import { SPACING } from '@vieiro/common/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { Action } from './Notice';
+import { WaymarkDrawing } from './WaymarkDrawing';
+
+interface EmptyStateProps {
+  Icon: LucideIcon;
+  title: string;
+  text?: string;
+  action?: Action & { Icon?: LucideIcon };
+}
+
+export function EmptyState({ Icon, title, text, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <WaymarkDrawing Icon={Icon} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+        {text && (
+          <AppText color="textMuted" isCentered>
+            {text}
+          </AppText>
+        )}
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    paddingVertical: SPACING.xl,
+  },
+  texts: { gap: SPACING.sm, width: '100%', maxWidth: 340 },
+});

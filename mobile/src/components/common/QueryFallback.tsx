@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { classifyContentFailure } from '../../lib/content/contentErrors';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+/** What shows while `query` has no data: a skeleton, its error, or that the record is gone. */
+export function QueryFallback({ query }: { query: UseQueryResult<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const getFailureMessage = useFailureMessage();
+  if (query.isPending || query.isFetching) return <Skeleton />;
+  if (!query.isError) return <EmptyState Icon={Signpost} title={t('removed')} />;
+  return (
+    <EmptyState
+      Icon={CloudOff}
+      title={t('failure.title')}
+      text={getFailureMessage(classifyContentFailure(query.error))}
+      action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { RADIUS, SPACING } from '@vieiro/common/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { defineStyles } from '../../styles/theme';
+
+/** Stands in for a list while it loads. */
+export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <View style={[styles.block, styles.tile]} />
+          <View style={styles.lines}>
+            <View style={[styles.block, styles.title]} />
+            <View style={[styles.block, styles.detail]} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  list: { gap: SPACING.xl, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  block: { backgroundColor: colors.surfaceVariant, borderRadius: RADIUS.tile },
+  tile: { width: 56, height: 56 },
+  lines: { flex: 1, gap: SPACING.md },
+  title: { height: 16, width: '70%' },
+  detail: { height: 12, width: '45%' },
+}));

@@ -1,0 +1,21 @@
+import common from './common';
+import content from './content';
+import guide from './guide';
+import more from './more';
+
+/** Translations by namespace, then by language. English defines the keys. */
+export const NAMESPACES = {
+  common,
+  content,
+  guide,
+  more,
+};
+
+type Namespaces = typeof NAMESPACES;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Name in keyof Namespaces]: Namespaces[Name]['en'] };
+  }
+}

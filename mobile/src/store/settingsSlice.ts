@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '@vieiro/common/languages';
+import type { DistanceUnit } from '../utils/createFormatter';
+
+export type ThemeMode = 'system' | 'light' | 'dark';
+
+export interface Settings {
+  /** Null until the first-run picker stores a choice. */
+  lang: Language | null;
+  themeMode: ThemeMode;
+  distanceUnit: DistanceUnit;
+  /** True once the first download has finished or was skipped. */
+  isOnboarded: boolean;
+  offersAlerts: boolean;
+  lastVersionSeen: string | null;
+}
+
+const initialState: Settings = {
+  lang: null,
+  themeMode: 'system',
+  distanceUnit: 'km',
+  isOnboarded: false,
+  offersAlerts: false,
+  lastVersionSeen: null,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    updateSettings(state, action: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+});
+
+export const { updateSettings } = settingsSlice.actions;
