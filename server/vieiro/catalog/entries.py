@@ -8,6 +8,7 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validat
 
 from vieiro.content import vocabulary
 from vieiro.content.schemas import MonthDay, Season
+from vieiro.geo.region import REGION_BOUNDS
 from vieiro.schemas import Language, LocalizedText
 
 
@@ -24,9 +25,8 @@ Name = Annotated[str, Field(min_length=1)]
 MunicipalityId = Annotated[str, Field(pattern=r"^\d{5}$")]
 Phone = Annotated[str, Field(pattern=r"^(\+\d{8,15}|\d{3})$")]
 ExternalId = Annotated[str, Field(pattern=r"^[a-z]+:\S+$")]
-# Galicia and the border stages that start outside it. The bounds catch swapped coordinates.
-RegionLatitude = Annotated[float, Field(ge=41.7, le=43.9)]
-RegionLongitude = Annotated[float, Field(ge=-9.4, le=-6.6)]
+RegionLatitude = Annotated[float, Field(ge=REGION_BOUNDS.south, le=REGION_BOUNDS.north)]
+RegionLongitude = Annotated[float, Field(ge=REGION_BOUNDS.west, le=REGION_BOUNDS.east)]
 
 
 class Entry(BaseModel):

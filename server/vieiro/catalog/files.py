@@ -1,10 +1,13 @@
 """Reads one catalog file and reports a problem with its path and field."""
 
+from collections.abc import Collection, Iterable
 from pathlib import Path
 from typing import TypeVar
 
 import yaml
 from pydantic import TypeAdapter, ValidationError
+
+from vieiro.errors import InvalidInputError
 
 T = TypeVar("T")
 
@@ -12,7 +15,7 @@ T = TypeVar("T")
 SafeLoader = getattr(yaml, "CSafeLoader", yaml.SafeLoader)
 
 
-class CatalogError(ValueError):
+class CatalogError(InvalidInputError):
     def __init__(self, path: Path, field: str, problem: str) -> None:
         super().__init__(": ".join(part for part in (str(path), field, problem) if part))
 
@@ -44,3 +47,11 @@ def read_optional_file(path: Path, schema: type[T]) -> T:
 
 def list_files(directory: Path) -> list[Path]:
     return sorted(directory.rglob("*.yaml"))
+
+
+def require_known_ids(
+    path: Path, field: str, ids: Iterable[str], known_ids: Collection[str]
+) -> None:
+    for identifier in ids:
+        if identifier not in known_ids:
+            raise CatalogError(path, field, f"unknown id {identifier}")

@@ -3,9 +3,9 @@
 from pathlib import Path
 
 from vieiro.catalog.entries import EmergencyNumberEntry, MunicipalityEntry, SourceEntry
-from vieiro.catalog.files import read_file
+from vieiro.catalog.files import read_file, require_known_ids
 from vieiro.catalog.routes import read_routes
-from vieiro.catalog.schemas import Catalog
+from vieiro.catalog.schemas import Catalog, CatalogStage
 from vieiro.content.schemas import EmergencyNumber, Municipality, Source
 
 CATALOG_DIRECTORY = Path(__file__).parents[2] / "catalog"
@@ -17,6 +17,16 @@ def read_catalog(directory: Path = CATALOG_DIRECTORY) -> Catalog:
     municipalities = read_file(directory / "municipalities.yaml", list[MunicipalityEntry])
     emergency_numbers = read_file(directory / "emergency-numbers.yaml", list[EmergencyNumberEntry])
     routes, stages = read_routes(directory)
+
+    source_ids = {source.id for source in sources}
+    for index, number in enumerate(emergency_numbers):
+        path = directory / "emergency-numbers.yaml"
+        require_known_ids(path, f"{index}.source_id", [number.source_id], source_ids)
+    for route in routes:
+        path = directory / "routes" / f"{route.id}.yaml"
+        require_known_ids(path, "source_ids", route.source_ids, source_ids)
+    check_municipality_ids(directory, stages, {entry.id for entry in municipalities})
+
     return Catalog(
         routes=routes,
         stages=stages,
@@ -26,3 +36,14 @@ def read_catalog(directory: Path = CATALOG_DIRECTORY) -> Catalog:
         sources=[Source.model_validate(entry) for entry in sources],
         emergency_numbers=[EmergencyNumber.model_validate(entry) for entry in emergency_numbers],
     )
+
+
+def check_municipality_ids(
+    directory: Path, stages: list[CatalogStage], municipality_ids: set[str]
+) -> None:
+    for stage in stages:
+        path = directory / "stages" / f"{stage.id}.yaml"
+        for index, village in enumerate(stage.villages):
+            if village.municipality_id:
+                field = f"villages.{index}.municipality_id"
+                require_known_ids(path, field, [village.municipality_id], municipality_ids)

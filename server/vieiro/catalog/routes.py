@@ -33,6 +33,8 @@ def read_route_stages(directory: Path, path: Path, entry: RouteEntry) -> dict[st
         for stage_id in stage_ids:
             if not stage_id.startswith(f"{path.stem}-"):
                 raise CatalogError(path, field, f"{stage_id} does not start with {path.stem}-")
+            if not (directory / "stages" / f"{stage_id}.yaml").exists():
+                raise CatalogError(path, field, f"unknown id {stage_id}")
             if stage_id not in stages:
                 order += 1
                 stages[stage_id] = read_stage(

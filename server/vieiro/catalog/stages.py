@@ -59,7 +59,7 @@ def read_stage(
 
 
 def read_stage_entry(path: Path) -> tuple[str, StageEntry]:
-    """Returns the id of the stage that defines the stretch, and the entry with overrides applied."""
+    """Returns the id of the stage that defines the stretch, and the entry with its overrides."""
     document = read_file(path, dict[str, Any])
     if "same_as" not in document:
         return path.stem, validate_document(path, document, StageEntry)
@@ -67,7 +67,7 @@ def read_stage_entry(path: Path) -> tuple[str, StageEntry]:
     shared = validate_document(path, document, SharedStageEntry)
     defining_path = path.parent / f"{shared.same_as}.yaml"
     if not defining_path.exists():
-        raise CatalogError(path, "same_as", f"unknown stage {shared.same_as}")
+        raise CatalogError(path, "same_as", f"unknown id {shared.same_as}")
     defining = read_file(defining_path, StageEntry)
     for point in [*defining.villages[1:], *defining.waypoints]:
         point.km = round(point.km - shared.joins_at_km, 1)
