@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   'flatqueue',
   'immer',
   'kdbush',
+  'lineclip',
   'lucide-react-native',
   'react-redux',
   'supercluster',

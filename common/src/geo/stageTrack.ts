@@ -13,23 +13,48 @@ export type StageTrack = TrackPoint[];
 
 type TrackFields = Pick<Stage, 'geometry' | 'trackKm' | 'trackQuality' | 'villages'>;
 
-/** An approximate line is shorter than the path, so its km marks are those of its villages. */
-export function buildStageTrack(stage: TrackFields): StageTrack {
+/** A vertex of the line whose km mark is known. */
+interface Anchor {
+  index: number;
+  km: number;
+}
+
+function findNearestIndex(points: Coordinate[], target: Coordinate, startIndex: number): number {
+  const distancesM = points.slice(startIndex).map((point) => computeDistanceM(point, target));
+  return startIndex + distancesM.indexOf(Math.min(...distancesM));
+}
+
+/** An approximate line is shorter than the path, so its villages' km marks are anchors too. */
+function listAnchors(stage: TrackFields, points: Coordinate[]): Anchor[] {
+  const anchors = [{ index: 0, km: 0 }];
   if (stage.trackQuality === 'approximate') {
-    return stage.villages.map(({ lat, lng, km }) => ({ lat, lng, km }));
+    for (const village of stage.villages.slice(1, -1)) {
+      const index = findNearestIndex(points, village, anchors[anchors.length - 1]!.index);
+      anchors.push({ index, km: village.km });
+    }
   }
+  return [...anchors, { index: points.length - 1, km: stage.trackKm }];
+}
+
+/** Between two anchors, km marks are proportional to the haversine distance along the line. */
+export function buildStageTrack(stage: TrackFields): StageTrack {
   const points = decodeGeometry(stage.geometry);
   let lengthM = 0;
   const distancesM = points.map((point, index) => {
     lengthM += computeDistanceM(points[index - 1] ?? point, point);
     return lengthM;
   });
-  // Scaling removes the difference from trackKm that the polyline's rounding causes.
-  return points.map(({ lat, lng }, index) => ({
-    lat,
-    lng,
-    km: lengthM === 0 ? 0 : (distancesM[index]! / lengthM) * stage.trackKm,
-  }));
+  const anchors = listAnchors(stage, points);
+  let endAnchorIndex = 1;
+  return points.map(({ lat, lng }, index) => {
+    while (anchors[endAnchorIndex]!.index < index) endAnchorIndex++;
+    const start = anchors[endAnchorIndex - 1]!;
+    const end = anchors[endAnchorIndex]!;
+    const sectionM = distancesM[end.index]! - distancesM[start.index]!;
+    const fraction =
+      sectionM === 0 ? 0 : (distancesM[index]! - distancesM[start.index]!) / sectionM;
+    return { lat, lng, km: interpolateValue(start.km, end.km, fraction) };
+  });
 }
 
 /** A `km` outside the track gives the nearer end. */

@@ -1,6 +1,7 @@
 import common from './common';
 import content from './content';
 import guide from './guide';
+import map from './map';
 import more from './more';
 
 /** Translations by namespace, then by language. English defines the keys. */
@@ -8,6 +9,7 @@ export const NAMESPACES = {
   common,
   content,
   guide,
+  map,
   more,
 };
 
