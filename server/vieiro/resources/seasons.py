@@ -11,7 +11,7 @@ WHOLE_YEAR = Season(start="01-01", end="12-31")
 _LEAP_YEAR = 2028
 _MONTH = "|".join(MONTH_NAMES)
 DATE_RANGE_PATTERN = (
-    rf"({_MONTH})(?: ?(\d\d?)(?![\d:]))?(?:-(?=[a-z\d])({_MONTH})? ?(\d\d?(?![\d:]))?)?"
+    rf"({_MONTH})(?: ?(\d\d?)(?!:?\d))?(?:-(?=[a-z\d])({_MONTH})? ?(\d\d?(?!:?\d))?)?"
 )
 _NUMERIC_RANGE_PATTERN = re.compile(r"(\d\d?|\?)/(\d\d?)-(\d\d?|\?)/(\d\d?)")
 _WHOLE_YEAR_TEXTS = {"todo el año", "todo o ano", "all year"}

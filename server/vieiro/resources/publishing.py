@@ -1,0 +1,113 @@
+"""Builds the parts of the content package that come from merged resources."""
+
+import datetime as dt
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from vieiro.content.schemas import Municipality, Placement, Resource, Source, Stage, StagePhoto
+from vieiro.resources.boundaries import list_package_municipalities
+from vieiro.resources.categories import CARE_CATEGORIES, RESOURCE_TYPES
+from vieiro.resources.models import PhotoRow, ResourceRow, SourceRow
+from vieiro.resources.placements import compute_placements
+from vieiro.resources.schemas import ResourceFields
+from vieiro.resources.seasons import WHOLE_YEAR
+
+COORDINATE_DECIMALS = 5
+
+
+@dataclass(frozen=True)
+class ResourceContent:
+    resources: list[Resource]
+    stage_photos: list[StagePhoto]
+    municipalities: list[Municipality]
+    sources: list[Source]
+
+
+def build_resource_content(session: Session, stages: Sequence[Stage]) -> ResourceContent:
+    photos = session.scalars(select(PhotoRow).order_by(PhotoRow.id)).all()
+    stage_ids = {stage.id for stage in stages}
+    return ResourceContent(
+        resources=_list_package_resources(session, stages, photos),
+        stage_photos=[
+            StagePhoto(stage_id=photo.stage_id, url=get_photo_url(photo), credit=photo.credit)
+            for photo in photos
+            if photo.stage_id is not None and photo.stage_id in stage_ids
+        ],
+        municipalities=list_package_municipalities(session, stages),
+        sources=[
+            Source.model_validate(row) for row in session.scalars(select(SourceRow).order_by("id"))
+        ],
+    )
+
+
+def get_photo_url(photo: PhotoRow) -> str:
+    return f"/media/{photo.media_key}"
+
+
+def _list_package_resources(
+    session: Session, stages: Sequence[Stage], photos: Sequence[PhotoRow]
+) -> list[Resource]:
+    photos_by_resource_id = defaultdict(list)
+    for photo in photos:
+        photos_by_resource_id[photo.resource_id].append(photo)
+    query = select(ResourceRow).where(~ResourceRow.is_retired, ~ResourceRow.is_hidden)
+    rows = session.scalars(query).all()
+    all_fields = [row.build_fields() for row in rows]
+    all_placements = compute_placements(stages, [(item.lat, item.lng) for item in all_fields])
+    resources = [
+        build_package_resource(row, fields, placements, photos_by_resource_id.get(row.id, []))
+        for row, fields, placements in zip(rows, all_fields, all_placements, strict=True)
+        if placements or _is_published_everywhere(row, fields)
+    ]
+    # Neighbours in this order share most of their text, which shrinks the gzipped package.
+    return sorted(resources, key=lambda item: (item.category, item.town or "", item.lat, item.id))
+
+
+def _is_published_everywhere(row: ResourceRow, fields: ResourceFields) -> bool:
+    is_official_hostel = fields.category == "public_hostel" and bool(fields.official)
+    return row.is_curated or is_official_hostel or fields.category in CARE_CATEGORIES
+
+
+def build_package_resource(
+    row: ResourceRow,
+    fields: ResourceFields,
+    placements: list[Placement],
+    photos: Sequence[PhotoRow],
+) -> Resource:
+    phones = fields.phones or []
+    source_time = dt.datetime.combine(row.source_date, dt.time(), dt.UTC)
+    return Resource(
+        id=row.id,
+        type=RESOURCE_TYPES[fields.category],
+        category=fields.category,
+        name=fields.name or {},
+        description=fields.description or {},
+        lat=round(fields.lat, COORDINATE_DECIMALS),
+        lng=round(fields.lng, COORDINATE_DECIMALS),
+        address=fields.address or "",
+        phone=phones[0] if phones else None,
+        opening_hours={} if fields.schedule else fields.opening_hours or {},
+        facilities=fields.facilities or [],
+        photo_urls=[get_photo_url(photo) for photo in photos],
+        official=bool(fields.official),
+        updated_at=max(source_time, row.corrected_at or source_time),
+        source_ids=row.source_ids,
+        placements=placements,
+        town=fields.town,
+        aliases=fields.aliases,
+        other_phones=phones[1:] or None,
+        website=fields.website,
+        photo_credits=[photo.credit for photo in photos] or None,
+        bed_count=fields.bed_count,
+        price_eur=fields.price_eur,
+        price_date=fields.price_date,
+        rules=fields.rules,
+        season=None if fields.season == WHOLE_YEAR else fields.season,
+        schedule=fields.schedule,
+        reported_closed=fields.reported_closed or None,
+        approximate_position=fields.approximate_position or None,
+    )
