@@ -1,5 +1,7 @@
 """Model registry: importing this module puts every table on Base.metadata."""
 
+import vieiro.importers.tracks.models
+import vieiro.resources.models  # noqa: F401
 from vieiro.database import Base
 
 __all__ = ["Base"]

@@ -14,7 +14,6 @@ from vieiro.resources.categories import CARE_CATEGORIES, RESOURCE_TYPES
 from vieiro.resources.models import PhotoRow, ResourceRow, SourceRow
 from vieiro.resources.placements import compute_placements
 from vieiro.resources.schemas import ResourceFields
-from vieiro.resources.seasons import WHOLE_YEAR
 
 COORDINATE_DECIMALS = 5
 
@@ -106,7 +105,7 @@ def build_package_resource(
         price_eur=fields.price_eur,
         price_date=fields.price_date,
         rules=fields.rules,
-        season=None if fields.season == WHOLE_YEAR else fields.season,
+        season=fields.season,
         schedule=fields.schedule,
         reported_closed=fields.reported_closed or None,
         approximate_position=fields.approximate_position or None,
