@@ -1,0 +1,13 @@
+"""Demo content: one module per kind, listed in DEMO_SEEDERS."""
+
+from collections.abc import Callable
+
+from sqlalchemy.orm import Session
+
+from vieiro.services import Services
+
+DemoSeeder = Callable[[Session, Services], None]
+
+# Each runs on every start, after the catalog and the import and before publishing, so each is
+# idempotent.
+DEMO_SEEDERS: list[DemoSeeder] = []

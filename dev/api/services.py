@@ -1,0 +1,30 @@
+"""Chooses between the real adapter and the stand-in of each service."""
+
+from dev.api.in_process import InProcessCache, InProcessTaskQueue
+from vieiro.cache import RedisCache
+from vieiro.clock import SystemClock
+from vieiro.database import Database, create_database_engine
+from vieiro.media.store import FileMediaStore
+from vieiro.services import Services
+from vieiro.settings import Settings
+from vieiro.tasks.queue import CeleryTaskQueue, TaskPayload, create_celery_app
+from vieiro.tasks.registry import TASK_HANDLERS
+
+
+def create_dev_services(settings: Settings, database: Database | None = None) -> Services:
+    def run_task(task_name: str, payload: TaskPayload) -> None:
+        TASK_HANDLERS[task_name](services, payload)
+
+    redis_url = settings.redis_url
+    services = Services(
+        database=database or Database(create_database_engine(settings.database_url)),
+        clock=SystemClock(),
+        cache=RedisCache(redis_url) if redis_url else InProcessCache(),
+        task_queue=(
+            CeleryTaskQueue(create_celery_app(redis_url))
+            if redis_url
+            else InProcessTaskQueue(run_task)
+        ),
+        media_store=FileMediaStore(settings.media_directory),
+    )
+    return services
