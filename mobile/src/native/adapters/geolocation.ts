@@ -1,0 +1,77 @@
+import type Geolocation from '@react-native-community/geolocation';
+import type {
+  GeolocationError,
+  GeolocationOptions,
+  GeolocationResponse,
+} from '@react-native-community/geolocation';
+import type { LocationService, PositionFix } from '../services';
+
+export type NativeGeolocation = Pick<
+  typeof Geolocation,
+  'setRNConfiguration' | 'watchPosition' | 'clearWatch'
+>;
+
+interface Subscriber {
+  onFix(fix: PositionFix): void;
+  onError(error: Error): void;
+}
+
+const WATCH_OPTIONS: GeolocationOptions = {
+  enableHighAccuracy: true,
+  // With a distance filter, the fix of a resting pilgrim would look outdated.
+  distanceFilter: 0,
+  interval: 5_000,
+  // Makes Android's fused provider deliver its cached fix first; Core Location always does.
+  maximumAge: 6 * 60 * 60 * 1_000,
+};
+
+/**
+ * All subscribers share one native watch, because the library reuses the id of an active watch
+ * after another is cleared. getCurrentPosition is avoided: on iOS it stops the active watch.
+ */
+export function createLocationService(geolocation: NativeGeolocation): LocationService {
+  geolocation.setRNConfiguration({
+    // PermissionService owns every prompt.
+    skipPermissionRequests: true,
+    authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
+    // The platform provider reports no position when only approximate location is granted.
+    locationProvider: 'playServices',
+  });
+
+  const subscribers = new Set<Subscriber>();
+  let watchId: number | null = null;
+  let lastFix: PositionFix | null = null;
+
+  function handlePosition({ coords, timestamp }: GeolocationResponse): void {
+    const fix = {
+      lat: coords.latitude,
+      lng: coords.longitude,
+      accuracyM: coords.accuracy,
+      timestampMs: timestamp,
+    };
+    lastFix = fix;
+    subscribers.forEach((subscriber) => subscriber.onFix(fix));
+  }
+
+  function handleError({ code, message }: GeolocationError): void {
+    const error = new Error(`Geolocation failed with code=${code}: ${message}`);
+    subscribers.forEach((subscriber) => subscriber.onError(error));
+  }
+
+  return {
+    watchPosition(onFix, onError) {
+      const subscriber = { onFix, onError };
+      subscribers.add(subscriber);
+      if (lastFix) onFix(lastFix);
+      watchId ??= geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+
+      return () => {
+        subscribers.delete(subscriber);
+        if (subscribers.size > 0 || watchId === null) return;
+        geolocation.clearWatch(watchId);
+        watchId = null;
+      };
+    },
+  };
+}
