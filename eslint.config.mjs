@@ -33,6 +33,17 @@ const HIGHER_LAYERS = {
   native: ['screens', 'hooks', 'navigation', 'store', 'offline', 'lib'],
 };
 
+/** Node and Chromium have these, so no test would notice that the phone's engine may not. */
+const HERMES_MESSAGE = 'Hermes does not reliably provide this API.';
+const HERMES_MISSING_GLOBALS = ['TextDecoder', 'structuredClone'];
+const HERMES_MISSING_INTL = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
 function restrictImports(files, patterns) {
   return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
 }
@@ -94,6 +105,24 @@ export default defineConfig(
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
         { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['{common,mobile}/src/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_INTL.map((property) => ({
+          object: 'Intl',
+          property,
+          message: HERMES_MESSAGE,
+        })),
+        { property: 'toSorted', message: HERMES_MESSAGE },
       ],
     },
   },
