@@ -10,7 +10,8 @@ function createService() {
     clearWatch: jest.fn(),
   };
   const emitPosition = () => geolocation.watchPosition.mock.calls[0][0](POSITION);
-  return { geolocation, emitPosition, service: createLocationService(geolocation) };
+  const emitError = () => geolocation.watchPosition.mock.calls[0][1]({ code: 2, message: 'off' });
+  return { geolocation, emitPosition, emitError, service: createLocationService(geolocation) };
 }
 
 describe('createLocationService', () => {
@@ -41,5 +42,42 @@ describe('createLocationService', () => {
     service.watchPosition(jest.fn(), jest.fn())();
 
     expect(geolocation.clearWatch.mock.calls).toEqual([[1000]]);
+  });
+});
+
+describe('after a location error', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('restarts the native watch', () => {
+    const { service, geolocation, emitError } = createService();
+    service.watchPosition(jest.fn(), jest.fn());
+
+    emitError();
+    jest.advanceTimersByTime(15_000);
+
+    expect(geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps a watch that recovers by itself', () => {
+    const { service, geolocation, emitError, emitPosition } = createService();
+    service.watchPosition(jest.fn(), jest.fn());
+
+    emitError();
+    emitPosition();
+    jest.advanceTimersByTime(15_000);
+
+    expect(geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not restart without subscribers', () => {
+    const { service, geolocation, emitError } = createService();
+    const unsubscribe = service.watchPosition(jest.fn(), jest.fn());
+
+    emitError();
+    unsubscribe();
+    jest.advanceTimersByTime(15_000);
+
+    expect(geolocation.watchPosition).toHaveBeenCalledTimes(1);
   });
 });

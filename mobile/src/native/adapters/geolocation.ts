@@ -25,6 +25,9 @@ const WATCH_OPTIONS: GeolocationOptions = {
   maximumAge: 6 * 60 * 60 * 1_000,
 };
 
+/** On Android, a watch that starts while location is switched off fails once and stays inactive. */
+const RESTART_DELAY_MS = 15_000;
+
 /**
  * All subscribers share one native watch, because the library reuses the id of an active watch
  * after another is cleared. getCurrentPosition is avoided: on iOS it stops the active watch.
@@ -42,6 +45,17 @@ export function createLocationService(geolocation: NativeGeolocation): LocationS
   const subscribers = new Set<Subscriber>();
   let watchId: number | null = null;
   let lastFix: PositionFix | null = null;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function startWatch(): void {
+    watchId ??= geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+  }
+
+  function stopWatch(): void {
+    clearTimeout(restartTimer);
+    if (watchId !== null) geolocation.clearWatch(watchId);
+    watchId = null;
+  }
 
   function handlePosition({ coords, timestamp }: GeolocationResponse): void {
     const fix = {
@@ -51,10 +65,16 @@ export function createLocationService(geolocation: NativeGeolocation): LocationS
       timestampMs: timestamp,
     };
     lastFix = fix;
+    clearTimeout(restartTimer);
     subscribers.forEach((subscriber) => subscriber.onFix(fix));
   }
 
   function handleError({ code, message }: GeolocationError): void {
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(() => {
+      stopWatch();
+      startWatch();
+    }, RESTART_DELAY_MS);
     const error = new Error(`Geolocation failed with code=${code}: ${message}`);
     subscribers.forEach((subscriber) => subscriber.onError(error));
   }
@@ -64,13 +84,11 @@ export function createLocationService(geolocation: NativeGeolocation): LocationS
       const subscriber = { onFix, onError };
       subscribers.add(subscriber);
       if (lastFix) onFix(lastFix);
-      watchId ??= geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+      startWatch();
 
       return () => {
         subscribers.delete(subscriber);
-        if (subscribers.size > 0 || watchId === null) return;
-        geolocation.clearWatch(watchId);
-        watchId = null;
+        if (subscribers.size === 0) stopWatch();
       };
     },
   };
