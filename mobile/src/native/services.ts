@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
 import type { Metrics } from 'react-native-safe-area-context';
@@ -146,6 +147,8 @@ export interface Clock {
 export interface Services {
   apiUrl: string;
   portalUrl: string;
+  /** Defaults to axios's own transport. */
+  httpAdapter?: AxiosAdapter;
   database: Database;
   files: FileStore;
   settingsStorage: KeyValueStorage;

@@ -1,6 +1,6 @@
 import { PALETTES, type ColorScheme, type Palette } from '@vieiro/common/tokens';
 import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme, type StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { useAppSelector } from '../hooks/useAppStore';
 
 export interface Theme {
@@ -35,7 +35,7 @@ export function useTheme(): Theme {
 export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Palette) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: createStyles(PALETTES.light), dark: createStyles(PALETTES.dark) };
+  const stylesByScheme = { light: StyleSheet.create(createStyles(PALETTES.light)), dark: StyleSheet.create(createStyles(PALETTES.dark)) };
   return function useStyles() {
     return stylesByScheme[useTheme().scheme];
   };

@@ -1,0 +1,63 @@
+import { QueryClient } from '@tanstack/react-query';
+import { selectLanguage } from '@vieiro/common/languages';
+import type { AxiosInstance } from 'axios';
+import type { i18n as I18n } from 'i18next';
+import { persistStore } from 'redux-persist';
+import { createI18n } from '../i18n/createI18n';
+import type { Services } from '../native/services';
+import { migrateDatabase } from '../offline/migrateDatabase';
+import { createAppStore, type AppStore } from '../store/createAppStore';
+import { setNetworkState } from '../store/deviceSlice';
+import { createApiClient } from './apiClient';
+import { createContentUpdater, type ContentUpdater } from './content/contentUpdater';
+import { createSectionLoader, type SectionLoader } from './content/sectionLoader';
+
+/** The long-lived objects of one app process. */
+export interface Runtime {
+  services: Services;
+  store: AppStore;
+  i18n: I18n;
+  api: AxiosInstance;
+  queryClient: QueryClient;
+  contentUpdater: ContentUpdater;
+  sectionLoader: SectionLoader;
+  /** Migrates the database and restores the settings. Screens render once it has resolved. */
+  start(): Promise<void>;
+}
+
+/** Queries read SQLite: they need no network, and whoever writes a table invalidates them. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false, structuralSharing: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export function createRuntime(services: Services): Runtime {
+  const store = createAppStore(services.settingsStorage);
+  const rehydration = new Promise<void>((resolve) => persistStore(store, null, resolve));
+  const i18n = createI18n(selectLanguage(services.device.preferredLanguageTags));
+  const api = createApiClient(services.apiUrl, services.httpAdapter);
+  const queryClient = createQueryClient();
+
+  services.network.subscribe((state) => store.dispatch(setNetworkState(state)));
+  store.subscribe(() => {
+    const { lang } = store.getState().settings;
+    if (lang && lang !== i18n.language) void i18n.changeLanguage(lang);
+  });
+
+  return {
+    services,
+    store,
+    i18n,
+    api,
+    queryClient,
+    contentUpdater: createContentUpdater({ services, api, store, queryClient }),
+    sectionLoader: createSectionLoader(services.database, api, queryClient),
+    async start() {
+      await Promise.all([migrateDatabase(services.database), rehydration]);
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useAppSelector } from '../hooks/useAppStore';
+import { ContentDownloadScreen } from '../screens/onboarding/ContentDownloadScreen';
+import { LanguagePickerScreen } from '../screens/onboarding/LanguagePickerScreen';
+import { FullScreenMapScreen } from '../screens/routes/FullScreenMapScreen';
+import { useTheme, type Theme } from '../styles/theme';
+import type { RootParams } from './screenParams';
+import { TabNavigator } from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+function buildNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const hasLanguage = useAppSelector((state) => state.settings.lang !== null);
+  const isOnboarded = useAppSelector((state) => state.settings.isOnboarded);
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        {!hasLanguage && <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />}
+        {hasLanguage && !isOnboarded && (
+          <Stack.Screen name="ContentDownload" component={ContentDownloadScreen} />
+        )}
+        {hasLanguage && isOnboarded && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

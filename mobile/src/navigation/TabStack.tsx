@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { DiaryListScreen } from '../screens/diary/DiaryListScreen';
+import { ExploreScreen } from '../screens/explore/ExploreScreen';
+import { ContentUpdateScreen } from '../screens/more/ContentUpdateScreen';
+import { LanguageSettingsScreen } from '../screens/more/LanguageSettingsScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { ThemeSettingsScreen } from '../screens/more/ThemeSettingsScreen';
+import { UnitSettingsScreen } from '../screens/more/UnitSettingsScreen';
+import { RouteListScreen } from '../screens/routes/RouteListScreen';
+import { RouteOverviewScreen } from '../screens/routes/RouteOverviewScreen';
+import { StageScreen } from '../screens/routes/StageScreen';
+import { WeatherScreen } from '../screens/weather/WeatherScreen';
+import type { StackParams } from './screenParams';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function TabStack({ initialScreen }: { initialScreen: keyof StackParams }): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={initialScreen} screenOptions={useStackOptions()}>
+      <Stack.Screen name="RouteList" component={RouteListScreen} />
+      <Stack.Screen name="RouteOverview" component={RouteOverviewScreen} />
+      <Stack.Screen name="Stage" component={StageScreen} />
+
+      <Stack.Screen name="Explore" component={ExploreScreen} />
+
+      <Stack.Screen name="DiaryList" component={DiaryListScreen} />
+
+      <Stack.Screen name="Weather" component={WeatherScreen} />
+
+      <Stack.Screen name="More" component={MoreScreen} />
+      <Stack.Screen name="LanguageSettings" component={LanguageSettingsScreen} />
+      <Stack.Screen name="ThemeSettings" component={ThemeSettingsScreen} />
+      <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
+      <Stack.Screen name="ContentUpdate" component={ContentUpdateScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Screens inside the tabs. Every tab's stack can push any of them, so Back stays in that tab. */
+export type StackParams = {
+  RouteList: undefined;
+  RouteOverview: { routeId: string };
+  /** `variantId` selects the walk that gives the stage its number and neighbours. */
+  Stage: { routeId: string; stageId: string; variantId?: string | null };
+
+  Explore: undefined;
+
+  DiaryList: undefined;
+
+  Weather: undefined;
+
+  More: undefined;
+  LanguageSettings: undefined;
+  ThemeSettings: undefined;
+  UnitSettings: undefined;
+  ContentUpdate: undefined;
+};
+
+/** Screens that cover the tabs. */
+export type ModalParams = {
+  FullScreenMap: { routeId: string; stageId?: string; variantId?: string | null };
+};
+
+export type TabParams = {
+  RoutesTab: undefined;
+  ExploreTab: undefined;
+  DiaryTab: undefined;
+  WeatherTab: undefined;
+  MoreTab: undefined;
+};
+
+export type RootParams = ModalParams & {
+  LanguagePicker: undefined;
+  ContentDownload: undefined;
+  Tabs: undefined;
+};
+
+type ScreenParams = StackParams & TabParams & RootParams;
+
+export type ScreenProps<Name extends keyof ScreenParams> = NativeStackScreenProps<
+  ScreenParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends ScreenParams {}
+  }
+}

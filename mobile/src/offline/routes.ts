@@ -1,0 +1,20 @@
+import type { Route } from '@vieiro/common/api/types';
+import type { SqlBatchStatement, SqlExecutor } from '../native/services';
+import { selectJsonRow, selectJsonRows } from './jsonRows';
+
+export function buildRouteInserts(routes: Route[]): SqlBatchStatement[] {
+  return [
+    {
+      sql: 'INSERT OR REPLACE INTO routes (id, list_index, data) VALUES (?, ?, ?)',
+      paramRows: routes.map((route, index) => [route.id, index, JSON.stringify(route)]),
+    },
+  ];
+}
+
+export function listRoutes(database: SqlExecutor): Promise<Route[]> {
+  return selectJsonRows(database, 'SELECT data FROM routes ORDER BY list_index');
+}
+
+export function getRoute(database: SqlExecutor, routeId: string): Promise<Route | null> {
+  return selectJsonRow(database, 'SELECT data FROM routes WHERE id = ?', [routeId]);
+}

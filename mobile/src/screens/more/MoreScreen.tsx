@@ -1,0 +1,60 @@
+import { LANGUAGE_NAMES } from '@vieiro/common/languages';
+import { toMadridTime } from '@vieiro/common/time/madrid';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Languages from 'lucide-react-native/icons/languages';
+import Ruler from 'lucide-react-native/icons/ruler';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useFormat } from '../../hooks/useFormat';
+import { useInstalledPackage } from '../../hooks/useInstalledPackage';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { ScreenProps } from '../../navigation/screenParams';
+
+export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
+  const { t } = useTranslation(['more', 'common', 'content']);
+  const { formatDateWithYear } = useFormat();
+  const language = useLanguage();
+  const { themeMode, distanceUnit } = useAppSelector((state) => state.settings);
+  const installedPackage = useInstalledPackage();
+  return (
+    <Screen kind="tab" title={t('common:tabs.more')}>
+      <ListGroup title={t('groups.preferences')}>
+        <ListRow
+          Icon={Languages}
+          title={t('language')}
+          detail={LANGUAGE_NAMES[language]}
+          onPress={() => navigation.navigate('LanguageSettings')}
+        />
+        <ListRow
+          Icon={SunMoon}
+          title={t('theme.title')}
+          detail={t(`theme.${themeMode}`)}
+          onPress={() => navigation.navigate('ThemeSettings')}
+        />
+        <ListRow
+          Icon={Ruler}
+          title={t('unit.title')}
+          detail={t(`unit.${distanceUnit}`)}
+          onPress={() => navigation.navigate('UnitSettings')}
+        />
+      </ListGroup>
+      <ListGroup title={t('groups.guide')}>
+        <ListRow
+          Icon={CloudDownload}
+          title={t('content:update.title')}
+          detail={
+            installedPackage
+              ? formatDateWithYear(toMadridTime(Date.parse(installedPackage.publishedAt)).date)
+              : t('content:update.notInstalled')
+          }
+          onPress={() => navigation.navigate('ContentUpdate')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

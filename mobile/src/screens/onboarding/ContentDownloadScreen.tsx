@@ -1,0 +1,78 @@
+import { SPACING } from '@vieiro/common/tokens';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { BrandMark } from '../../components/common/BrandMark';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import { DownloadProgress } from '../../components/content/DownloadProgress';
+import { UpdateFailureNotice } from '../../components/content/UpdateFailureNotice';
+import { GaliciaSketch, ROUTE_SKETCH_LINES } from '../../components/map/GaliciaSketch';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useNetworkState } from '../../hooks/useNetworkState';
+import { useRuntime } from '../../hooks/useRuntime';
+import { updateSettings } from '../../store/settingsSlice';
+
+export function ContentDownloadScreen(): ReactNode {
+  const { t } = useTranslation(['content', 'common']);
+  const { contentUpdater } = useRuntime();
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  const { isConnected } = useNetworkState();
+  const { phase, receivedBytes } = useAppSelector((state) => state.contentUpdate);
+  const hasFailed = phase === 'failed';
+
+  // Starts on arrival and resumes when the connection returns.
+  useEffect(() => {
+    void contentUpdater.update();
+  }, [contentUpdater, isConnected]);
+
+  useEffect(() => {
+    if (phase === 'upToDate') dispatch(updateSettings({ isOnboarded: true }));
+  }, [dispatch, phase]);
+
+  function skipDownload(): void {
+    contentUpdater.cancel();
+    dispatch(updateSettings({ isOnboarded: true }));
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {hasFailed && (
+            <Button label={t('common:actions.retry')} onPress={() => void contentUpdater.update()} />
+          )}
+          <Button variant="link" label={t('download.skip')} onPress={skipDownload} />
+        </>
+      }
+    >
+      <View style={styles.content}>
+        <BrandMark />
+        <View style={styles.sketch}>
+          <GaliciaSketch
+            lines={ROUTE_SKETCH_LINES}
+            size={Math.min(width - 56, height * (hasFailed ? 0.28 : 0.38))}
+          />
+        </View>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="title" isCentered>
+            {t('download.title')}
+          </AppText>
+          <AppText color="textMuted" isCentered>
+            {t('download.body')}
+          </AppText>
+        </View>
+        {(!hasFailed || receivedBytes > 0) && <DownloadProgress />}
+        <UpdateFailureNotice />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 20, paddingTop: SPACING.xl, paddingHorizontal: SPACING.sm },
+  sketch: { alignItems: 'center' },
+  texts: { gap: SPACING.sm },
+});
