@@ -29,7 +29,16 @@ export function useContentRefresh(): () => void {
         predicate: (query) => query.state.status === 'error',
       });
     }
-  }, [contentUpdater, isConnected, isForeground, isInstalled, isOnlineOnly, isWifi, queryClient, sectionLoader]);
+  }, [
+    contentUpdater,
+    isConnected,
+    isForeground,
+    isInstalled,
+    isOnlineOnly,
+    isWifi,
+    queryClient,
+    sectionLoader,
+  ]);
 
   useEffect(refreshContent, [refreshContent]);
   return refreshContent;

@@ -3,5 +3,6 @@ import { useContentQuery } from './useContentQuery';
 
 /** Returns null when the guide is used online, and undefined while the answer loads. */
 export function useInstalledPackage(): InstalledPackage | null | undefined {
-  return useContentQuery({ key: ['installedPackage'], sections: [], read: getInstalledPackage }).data;
+  return useContentQuery({ key: ['installedPackage'], sections: [], read: getInstalledPackage })
+    .data;
 }

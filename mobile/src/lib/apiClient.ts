@@ -1,4 +1,9 @@
-import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const NETWORK_AUTHENTICATION_REQUIRED = 511;

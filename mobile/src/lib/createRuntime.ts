@@ -29,7 +29,12 @@ export interface Runtime {
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false, structuralSharing: false },
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        structuralSharing: false,
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -53,14 +53,16 @@ export async function installPackage(
   content: ContentPackage,
   { sizeBytes, lang }: Pick<InstalledPackage, 'sizeBytes' | 'lang'>,
 ): Promise<void> {
-  await runContentWrite(() => database.executeBatch([
-    ...CLEAR_STATEMENTS,
-    ...buildContentInserts(content),
-    {
-      sql: 'INSERT INTO installed_package (version, published_at, size_bytes, lang) VALUES (?, ?, ?, ?)',
-      paramRows: [[content.version, content.publishedAt, sizeBytes, lang]],
-    },
-  ]));
+  await runContentWrite(() =>
+    database.executeBatch([
+      ...CLEAR_STATEMENTS,
+      ...buildContentInserts(content),
+      {
+        sql: 'INSERT INTO installed_package (version, published_at, size_bytes, lang) VALUES (?, ?, ?, ?)',
+        paramRows: [[content.version, content.publishedAt, sizeBytes, lang]],
+      },
+    ]),
+  );
 }
 
 export async function getSectionVersion(

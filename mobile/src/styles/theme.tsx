@@ -35,7 +35,10 @@ export function useTheme(): Theme {
 export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Palette) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: StyleSheet.create(createStyles(PALETTES.light)), dark: StyleSheet.create(createStyles(PALETTES.dark)) };
+  const stylesByScheme = {
+    light: StyleSheet.create(createStyles(PALETTES.light)),
+    dark: StyleSheet.create(createStyles(PALETTES.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[useTheme().scheme];
   };

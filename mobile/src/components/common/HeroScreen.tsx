@@ -40,7 +40,13 @@ export function HeroScreen({
   const [isHeroHidden, setIsHeroHidden] = useState(false);
   return (
     <View style={styles.screen}>
-      <View style={[styles.bar, { paddingTop: safeTop, height: barBottom }, isHeroHidden && styles.solidBar]}>
+      <View
+        style={[
+          styles.bar,
+          { paddingTop: safeTop, height: barBottom },
+          isHeroHidden && styles.solidBar,
+        ]}
+      >
         <IconButton
           variant={isHeroHidden ? 'plain' : 'floating'}
           Icon={ChevronLeft}

@@ -9,5 +9,7 @@ const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] 
 export function LanguageOptions({ onChange }: { onChange: (lang: Language) => void }): ReactNode {
   const { t } = useTranslation('more');
   const language = useLanguage();
-  return <OptionList label={t('language')} options={OPTIONS} value={language} onChange={onChange} />;
+  return (
+    <OptionList label={t('language')} options={OPTIONS} value={language} onChange={onChange} />
+  );
 }

@@ -29,7 +29,11 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
           style={styles.backButton}
         />
       )}
-      <AppText role="heading" variant={kind === 'tab' ? 'display' : 'heading'} style={styles.title}>
+      <AppText
+        role={title ? 'heading' : undefined}
+        variant={kind === 'tab' ? 'display' : 'heading'}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {actions}

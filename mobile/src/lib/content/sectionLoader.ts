@@ -33,7 +33,9 @@ export function createSectionLoader(
 
   async function fetchSection(section: ContentSection): Promise<void> {
     try {
-      const { data } = await api.get<ContentPackage>(`/content/${section}`, { timeout: SECTION_TIMEOUT_MS });
+      const { data } = await api.get<ContentPackage>(`/content/${section}`, {
+        timeout: SECTION_TIMEOUT_MS,
+      });
       assertSupportedSchema(data);
       const hasReplacedVersion = await storeSection(database, section, data);
       if (hasReplacedVersion) void queryClient.invalidateQueries({ queryKey: [CONTENT_QUERY_KEY] });

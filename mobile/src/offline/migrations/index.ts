@@ -1,6 +1,4 @@
 import content from './001_content';
 
 /** Migration N is at index N - 1 and is a list of single statements. Never edit a released one. */
-export const MIGRATIONS: string[][] = [
-  content,
-];
+export const MIGRATIONS: string[][] = [content];

@@ -1,5 +1,5 @@
-import { SPACING } from '@vieiro/common/tokens';
-import { useEffect, type ReactNode } from 'react';
+import { adaptColor, SPACING } from '@vieiro/common/tokens';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -8,11 +8,13 @@ import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { DownloadProgress } from '../../components/content/DownloadProgress';
 import { UpdateFailureNotice } from '../../components/content/UpdateFailureNotice';
-import { GaliciaSketch, ROUTE_SKETCH_LINES } from '../../components/map/GaliciaSketch';
+import { GaliciaSketch } from '../../components/map/GaliciaSketch';
+import { ROUTE_SKETCH_LINES } from '../../components/map/routeSketchLines';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useNetworkState } from '../../hooks/useNetworkState';
 import { useRuntime } from '../../hooks/useRuntime';
 import { updateSettings } from '../../store/settingsSlice';
+import { useTheme } from '../../styles/theme';
 
 export function ContentDownloadScreen(): ReactNode {
   const { t } = useTranslation(['content', 'common']);
@@ -21,6 +23,11 @@ export function ContentDownloadScreen(): ReactNode {
   const { width, height } = useWindowDimensions();
   const { isConnected } = useNetworkState();
   const { phase, receivedBytes } = useAppSelector((state) => state.contentUpdate);
+  const { scheme } = useTheme();
+  const sketchLines = useMemo(
+    () => ROUTE_SKETCH_LINES.map((line) => ({ ...line, color: adaptColor(line.color, scheme) })),
+    [scheme],
+  );
   const hasFailed = phase === 'failed';
 
   // Starts on arrival and resumes when the connection returns.
@@ -42,7 +49,10 @@ export function ContentDownloadScreen(): ReactNode {
       footer={
         <>
           {hasFailed && (
-            <Button label={t('common:actions.retry')} onPress={() => void contentUpdater.update()} />
+            <Button
+              label={t('common:actions.retry')}
+              onPress={() => void contentUpdater.update()}
+            />
           )}
           <Button variant="link" label={t('download.skip')} onPress={skipDownload} />
         </>
@@ -52,7 +62,7 @@ export function ContentDownloadScreen(): ReactNode {
         <BrandMark />
         <View style={styles.sketch}>
           <GaliciaSketch
-            lines={ROUTE_SKETCH_LINES}
+            lines={sketchLines}
             size={Math.min(width - 56, height * (hasFailed ? 0.28 : 0.38))}
           />
         </View>

@@ -1,0 +1,18 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { QueryFallback } from './QueryFallback';
+import { Screen } from './Screen';
+import type { ScreenHeaderProps } from './ScreenHeader';
+
+interface FallbackScreenProps extends Pick<ScreenHeaderProps, 'kind'> {
+  query: UseQueryResult<unknown>;
+}
+
+/** Replaces a whole screen whose record is loading, failed to load or is gone. */
+export function FallbackScreen({ query, kind }: FallbackScreenProps): ReactNode {
+  return (
+    <Screen title="" kind={kind}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Stage } from '@vieiro/common/api/types';
+import type { RouteWithStages } from '@vieiro/common/routes/routeStages';
+import { adaptColor, SPACING } from '@vieiro/common/tokens';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePositionFocus } from '../../hooks/usePositionFocus';
+import type { MapInsets, MapProps } from '../../native/mapProps';
+import { useTheme } from '../../styles/theme';
+import { buildRouteMapLayers } from '../../utils/routeMapLayers';
+import { IconButton } from '../common/IconButton';
+import { LocationNotice } from '../common/LocationNotice';
+import { GuideMap } from '../map/GuideMap';
+
+interface RouteMapProps extends Pick<MapProps, 'pins' | 'selectedPinId' | 'onPressPin' | 'marker'> {
+  routeWithStages: RouteWithStages;
+  /** The stages to frame; keep the array referentially stable. */
+  focusStages: Stage[];
+  name: string;
+  insets: MapInsets;
+  onExpand?: () => void;
+}
+
+export function RouteMap({
+  routeWithStages: { route, stages },
+  focusStages,
+  name,
+  insets,
+  onExpand,
+  ...mapProps
+}: RouteMapProps): ReactNode {
+  const { t } = useTranslation('guide');
+  const color = adaptColor(route.color, useTheme().scheme);
+  const layers = useMemo(
+    () => buildRouteMapLayers(stages, focusStages, color),
+    [color, focusStages, stages],
+  );
+  const { position, focusPoints, isRequested, showPosition } = usePositionFocus(layers.focusPoints);
+  return (
+    <View style={styles.container}>
+      <GuideMap
+        {...layers}
+        {...mapProps}
+        focusPoints={focusPoints}
+        position={position.fix}
+        insets={insets}
+        accessibilityLabel={t('map.label', { name })}
+      />
+      <View style={[styles.controls, { bottom: insets.bottom + SPACING.md }]}>
+        <View style={styles.notice}>{isRequested && <LocationNotice position={position} />}</View>
+        <View style={styles.buttons}>
+          {onExpand && (
+            <IconButton
+              variant="floating"
+              Icon={Maximize2}
+              label={t('map.expand')}
+              onPress={onExpand}
+            />
+          )}
+          <IconButton
+            variant="floating"
+            Icon={LocateFixed}
+            label={t('map.showPosition')}
+            onPress={showPosition}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  notice: { pointerEvents: 'box-none' },
+  buttons: { alignSelf: 'flex-end', flexDirection: 'row', gap: SPACING.sm },
+});
