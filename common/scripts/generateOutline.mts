@@ -1,77 +1,69 @@
-/** Writes src/geo/outline.generated.json from the es-atlas and world-atlas packages. */
+/**
+ * Writes src/geo/outline.generated.json. Borders come from es-atlas. Its coast is too coarse for
+ * a stage map, so the land comes from @geo-maps/earth-lands-100m. That package is 117 MB and not a
+ * dependency: `npm run generate:outline -w common` installs it with --no-save.
+ */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import type { Position } from 'geojson';
+import type { GeometryCollection, MultiPolygon, Position } from 'geojson';
 import { clipPolygon, type BoundingBox, type Point } from 'lineclip';
 import { merge, mesh } from 'topojson-client';
-import type { MultiPolygon, Polygon, Topology } from 'topojson-specification';
+import type * as TopoJson from 'topojson-specification';
 
-import { encodeGeometry } from '../src/geo/coordinates';
+import { encodeGeometry, type Coordinate } from '../src/geo/coordinates';
+import { findNearestIndex } from '../src/geo/stageTrack';
 
-type Area = Polygon | MultiPolygon;
-type Atlas<Layer extends string> = Topology<
-  Record<Layer, { type: 'GeometryCollection'; geometries: Area[] }>
->;
+type SpainAtlas = TopoJson.Topology<{
+  municipalities: { type: 'GeometryCollection'; geometries: TopoJson.MultiPolygon[] };
+}>;
 
 const OUTPUT_URL = new URL('../src/geo/outline.generated.json', import.meta.url);
 const GALICIAN_MUNICIPALITY_ID = /^(15|27|32|36)/;
-const PORTUGAL_ID = '620';
-const LAND_BOUNDS: BoundingBox = [-11, 36, -1.8, 45];
+const LAND_BOUNDS: BoundingBox = [-11, 36, 0, 47];
+const EO_RIVER_MOUTH = { lat: 43.47, lng: -7.05 };
+const MINHO_RIVER_MOUTH = { lat: 41.87, lng: -8.87 };
 
-/** An inland polygon that covers the gaps between the two atlases' versions of the frontier. */
-const FRONTIER_COVER: Position[] = [
-  [-8.8, 41.85],
-  [-8.8, 42.05],
-  [-8.4, 42.3],
-  [-6, 42.3],
-  [-6, 37.5],
-  [-8, 37.5],
-  [-8, 41.85],
-];
-
-function readAtlas<Layer extends string>(specifier: string): Atlas<Layer> {
+function readPackageJson<Content>(specifier: string): Content {
   return JSON.parse(readFileSync(createRequire(import.meta.url).resolve(specifier), 'utf8'));
 }
 
-function listOuterRings(atlas: Topology, areas: Area[]): Position[][] {
-  return merge(atlas, areas)
-    .coordinates.map(([outerRing]) => clipPolygon(outerRing as Point[], LAND_BOUNDS))
-    .filter((ring) => ring.length > 3);
+function toCoordinates(positions: Position[]): Coordinate[] {
+  return positions.map(([lng, lat]) => ({ lat: lat!, lng: lng! }));
 }
 
-/** With one winding direction, overlapping rings of an SVG path do not cancel each other. */
-function orientClockwise(ring: Position[]): Position[] {
-  const signedArea = ring.reduce((sum, [x, y], index) => {
-    const [nextX, nextY] = ring[(index + 1) % ring.length]!;
-    return sum + (nextX! - x!) * (nextY! + y!);
-  }, 0);
-  return signedArea > 0 ? ring : [...ring].reverse();
+/** Returns the inland part of Galicia's clockwise mainland ring. */
+function sliceRegionalBorder(ring: Coordinate[]): Coordinate[] {
+  const startIndex = findNearestIndex(ring, EO_RIVER_MOUTH);
+  const rotatedRing = [...ring.slice(startIndex), ...ring.slice(0, startIndex)];
+  return rotatedRing.slice(0, findNearestIndex(rotatedRing, MINHO_RIVER_MOUTH) + 1);
 }
 
-function encodePositions(positions: Position[]): string {
-  return encodeGeometry(positions.map(([lng, lat]) => ({ lat: lat!, lng: lng! })));
-}
-
-const spain = readAtlas<'municipalities'>('es-atlas/es/municipalities.json');
-const world = readAtlas<'countries'>('world-atlas/countries-10m.json');
-const municipalities = spain.objects.municipalities.geometries;
-const galicia = municipalities.filter(({ id }) => GALICIAN_MUNICIPALITY_ID.test(String(id)));
-const portugal = world.objects.countries.geometries.filter(({ id }) => id === PORTUGAL_ID);
-
-const landRings = [
-  ...listOuterRings(spain, municipalities),
-  ...listOuterRings(world, portugal),
-  FRONTIER_COVER,
-];
-const borders = mesh(
-  spain,
-  { type: 'GeometryCollection', geometries: galicia },
-  (first, second) => first !== second,
+const spain = readPackageJson<SpainAtlas>('es-atlas/es/municipalities.json');
+const municipalities = spain.objects.municipalities.geometries.filter(({ id }) =>
+  GALICIAN_MUNICIPALITY_ID.test(String(id)),
 );
+const galiciaRings = merge(spain, municipalities)
+  .coordinates.map(([outerRing]) => toCoordinates(outerRing!))
+  .sort((first, second) => second.length - first.length);
+const municipalBorders = mesh(
+  spain,
+  { type: 'GeometryCollection', geometries: municipalities },
+  (first, second) => first !== second,
+).coordinates.map(toCoordinates);
+
+const earth = readPackageJson<GeometryCollection<MultiPolygon>>(
+  '@geo-maps/earth-lands-100m/map.geo.json',
+);
+const landRings = earth.geometries
+  .flatMap(({ coordinates }) => coordinates)
+  .map(([outerRing]) => toCoordinates(clipPolygon(outerRing as Point[], LAND_BOUNDS)))
+  .filter((ring) => ring.length > 3);
+
 const outline = {
-  galicia: listOuterRings(spain, galicia).map(orientClockwise).map(encodePositions),
-  land: landRings.map(orientClockwise).map(encodePositions),
-  municipalBorders: borders.coordinates.map(encodePositions),
+  galicia: galiciaRings.map(encodeGeometry),
+  land: landRings.map(encodeGeometry),
+  regionalBorder: [encodeGeometry(sliceRegionalBorder(galiciaRings[0]!))],
+  municipalBorders: municipalBorders.map(encodeGeometry),
 };
 writeFileSync(OUTPUT_URL, `${JSON.stringify(outline)}\n`);

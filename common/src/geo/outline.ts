@@ -2,9 +2,10 @@ import { decodeGeometry, type Coordinate } from './coordinates';
 import encodedOutline from './outline.generated.json';
 
 /**
- * - `galicia`: the rings of Galicia's mainland and islands.
- * - `land`: overlapping rings of Spain and Portugal; fill them with the nonzero rule, unstroked.
- * - `municipalBorders`: open lines between Galician municipalities.
+ * - `galicia`: coarse rings of Galicia's mainland and islands, for a silhouette.
+ * - `land`: rings of the Iberian Peninsula and its islands, accurate to a few hundred metres.
+ * - `regionalBorder`: Galicia's inland border, as one open line.
+ * - `municipalBorders`: open lines between Galician municipalities. They can overshoot the coast.
  */
 export type OutlineLayer = keyof typeof encodedOutline;
 
@@ -24,10 +25,10 @@ export const OUTLINE_CREDITS = [
     url: 'https://www.ign.es',
   },
   {
-    name: 'Natural Earth',
-    credit: 'Made with Natural Earth (world-atlas)',
-    licence: 'Public domain',
-    url: 'https://www.naturalearthdata.com',
+    name: 'OpenStreetMap',
+    credit: 'Coastline © OpenStreetMap contributors (geo-maps)',
+    licence: 'ODbL 1.0',
+    url: 'https://www.openstreetmap.org/copyright',
   },
 ] as const;
 

@@ -1,6 +1,6 @@
 import { buildSvgPath } from '@vieiro/common/geo/plane';
 import { memo } from 'react';
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { useTheme } from '../../styles/theme';
 import type { Frame } from '../../utils/map/frame';
@@ -14,7 +14,7 @@ interface BaseLayerProps {
   lineGroups: LineGroup[];
 }
 
-/** Sea, land, borders and route lines. */
+/** Borders, sea and route lines, over a land-coloured view. The sea hides borders that overshoot. */
 export const BaseLayer = memo(function BaseLayer({ frame, lineGroups }: BaseLayerProps) {
   const { colors, scheme } = useTheme();
   const paths = buildBasePaths(frame);
@@ -26,10 +26,9 @@ export const BaseLayer = memo(function BaseLayer({ frame, lineGroups }: BaseLaye
 
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      <Rect width={frame.width} height={frame.height} fill={colors.sea} />
-      <Path d={paths.land} fill={colors.land} />
       <Path d={paths.municipalBorders} stroke={BORDER_COLORS[scheme].municipal} />
-      <Path d={paths.galiciaBorder} stroke={BORDER_COLORS[scheme].regional} />
+      <Path d={paths.regionalBorder} stroke={BORDER_COLORS[scheme].regional} strokeWidth={1.5} />
+      <Path d={paths.sea} fill={colors.sea} fillRule="evenodd" />
       <Path d={casingPath} stroke={colors.surface} strokeWidth={CASING_WIDTH} />
       {groups.map(({ key, path, color, isDashed, isMuted }) => (
         <Path

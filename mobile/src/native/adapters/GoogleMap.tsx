@@ -32,6 +32,8 @@ import { GOOGLE_MAP_STYLES } from './googleMap/mapStyles';
 import { RouteLine } from './googleMap/RouteLine';
 import { toLatLng, ViewMarker } from './googleMap/ViewMarker';
 
+/** iOS builds every dash of a line, so dashes stop getting shorter above this zoom. */
+const MAX_DASH_ZOOM = 15;
 const Z_INDEX = { town: 2, symbol: 3, selectedPin: 4, location: 5 };
 
 function toGoogleCamera(center: Coordinate, zoom: number) {
@@ -83,7 +85,8 @@ function GoogleViewport(props: MapProps & { size: Size }) {
       pinIndex.listSymbols(computeWorldRect(camera, size, OVERSCAN_PX), camera.zoom, selectedPin),
     [pinIndex, camera, size, selectedPin],
   );
-  const metersPerPixel = computeMetersPerPixel(unprojectPoint(fitted).lat, Math.round(camera.zoom));
+  const dashZoom = Math.min(MAX_DASH_ZOOM, Math.round(camera.zoom));
+  const metersPerPixel = computeMetersPerPixel(unprojectPoint(fitted).lat, dashZoom);
 
   function handleSymbolPress(symbol: MapSymbol): void {
     if (symbol.kind === 'pin') props.onPressPin?.(symbol.pin.id);

@@ -9,7 +9,7 @@ import { MAX_ZOOM } from './camera';
 
 export const MAX_SYMBOL_COUNT = 90;
 
-const CLUSTER_RADIUS_PX = 52;
+const CLUSTER_RADIUS_PX = 44;
 /** Pins that are still clustered at the highest zoom are spread on a sunflower spiral. */
 const SPIRAL_SPACING_PX = 28;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));

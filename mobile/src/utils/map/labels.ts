@@ -1,9 +1,11 @@
 /** Greedy placement of town dots and names. */
 import {
+  clampValue,
   containsPoint,
   containsRect,
   createSquare,
   expandRect,
+  getRectCenter,
   intersectsRect,
   type Point,
   type Rect,
@@ -20,6 +22,7 @@ export const VILLAGE_STYLE = { radius: 4, fontSize: 11.5 };
 const MIN_VILLAGE_ZOOM = 10;
 const LABEL_GAP_PX = 4;
 const LABEL_SPACING_PX = 3;
+const EDGE_MARGIN_PX = 6;
 const LINE_HEIGHT_RATIO = 1.25;
 /** The sides of a dot on which its name can be, in order of preference. */
 const DIRECTIONS: Point[] = [
@@ -70,20 +73,26 @@ function estimateTextWidth(text: string, fontSize: number): number {
   return emCount * fontSize;
 }
 
-function listCandidates(town: MapTown, anchor: Rect): TownLabel[] {
+function listCandidates(town: MapTown, anchor: Rect, area: Rect): TownLabel[] {
   const { fontSize } = getTownStyle(town);
   const halfWidth = estimateTextWidth(town.name, fontSize) / 2;
   const halfHeight = (fontSize * LINE_HEIGHT_RATIO) / 2;
   const clearance = expandRect(anchor, LABEL_GAP_PX);
   return DIRECTIONS.map((direction) => {
-    const x = locateBeside(clearance.left, clearance.right, direction.x, halfWidth);
     const y = locateBeside(clearance.top, clearance.bottom, direction.y, halfHeight);
-    // A diagonal label clears the anchor vertically, so it can move back towards it.
-    const shiftedX = direction.y === 0 ? x : x - direction.x * 2 * LABEL_GAP_PX;
+    // A label above or below clears the anchor vertically, so it can slide to stay in `area`.
+    const x =
+      direction.y === 0
+        ? locateBeside(clearance.left, clearance.right, direction.x, halfWidth)
+        : clampValue(
+            getRectCenter(anchor).x + direction.x * halfWidth,
+            area.left + halfWidth,
+            area.right - halfWidth,
+          );
     const rect = {
-      left: shiftedX - halfWidth,
+      left: x - halfWidth,
       top: y - halfHeight,
-      right: shiftedX + halfWidth,
+      right: x + halfWidth,
       bottom: y + halfHeight,
     };
     return { rect, direction };
@@ -124,37 +133,31 @@ export function placeTowns(
   for (const { town, point } of entries) {
     if (placedTowns.length === MAX_TOWN_COUNT) break;
     const dot = createSquare(point, getTownStyle(town).radius);
-    if (placedRects.some((rect) => intersectsRect(rect, dot))) continue;
+    if (overlapsAny(dot, placedRects)) continue;
 
-    // The name of a town that is under a pin goes beside that pin.
-    const coveringSymbols = symbols.filter((symbol) => intersectsRect(symbol, dot));
-    const anchor = coveringSymbols.reduce(uniteRects, dot);
+    // The name of a town that is under a pin goes beside that pin, which no other town may use.
+    const anchor = symbols.find((symbol) => containsPoint(symbol, point)) ?? dot;
     const area = containsPoint(frame.viewport, point) ? frame.viewport : frame.bounds;
-    const nearby = [...obstacles, ...placedRects];
     const label = selectCheapest(
-      listCandidates(town, anchor).filter(
+      listCandidates(town, anchor, expandRect(area, -EDGE_MARGIN_PX)).filter(
         ({ rect }) =>
-          containsRect(area, expandRect(rect, LABEL_SPACING_PX)) &&
-          !nearby.some((obstacle) => intersectsRect(obstacle, rect)),
+          containsRect(area, rect) &&
+          !overlapsAny(rect, placedRects) &&
+          !overlapsAny(rect, obstacles),
       ),
       ({ rect }) => lineGrid.countCells(rect),
     );
     if (!label && !town.ringColor) continue;
 
-    placedRects.push(dot);
+    placedRects.push(anchor);
     if (label) placedRects.push(expandRect(label.rect, LABEL_SPACING_PX));
     placedTowns.push({ town, point, label });
   }
   return placedTowns;
 }
 
-function uniteRects(first: Rect, second: Rect): Rect {
-  return {
-    left: Math.min(first.left, second.left),
-    top: Math.min(first.top, second.top),
-    right: Math.max(first.right, second.right),
-    bottom: Math.max(first.bottom, second.bottom),
-  };
+function overlapsAny(rect: Rect, others: Rect[]): boolean {
+  return others.some((other) => intersectsRect(rect, other));
 }
 
 function selectCheapest<Item>(items: Item[], getCost: (item: Item) => number): Item | null {

@@ -9,8 +9,9 @@ import type { Frame } from './frame';
 const BORDER_ZOOM_RANGE = { min: 7.5, max: 14 };
 
 export interface BasePaths {
-  land: string;
-  galiciaBorder: string;
+  /** The frame with the land cut out; fill it with the even-odd rule. */
+  sea: string;
+  regionalBorder: string;
   municipalBorders: string;
 }
 
@@ -36,13 +37,14 @@ function getLineShape({ points }: MapLine): Shape {
   return shape;
 }
 
-export function buildBasePaths({ worldRect, zoom }: Frame): BasePaths {
+export function buildBasePaths({ worldRect, zoom, width, height }: Frame): BasePaths {
   const buildBorderPath = (layer: OutlineLayer) =>
     buildSvgPath(getOutlineShapes(layer).flatMap((shape) => shape.clipAsLine(worldRect, zoom)));
   const hasBorders = zoom <= BORDER_ZOOM_RANGE.max;
+  const landRings = getOutlineShapes('land').map((shape) => shape.clipAsRing(worldRect, zoom));
   return {
-    land: buildSvgPath(getOutlineShapes('land').map((shape) => shape.clipAsRing(worldRect, zoom))),
-    galiciaBorder: hasBorders ? buildBorderPath('galicia') : '',
+    sea: `M0 0H${width}V${height}H0Z${buildSvgPath(landRings)}`,
+    regionalBorder: hasBorders ? buildBorderPath('regionalBorder') : '',
     municipalBorders:
       hasBorders && zoom >= BORDER_ZOOM_RANGE.min ? buildBorderPath('municipalBorders') : '',
   };
