@@ -7,6 +7,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 
+from tests.content.builders import Guide
 from tests.fakes import FakeCache, FakeClock, RecordingTaskQueue
 from vieiro.app import create_app
 from vieiro.database import Database, create_database_engine
@@ -96,6 +97,12 @@ def app(settings, services):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def guide(tmp_path, database, clock):
+    """A small catalog that a test can change, load and publish."""
+    return Guide(tmp_path / "catalog", database, clock)
 
 
 @pytest.fixture

@@ -9,6 +9,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from vieiro.content.package_cache import PackageCache
 from vieiro.error_handlers import ContentTooLargeMiddleware, register_error_handlers
 from vieiro.errors import ErrorResponse
 from vieiro.routers import ROUTERS
@@ -51,6 +52,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.transaction_semaphore = anyio.Semaphore(services.database.max_concurrent_requests)
+    app.state.package_cache = PackageCache(services.database, app.state.transaction_semaphore)
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_SIZE_BYTES)
     app.add_middleware(ContentTooLargeMiddleware)

@@ -6,6 +6,7 @@ import typer
 
 from vieiro.app import create_api
 from vieiro.console import begin_command_transaction
+from vieiro.content import cli as content_cli
 from vieiro.migrations import upgrade_database
 
 app = typer.Typer(
@@ -14,6 +15,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_show_locals=False,
 )
+app.add_typer(content_cli.app)
 
 
 @app.command("migrate")

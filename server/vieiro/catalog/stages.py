@@ -82,5 +82,9 @@ def get_duration(entry: StageEntry) -> tuple[int | None, FigureSource | None]:
         return None, None
     length_km = entry.official.km or entry.track_km
     ascent_m = entry.measured.ascent_m if entry.measured else 0
+    return estimate_duration_min(length_km, ascent_m), "estimated"
+
+
+def estimate_duration_min(length_km: float, ascent_m: int) -> int:
     duration_min = 60 * (length_km / WALKING_SPEED_KMH + ascent_m / ASCENT_RATE_M_PER_HOUR)
-    return round(duration_min / DURATION_STEP_MIN) * DURATION_STEP_MIN, "estimated"
+    return round(duration_min / DURATION_STEP_MIN) * DURATION_STEP_MIN

@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from vieiro.content.schemas import Event
+from vieiro.dependencies import ServicesDependency, SessionDependency
+from vieiro.events.schemas import UtcTimestamp
+from vieiro.events.service import list_changed_events, list_upcoming_events
+
+router = APIRouter(tags=["events"])
+
+
+@router.get("/events", response_model_exclude_none=True)
+def list_events(
+    session: SessionDependency,
+    services: ServicesDependency,
+    since: Annotated[
+        UtcTimestamp | None,
+        Query(description="The package's publishedAt, or the latest updatedAt received."),
+    ] = None,
+) -> list[Event]:
+    """The events changed at or after `since`, or without it all that have not ended.
+
+    Both lists are sorted by start and include cancelled events, which the client removes.
+    """
+    if since is None:
+        rows = list_upcoming_events(session, services.clock.now())
+    else:
+        rows = list_changed_events(session, since)
+    return [Event.model_validate(row) for row in rows]
