@@ -2,14 +2,17 @@
 
 import datetime as dt
 from itertools import pairwise
-from typing import Annotated, Literal, Self, get_args
+from typing import Annotated, Any, Literal, Self, get_args
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validator
 
 from vieiro.content import vocabulary
 from vieiro.content.schemas import MonthDay, Season
 from vieiro.geo.region import REGION_BOUNDS
+from vieiro.resources.opening_hours import parse_opening_hours
 from vieiro.schemas import Language, LocalizedText
+
+COMMON_YEAR = 2027
 
 
 def require_all_languages(text: LocalizedText) -> LocalizedText:
@@ -19,6 +22,20 @@ def require_all_languages(text: LocalizedText) -> LocalizedText:
     return text
 
 
+def require_yearly_date(month_day: str) -> str:
+    dt.date.fromisoformat(f"{COMMON_YEAR}-{month_day}")
+    return month_day
+
+
+def require_parsable_hours(text: str) -> str:
+    if parse_opening_hours(text) is None:
+        raise ValueError(f"{text!r} is not supported OpenStreetMap opening_hours syntax")
+    return text
+
+
+OpeningHours = Annotated[str, AfterValidator(require_parsable_hours)]
+YearlyDate = Annotated[MonthDay, AfterValidator(require_yearly_date)]
+Weekday = Literal["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 TranslatedText = Annotated[LocalizedText, AfterValidator(require_all_languages)]
 Identifier = Annotated[str, Field(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$")]
 Name = Annotated[str, Field(min_length=1)]
@@ -155,7 +172,7 @@ class ResourceEntry(Entry):
     address: str = ""
     phones: list[Phone] = []
     website: str | None = Field(default=None, pattern=r"^https?://\S+$")
-    opening_hours: str | None = None
+    opening_hours: OpeningHours | None = None
     season: Season | None = None
     facilities: list[vocabulary.Facility] = []
     rules: list[vocabulary.HostelRule] | None = None
@@ -166,16 +183,19 @@ class ResourceEntry(Entry):
     approximate_position: bool | None = None
 
 
-Weekday = Literal["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
+class ResourceFile(Entry):
+    defaults: dict[str, Any] = Field(default={}, description="Fields of every entry in the file.")
+    resources: list[dict[str, Any]]
 
 
 class RecurrenceRule(Entry):
     """The first day is `date` or Easter Sunday, moved to `weekday` and then by `offset_days`."""
 
-    date: MonthDay | Literal["easter"]
+    date: YearlyDate | Literal["easter"]
     weekday: Weekday | None = Field(default=None, description="The first one on or after date.")
     offset_days: int = 0
     duration_days: int = Field(default=1, ge=1, le=366)
+    end_date: YearlyDate | None = Field(default=None, description="Replaces duration_days.")
     holy_years_only: bool = False
 
 

@@ -27,12 +27,12 @@ def load_yaml(path: Path) -> object:
         raise CatalogError(path, "", str(error)) from error
 
 
-def validate_document(path: Path, document: object, schema: type[T]) -> T:
+def validate_document(path: Path, document: object, schema: type[T], field_prefix: str = "") -> T:
     try:
         return TypeAdapter(schema).validate_python(document)
     except ValidationError as error:
         first_error = error.errors()[0]
-        field = ".".join(str(part) for part in first_error["loc"])
+        field = field_prefix + ".".join(str(part) for part in first_error["loc"])
         raise CatalogError(path, field, first_error["msg"]) from error
 
 
