@@ -1,0 +1,63 @@
+import { expect, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
+
+const MORGADE = { lat: 42.7822, lng: -7.5213 };
+
+test('first run', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ isFirstRun: true });
+  await expect(page.getByText('Choose your language')).toBeVisible();
+  await captureScreen('language-picker');
+
+  // The request is never answered, so the download stays in progress.
+  await page.route(`${API_URL}/content/package*`, () => {});
+  await phone.updateSettings({ lang: 'en' });
+  await expect(page.getByRole('progressbar', { name: 'Download progress' })).toBeVisible();
+  await captureScreen('download');
+
+  await phone.setNetwork('offline');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen('download-offline');
+
+  await page.getByRole('button', { name: 'Skip, use online' }).click();
+  await expect(page.getByText('There is no connection')).toBeVisible();
+  await captureScreen('routes-without-content');
+});
+
+test('routes and stages', async ({ page, openApp, captureScreen }) => {
+  await openApp({ isOffline: true, position: MORGADE });
+  const frenchWay = page.getByRole('button', { name: /^French Way/ });
+  await expect(frenchWay).toBeVisible();
+  await captureScreen('routes');
+
+  await frenchWay.click();
+  const stage = page.getByRole('button', { name: /Sarria to Portomarín/ });
+  await expect(stage).toBeVisible();
+  await captureScreen('route');
+
+  await stage.click();
+  await expect(page.getByRole('heading', { name: 'Sarria to Portomarín' }).first()).toBeVisible();
+  await captureScreen('stage');
+
+  await page.getByRole('button', { name: 'Open the map full screen' }).click();
+  await page.getByRole('button', { name: 'Show my position' }).click();
+  await expect(page.getByTestId('position-dot').last()).toBeVisible();
+  await captureScreen('full-screen-map');
+});
+
+test('preferences and content update', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp();
+  await phone.openTab('More');
+  await captureScreen('more');
+
+  for (const [rowTitle, screenName] of [
+    ['Language', 'language'],
+    ['Appearance', 'appearance'],
+    ['Distances', 'distances'],
+    ['Content update', 'content-update'],
+  ]) {
+    await page.getByRole('button', { name: rowTitle }).click();
+    await expect(page.getByRole('heading', { name: rowTitle })).toBeVisible();
+    await captureScreen(screenName);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+});
