@@ -1,6 +1,7 @@
 """Great-circle distances and a local planar projection."""
 
 import numpy as np
+import shapely
 from numpy.typing import ArrayLike, NDArray
 
 FloatArray = NDArray[np.float64]
@@ -25,7 +26,12 @@ def project_to_plane(coordinates: ArrayLike) -> FloatArray:
     """Convert (lat, lng) pairs to sinusoidal (x, y) metres. Galicia is distorted by under 1%."""
     lat, lng = np.asarray(coordinates, dtype=np.float64).reshape(-1, 2).T
     x = np.radians(lng - _CENTRAL_MERIDIAN) * np.cos(np.radians(lat))
-    return np.column_stack([x, np.radians(lat)]) * EARTH_RADIUS_M
+    return np.column_stack([x * EARTH_RADIUS_M, np.radians(lat) * EARTH_RADIUS_M])
+
+
+def build_planar_points(coordinates: ArrayLike) -> NDArray[np.object_]:
+    """Return a Shapely point, in metres, for each (lat, lng) pair."""
+    return np.asarray(shapely.points(project_to_plane(coordinates)))
 
 
 def project_to_degrees(points: ArrayLike) -> FloatArray:

@@ -7,7 +7,7 @@ import numpy as np
 import shapely
 from numpy.typing import ArrayLike
 
-from vieiro.geo.distance import FloatArray, haversine_m, project_to_plane
+from vieiro.geo.distance import FloatArray, build_planar_points, haversine_m, project_to_plane
 from vieiro.geo.track import Track, interpolate_points
 
 # The planar prefilter is wider than the haversine limit by more than the projection's error.
@@ -24,7 +24,7 @@ def project_onto_track(track: Track, coordinates: ArrayLike) -> tuple[FloatArray
     """Return, for each (lat, lng), the distance along `track` and the distance from it."""
     vertices = project_to_plane(track.coordinates)
     planar_distances = np.concatenate([[0], np.cumsum(np.hypot(*np.diff(vertices, axis=0).T))])
-    points = shapely.points(project_to_plane(coordinates))
+    points = build_planar_points(coordinates)
     planar_marks = shapely.line_locate_point(shapely.LineString(vertices), points)
     distances_along_m = np.interp(planar_marks, planar_distances, track.distances_m)
     nearest_coordinates = interpolate_points(track, distances_along_m)[:, :2]
@@ -40,7 +40,7 @@ class TrackIndex:
     ) -> list[list[TrackProjection]]:
         """Return, for each (lat, lng), its projection onto every track within `max_distance_m`."""
         positions = np.asarray(coordinates, dtype=np.float64).reshape(-1, 2)
-        tree = shapely.STRtree(shapely.points(project_to_plane(positions)))
+        tree = shapely.STRtree(build_planar_points(positions))
         projections: list[list[TrackProjection]] = [[] for _ in positions]
         for track_id, track in self._tracks.items():
             line = shapely.LineString(project_to_plane(track.coordinates))

@@ -35,7 +35,7 @@ def list_package_municipalities(session: Session, stages: Sequence[Stage]) -> li
 def _encode_rings(boundary: shapely.Geometry) -> list[str]:
     polygons = shapely.get_parts(shapely.simplify(boundary, SIMPLIFICATION_TOLERANCE_DEG))
     return [
-        polyline.encode(shapely.get_coordinates(ring).tolist(), geojson=True)
+        polyline.encode([(lat, lng) for lng, lat in ring.coords])
         for ring in shapely.get_rings(polygons)
         if shapely.Polygon(ring).area > SIMPLIFICATION_TOLERANCE_DEG**2
     ]

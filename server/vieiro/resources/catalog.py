@@ -6,9 +6,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from vieiro.catalog.schemas import Catalog, CatalogResource
+from vieiro.content.locking import lock_content
 from vieiro.resources.models import MunicipalityRow, SettlementRow
 from vieiro.resources.rebuilding import rebuild_resources
-from vieiro.resources.records import lock_resources, retire_records, store_records, store_source
+from vieiro.resources.records import retire_records, store_records, store_source
 from vieiro.resources.schemas import Dataset, Record, ResourceFields
 
 CATALOG_DATASET = Dataset("catalog", "curated")
@@ -16,7 +17,7 @@ CATALOG_DATASET = Dataset("catalog", "curated")
 
 def load_catalog_resources(session: Session, catalog: Catalog) -> None:
     """Store the catalog's sources, municipalities, villages and resources. Imports are kept."""
-    lock_resources(session)
+    lock_content(session)
     for source in catalog.sources:
         store_source(session, source)
     for municipality in catalog.municipalities:

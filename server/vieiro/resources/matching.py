@@ -72,7 +72,6 @@ def _is_double_entry(candidates: list[Candidate], pair: SimilarPair) -> bool:
     return (
         pair.has_equal_names
         and pair.distance_m <= DOUBLE_ENTRY_RADIUS_M
-        and first.source_ids == second.source_ids
         and RESOURCE_TYPES[first.fields.category] == RESOURCE_TYPES[second.fields.category]
         and first.fields.official == second.fields.official
     )

@@ -10,8 +10,8 @@ from vieiro.resources.text import Speller
 MAX_PHONE_COUNT = 3
 
 # Registers know the facts; mappers know the door and the name on the sign.
-_FACT_PRIORITY: list[Authority] = ["curated", "register", "survey"]
-_SIGHT_PRIORITY: list[Authority] = ["curated", "survey", "register"]
+_FACT_PRIORITY: list[Authority] = ["curated", "register", "secondary", "survey"]
+_SIGHT_PRIORITY: list[Authority] = ["curated", "survey", "register", "secondary"]
 
 # The fields of a tuple come from one record: the first that states the tuple's first field.
 _FACT_FIELDS = [

@@ -22,7 +22,7 @@ Clusters = Mapping[str, list[Candidate]]
 def rebuild_resources(session: Session) -> Clusters:
     """Match and merge every record, write what changed, and return the records by resource id.
 
-    The caller holds `lock_resources`.
+    The caller holds `lock_content`.
     """
     candidates = _load_candidates(session)
     links = {row.external_id: row.linked_external_id for row in session.query(IdentifierLinkRow)}
@@ -58,10 +58,12 @@ def refresh_query_columns(row: ResourceRow) -> None:
 
 def _load_candidates(session: Session) -> list[Candidate]:
     columns = [getattr(RecordRow, name) for name in Candidate.__dataclass_fields__]
-    candidates = [
-        Candidate(**row._asdict() | {"fields": ResourceFields.model_validate(row.fields)})
-        for row in session.execute(select(*columns).where(~RecordRow.is_retired))
-    ]
+    query = select(*columns).where(~RecordRow.is_retired).execution_options(yield_per=5000)
+    candidates = []
+    for row in session.execute(query):
+        values = row._asdict()
+        values["fields"] = ResourceFields.model_validate(row.fields)
+        candidates.append(Candidate(**values))
     return sorted(candidates, key=lambda candidate: (candidate.dataset_id, candidate.key))
 
 

@@ -3,14 +3,12 @@
 from collections.abc import Collection, Iterable
 from typing import Any, NamedTuple
 
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import insert, select, update
 from sqlalchemy.orm import Session
 
 from vieiro.content.schemas import Source
 from vieiro.resources.models import RecordRow, SourceRow
 from vieiro.resources.schemas import Dataset, Record
-
-_ADVISORY_LOCK_KEY = 0x7265736F
 
 
 class RecordChanges(NamedTuple):
@@ -18,12 +16,6 @@ class RecordChanges(NamedTuple):
     updated_keys: set[str]
     # Active records of the dataset that were not among the stored ones.
     absent_keys: set[str]
-
-
-def lock_resources(session: Session) -> None:
-    """Serialise imports and corrections until the transaction ends. SQLite has one writer."""
-    if session.get_bind().dialect.name == "postgresql":
-        session.execute(select(func.pg_advisory_xact_lock(_ADVISORY_LOCK_KEY)))
 
 
 def store_source(session: Session, source: Source) -> None:

@@ -10,8 +10,9 @@ from vieiro.content import vocabulary
 from vieiro.content.schemas import ScheduleRule, Season
 from vieiro.schemas import ApiModel, Latitude, LocalizedText, Longitude
 
-# Who wrote a record: the catalog or an editor, a publisher's register, or mappers on the ground.
-Authority = Literal["curated", "register", "survey"]
+# Who wrote a record: the catalog or an editor, an official register, a third party's copy of a
+# register, or mappers on the ground.
+Authority = Literal["curated", "register", "secondary", "survey"]
 
 
 class ResourceFields(ApiModel):

@@ -7,7 +7,7 @@ import numpy as np
 import shapely
 from rapidfuzz import fuzz, process
 
-from vieiro.geo.distance import project_to_plane
+from vieiro.geo.distance import build_planar_points
 from vieiro.resources.candidates import Candidate, build_match_name
 
 MIN_NAME_SCORE = 86
@@ -49,8 +49,8 @@ def find_similar_pairs(group: str, candidates: Sequence[Candidate]) -> Iterator[
     """Yield pairs of indexes into `candidates`, which all belong to match group `group`."""
     radii = _RADII_BY_GROUP.get(group, MatchRadii())
     fields = [candidate.fields for candidate in candidates]
-    positions = project_to_plane([(item.lat, item.lng) for item in fields])
-    points = shapely.points(positions)
+    points = build_planar_points([(item.lat, item.lng) for item in fields])
+    positions = shapely.get_coordinates(points)
     tree = shapely.STRtree(points)
     names = np.array([build_match_name(item.signposted_name) for item in fields], dtype=object)
     phones = np.array([item.phones[0] if item.phones else "" for item in fields], dtype=object)

@@ -46,8 +46,8 @@ class Speller:
         )
 
     def respell_text(self, text: str) -> str:
-        """Return upper-case `text` in title case with accents; other text is kept."""
-        if not text.isupper() and not text.replace("º", "").replace("ª", "").isupper():
+        """Return single-case `text` in title case with accents; mixed-case text is kept."""
+        if not (text.islower() or re.sub("[ºª]", "", text).isupper()):
             return text
         return _WORD_PATTERN.sub(self._respell_word, text)
 

@@ -7,7 +7,7 @@ import shapely
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from vieiro.geo.distance import FloatArray, project_to_plane
+from vieiro.geo.distance import FloatArray, build_planar_points
 from vieiro.resources.models import MunicipalityRow, SettlementRow
 
 CATALOG_VILLAGE_RADIUS_M = 1000
@@ -19,7 +19,7 @@ class TownLocator:
         self._municipalities = session.scalars(select(MunicipalityRow).order_by("id")).all()
         self._settlements = session.scalars(select(SettlementRow).order_by("lat", "lng")).all()
         self._boundary_tree = shapely.STRtree(
-            [row.boundary and shapely.from_wkb(row.boundary) for row in self._municipalities]
+            shapely.from_wkb(np.array([row.boundary for row in self._municipalities], dtype=object))
         )
 
     def list_place_names(self) -> list[str]:
@@ -47,8 +47,8 @@ def _find_nearest_names(
 ) -> list[str | None]:
     names: list[str | None] = [None] * len(coordinates)
     settlement_coordinates = np.array([(row.lat, row.lng) for row in settlements])
-    tree = shapely.STRtree(shapely.points(project_to_plane(settlement_coordinates)))
-    points = shapely.points(project_to_plane(coordinates))
+    tree = shapely.STRtree(build_planar_points(settlement_coordinates))
+    points = build_planar_points(coordinates)
     for position_index, index in tree.query_nearest(points, radius_m, all_matches=False).T:
         names[position_index] = settlements[index].name
     return names

@@ -21,6 +21,14 @@ _POINT_DTYPE = "<f8"
 _CNIG_ID_PATTERN = re.compile(r"([a-z]{2})(\d\d[a-z])[_-](\d\d[a-z])", re.IGNORECASE)
 
 
+class TrackMismatchError(InvalidInputError):
+    """A track's line does not agree with the catalog's slices of it."""
+
+    def __init__(self, track_ids: list[str], problem: str) -> None:
+        super().__init__(f"track {track_ids[0]}: coordinates: {problem}")
+        self.track_ids = track_ids
+
+
 def get_track_id(file_stem: str) -> str:
     """Return the CNIG id that starts `file_stem`, such as ES01c_26a, or else the whole stem."""
     match = _CNIG_ID_PATTERN.match(file_stem)
@@ -41,7 +49,7 @@ def encode_points(track: Track) -> bytes:
 def build_stage_track(tracks: Mapping[str, Track], slices: Sequence[TrackSlice]) -> Track | None:
     """Return the stage's line, or None unless the track of every slice is in `tracks`.
 
-    Raises InvalidInputError when a slice does not fit its track or does not meet the next slice.
+    Raises TrackMismatchError when a slice does not fit its track or does not meet the next slice.
     """
     if not slices or any(item.track_id not in tracks for item in slices):
         return None
@@ -49,18 +57,20 @@ def build_stage_track(tracks: Mapping[str, Track], slices: Sequence[TrackSlice])
     for index in range(1, len(parts)):
         gap_m = haversine_m(parts[index - 1].coordinates[-1], parts[index].coordinates[0])
         if gap_m > MAX_JOIN_GAP_M:
-            raise InvalidInputError(
-                f"track {slices[index].track_id}: coordinates: the catalog's slice starts "
-                f"{gap_m:.0f} m from the end of its slice of {slices[index - 1].track_id}"
+            track_ids = [slices[index].track_id, slices[index - 1].track_id]
+            raise TrackMismatchError(
+                track_ids,
+                f"the catalog's slice starts {gap_m:.0f} m from its slice of {track_ids[1]}",
             )
     return join_tracks(parts)
 
 
 def _cut_slice(track: Track, track_slice: TrackSlice) -> Track:
     if track_slice.to_km * 1000 > track.length_m + MAX_SLICE_OVERRUN_M:
-        raise InvalidInputError(
-            f"track {track_slice.track_id}: coordinates: the line is {track.length_m / 1000:.2f} "
-            f"km long, but the catalog uses it up to km {track_slice.to_km}"
+        raise TrackMismatchError(
+            [track_slice.track_id],
+            f"the line is {track.length_m / 1000:.2f} km long, "
+            f"but the catalog uses it up to km {track_slice.to_km}",
         )
     oriented_track = reverse_track(track) if track_slice.reversed else track
     return slice_track(oriented_track, track_slice.from_km * 1000, track_slice.to_km * 1000)
