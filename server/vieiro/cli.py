@@ -7,6 +7,7 @@ import typer
 from vieiro.app import create_api
 from vieiro.console import begin_command_transaction
 from vieiro.content import cli as content_cli
+from vieiro.importers import cli as import_cli
 from vieiro.migrations import upgrade_database
 
 app = typer.Typer(
@@ -16,6 +17,7 @@ app = typer.Typer(
     pretty_exceptions_show_locals=False,
 )
 app.add_typer(content_cli.app)
+app.add_typer(import_cli.app)
 
 
 @app.command("migrate")

@@ -85,7 +85,7 @@ def _read_row(
             raise RowError(row.problem)
         key = file_format.get_key(row)
         item = file_format.convert_row(row)
-        if item is not None and key in locations_by_key:
+        if isinstance(item, Place) and key in locations_by_key:
             raise RowError(f"the row has the same identifier as {locations_by_key[key]}")
     except (RowError, ValidationError) as error:
         reason = _describe_error(error)
@@ -96,7 +96,7 @@ def _read_row(
             content.rejected_keys.add(key)
         return
 
-    if item is None:
+    if item is None or key in locations_by_key:
         content.report.ignored_count += 1
         return
     locations_by_key[key] = row.location

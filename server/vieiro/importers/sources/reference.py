@@ -53,7 +53,7 @@ SETTLEMENT_FORMAT = Format(
     publisher=publishers.OPENSTREETMAP,
     required_columns=("name", "kind", "track_id", "latitude", "longitude"),
     column_aliases={"lat": "latitude", "lon": "longitude"},
-    get_key=lambda row: row.location,
+    get_key=lambda row: f"{row.get_text('name')} {row.get_position()}",
     convert_row=_convert_settlement_row,
 )
 HOSTEL_LINK_FORMAT = Format(

@@ -13,8 +13,8 @@ from vieiro.geo.distance import haversine_m
 from vieiro.geo.track import Track, join_tracks, reverse_track, slice_track
 from vieiro.importers.tracks.models import SourceTrackRow
 
-# A slice may end this far beyond its track, since the catalog rounds its km marks.
-MAX_SLICE_OVERRUN_M = 50
+# Publishers measure on the ellipsoid, which differs from haversine by up to 0.3%.
+SLICE_LENGTH_TOLERANCE = 0.01
 MAX_JOIN_GAP_M = 500
 
 _POINT_DTYPE = "<f8"
@@ -66,7 +66,7 @@ def build_stage_track(tracks: Mapping[str, Track], slices: Sequence[TrackSlice])
 
 
 def _cut_slice(track: Track, track_slice: TrackSlice) -> Track:
-    if track_slice.to_km * 1000 > track.length_m + MAX_SLICE_OVERRUN_M:
+    if track_slice.to_km * 1000 > track.length_m * (1 + SLICE_LENGTH_TOLERANCE):
         raise TrackMismatchError(
             [track_slice.track_id],
             f"the line is {track.length_m / 1000:.2f} km long, "
