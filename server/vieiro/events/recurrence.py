@@ -16,7 +16,7 @@ def expand_rule(rule: RecurrenceRule, year: int) -> tuple[dt.date, dt.date] | No
         first_day = easter(year)
     else:
         month, day = map(int, rule.date.split("-"))
-        first_day = dt.date(year, 1, 1) + relativedelta(month=month, day=day)
+        first_day = dt.date(year, month, day)
     if rule.weekday:
         first_day += relativedelta(weekday=get_args(Weekday).index(rule.weekday))
     first_day += dt.timedelta(days=rule.offset_days)
