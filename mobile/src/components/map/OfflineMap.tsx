@@ -1,4 +1,3 @@
-import { projectCoordinate } from '@vieiro/common/geo/mercator';
 import type { Size } from '@vieiro/common/geo/plane';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { useViewSize } from '../../hooks/useViewSize';
 import type { MapProps } from '../../native/mapProps';
 import { useTheme } from '../../styles/theme';
 import { NO_INSETS, OVERSCAN_PX } from '../../utils/map/camera';
-import type { ClusterSymbol } from '../../utils/map/clusters';
+import { computeExpandedCamera, type ClusterSymbol } from '../../utils/map/clusters';
 import { createFrame, projectOntoFrame } from '../../utils/map/frame';
 import { buildLineGroups } from '../../utils/map/paths';
 import { placeSymbols, placeTownsInScene } from '../../utils/map/scene';
@@ -58,9 +57,8 @@ function MapViewport(props: MapProps & { size: Size }) {
     [towns, frame, lineGroups, symbols, insets, position],
   );
   const expandCluster = useCallback(
-    (cluster: ClusterSymbol) =>
-      controller.animateTo({ ...projectCoordinate(cluster), zoom: cluster.expansionZoom }),
-    [controller],
+    (cluster: ClusterSymbol) => controller.animateTo(computeExpandedCamera(cluster, camera.zoom)),
+    [controller, camera.zoom],
   );
 
   const { translateX, translateY, scale } = controller;

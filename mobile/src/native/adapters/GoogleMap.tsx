@@ -1,4 +1,3 @@
-import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import {
   computeMetersPerPixel,
   projectCoordinate,
@@ -26,7 +25,7 @@ import {
   OVERSCAN_PX,
   type Camera,
 } from '../../utils/map/camera';
-import type { MapSymbol } from '../../utils/map/clusters';
+import { computeExpandedCamera, type MapSymbol } from '../../utils/map/clusters';
 import type { MapProps } from '../mapProps';
 import { GOOGLE_MAP_STYLES } from './googleMap/mapStyles';
 import { RouteLine } from './googleMap/RouteLine';
@@ -36,8 +35,8 @@ import { toLatLng, ViewMarker } from './googleMap/ViewMarker';
 const MAX_DASH_ZOOM = 15;
 const Z_INDEX = { town: 2, symbol: 3, selectedPin: 4, location: 5 };
 
-function toGoogleCamera(center: Coordinate, zoom: number) {
-  return { center: toLatLng(center), zoom, heading: 0, pitch: 0 };
+function toGoogleCamera(camera: Camera) {
+  return { center: toLatLng(unprojectPoint(camera)), zoom: camera.zoom, heading: 0, pitch: 0 };
 }
 
 function convertRegionToCamera(
@@ -72,7 +71,7 @@ function GoogleViewport(props: MapProps & { size: Size }) {
     () => fitCamera(focusPoints, { width: size.width, height: uncoveredHeight }, NO_INSETS),
     [focusPoints, size.width, uncoveredHeight],
   );
-  const fittedGoogleCamera = toGoogleCamera(unprojectPoint(fitted), fitted.zoom);
+  const fittedGoogleCamera = toGoogleCamera(fitted);
   const moveToFocus = useEffectEvent(() => mapRef.current?.setCamera(fittedGoogleCamera));
   useEffect(() => {
     if (isReady) moveToFocus();
@@ -91,7 +90,7 @@ function GoogleViewport(props: MapProps & { size: Size }) {
   function handleSymbolPress(symbol: MapSymbol): void {
     if (symbol.kind === 'pin') props.onPressPin?.(symbol.pin.id);
     else if (isInteractive)
-      mapRef.current?.animateCamera(toGoogleCamera(symbol, symbol.expansionZoom));
+      mapRef.current?.animateCamera(toGoogleCamera(computeExpandedCamera(symbol, camera.zoom)));
   }
 
   return (

@@ -1,15 +1,28 @@
 /** Pin clustering for both maps. */
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { projectCoordinate, unprojectPoint, WORLD_SIZE } from '@vieiro/common/geo/mercator';
-import { getRectCenter, type Point, type Rect } from '@vieiro/common/geo/plane';
+import {
+  clampValue,
+  computeBounds,
+  containsPoint,
+  containsRect,
+  expandRect,
+  getRectCenter,
+  type Point,
+  type Rect,
+} from '@vieiro/common/geo/plane';
 import Supercluster from 'supercluster';
 
 import type { MapPin } from '../../native/mapProps';
-import { MAX_ZOOM } from './camera';
+import { MAX_ZOOM, type Camera } from './camera';
 
 export const MAX_SYMBOL_COUNT = 90;
 
 const CLUSTER_RADIUS_PX = 44;
+/** A level is indexed this far beyond the requested area, so that a pan can reuse it. */
+const INDEX_MARGIN_PX = 600;
+/** The size that a cluster's pins span after it is pressed. */
+const EXPANDED_SPAN_PX = 220;
 /** Pins that are still clustered at the highest zoom are spread on a sunflower spiral. */
 const SPIRAL_SPACING_PX = 28;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
@@ -24,31 +37,26 @@ export interface ClusterSymbol extends Coordinate {
   kind: 'cluster';
   key: string;
   pinCount: number;
-  /** The lowest zoom at which the cluster splits. */
-  expansionZoom: number;
+  listPins: () => MapPin[];
 }
 
 export type MapSymbol = PinSymbol | ClusterSymbol;
 
-export function createPinSymbol(pin: MapPin, { lat, lng }: Coordinate = pin): PinSymbol {
-  return { kind: 'pin', key: `pin-${pin.id}`, pin, lat, lng };
+interface LevelIndex {
+  worldRect: Rect;
+  clusters: Supercluster<{ pin: MapPin }>;
 }
 
+/**
+ * Clusters one zoom level at a time, near the requested area. Without a JIT, clustering every
+ * level of 8,000 pins in advance takes most of a second.
+ */
 export class PinIndex {
-  private readonly index = new Supercluster<{ pinIndex: number }>({
-    extent: WORLD_SIZE,
-    radius: CLUSTER_RADIUS_PX,
-    maxZoom: MAX_ZOOM,
-  });
+  private readonly points: Point[];
+  private readonly indexesByLevel = new Map<number, LevelIndex>();
 
   constructor(private readonly pins: MapPin[]) {
-    this.index.load(
-      pins.map(({ lat, lng }, pinIndex) => ({
-        type: 'Feature',
-        geometry: { type: 'Point', coordinates: [lng, lat] },
-        properties: { pinIndex },
-      })),
-    );
+    this.points = pins.map(projectCoordinate);
   }
 
   /**
@@ -58,67 +66,84 @@ export class PinIndex {
   listSymbols(worldRect: Rect, zoom: number, selectedPin?: MapPin): MapSymbol[] {
     const level = Math.round(zoom);
     const symbols =
-      level >= MAX_ZOOM ? this.listSpreadPins(worldRect) : this.listClusters(worldRect, level);
+      level >= MAX_ZOOM
+        ? selectNearest(this.querySymbols(worldRect, MAX_ZOOM).flatMap(spreadPins), worldRect)
+        : this.queryWithinLimit(worldRect, level);
     if (!selectedPin) return symbols;
     const fallback = createPinSymbol(selectedPin);
     const selected = symbols.find(({ key }) => key === fallback.key) ?? fallback;
     return [...symbols.filter((symbol) => symbol !== selected), selected];
   }
 
-  private queryFeatures({ left, top, right, bottom }: Rect, level: number) {
-    const southWest = unprojectPoint({ x: left, y: bottom });
-    const northEast = unprojectPoint({ x: right, y: top });
-    return this.index.getClusters(
-      [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
-      level,
+  private queryWithinLimit(worldRect: Rect, level: number): MapSymbol[] {
+    const symbols = this.querySymbols(worldRect, level);
+    return symbols.length > MAX_SYMBOL_COUNT
+      ? this.queryWithinLimit(worldRect, level - 1)
+      : symbols;
+  }
+
+  private querySymbols(worldRect: Rect, level: number): MapSymbol[] {
+    const { clusters } = this.getLevelIndex(worldRect, level);
+    const southWest = unprojectPoint({ x: worldRect.left, y: worldRect.bottom });
+    const northEast = unprojectPoint({ x: worldRect.right, y: worldRect.top });
+    return clusters
+      .getClusters([southWest.lng, southWest.lat, northEast.lng, northEast.lat], level)
+      .map(({ geometry, properties }) => {
+        if (!('cluster_id' in properties)) return createPinSymbol(properties.pin);
+        const clusterId = properties.cluster_id;
+        return {
+          kind: 'cluster',
+          key: `cluster-${clusterId}`,
+          lat: geometry.coordinates[1]!,
+          lng: geometry.coordinates[0]!,
+          pinCount: properties.point_count,
+          listPins: () =>
+            clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.pin),
+        };
+      });
+  }
+
+  private getLevelIndex(requestedRect: Rect, level: number): LevelIndex {
+    const cached = this.indexesByLevel.get(level);
+    if (cached && containsRect(cached.worldRect, requestedRect)) return cached;
+
+    const worldRect = expandRect(requestedRect, INDEX_MARGIN_PX / 2 ** level);
+    const clusters = new Supercluster<{ pin: MapPin }>({
+      extent: WORLD_SIZE,
+      radius: CLUSTER_RADIUS_PX,
+      minZoom: level,
+      maxZoom: level,
+    }).load(
+      this.pins
+        .filter((_, index) => containsPoint(worldRect, this.points[index]!))
+        .map((pin) => ({
+          type: 'Feature',
+          geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
+          properties: { pin },
+        })),
     );
-  }
-
-  private listClusters(worldRect: Rect, level: number): MapSymbol[] {
-    const features = this.queryFeatures(worldRect, level);
-    if (features.length > MAX_SYMBOL_COUNT) return this.listClusters(worldRect, level - 1);
-    return features.map(({ geometry, properties }) => {
-      if (!('cluster_id' in properties)) return createPinSymbol(this.pins[properties.pinIndex]!);
-      return {
-        kind: 'cluster',
-        key: `cluster-${properties.cluster_id}`,
-        ...toCoordinate(geometry.coordinates),
-        pinCount: properties.point_count,
-        expansionZoom: Math.min(
-          MAX_ZOOM,
-          this.index.getClusterExpansionZoom(properties.cluster_id),
-        ),
-      };
-    });
-  }
-
-  private listSpreadPins(worldRect: Rect): PinSymbol[] {
-    const symbols = this.queryFeatures(worldRect, MAX_ZOOM).flatMap(({ geometry, properties }) => {
-      if (!('cluster_id' in properties)) return createPinSymbol(this.pins[properties.pinIndex]!);
-      const center = projectCoordinate(toCoordinate(geometry.coordinates));
-      return this.index
-        .getLeaves(properties.cluster_id, Infinity)
-        .map((leaf, index) =>
-          createPinSymbol(this.pins[leaf.properties.pinIndex]!, locateOnSpiral(center, index)),
-        );
-    });
-    return selectNearest(symbols, getRectCenter(worldRect));
+    this.indexesByLevel.set(level, { worldRect, clusters });
+    return { worldRect, clusters };
   }
 }
 
-function toCoordinate([lng, lat]: number[]): Coordinate {
-  return { lat: lat!, lng: lng! };
+function createPinSymbol(pin: MapPin, { lat, lng }: Coordinate = pin): PinSymbol {
+  return { kind: 'pin', key: `pin-${pin.id}`, pin, lat, lng };
 }
 
-function locateOnSpiral(center: Point, index: number): Coordinate {
-  const radius = (SPIRAL_SPACING_PX * Math.sqrt(index + 0.5)) / 2 ** MAX_ZOOM;
-  return unprojectPoint({
-    x: center.x + radius * Math.cos(index * GOLDEN_ANGLE),
-    y: center.y + radius * Math.sin(index * GOLDEN_ANGLE),
+function spreadPins(symbol: MapSymbol): PinSymbol[] {
+  if (symbol.kind === 'pin') return [symbol];
+  const center = projectCoordinate(symbol);
+  return symbol.listPins().map((pin, index) => {
+    const radius = (SPIRAL_SPACING_PX * Math.sqrt(index + 0.5)) / 2 ** MAX_ZOOM;
+    const x = center.x + radius * Math.cos(index * GOLDEN_ANGLE);
+    const y = center.y + radius * Math.sin(index * GOLDEN_ANGLE);
+    return createPinSymbol(pin, unprojectPoint({ x, y }));
   });
 }
 
-function selectNearest(symbols: PinSymbol[], center: Point): PinSymbol[] {
+function selectNearest(symbols: PinSymbol[], worldRect: Rect): PinSymbol[] {
+  const center = getRectCenter(worldRect);
   return symbols
     .map((symbol) => {
       const { x, y } = projectCoordinate(symbol);
@@ -127,6 +152,14 @@ function selectNearest(symbols: PinSymbol[], center: Point): PinSymbol[] {
     .sort((first, second) => first.distance - second.distance)
     .slice(0, MAX_SYMBOL_COUNT)
     .map(({ symbol }) => symbol);
+}
+
+/** Returns the camera at which `cluster` splits, at least one level above `currentZoom`. */
+export function computeExpandedCamera(cluster: ClusterSymbol, currentZoom: number): Camera {
+  const bounds = computeBounds(cluster.listPins().map(projectCoordinate));
+  const span = Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top);
+  const zoom = clampValue(Math.log2(EXPANDED_SPAN_PX / span), currentZoom + 1, MAX_ZOOM);
+  return { ...getRectCenter(bounds), zoom };
 }
 
 export function getSymbolRadius(symbol: MapSymbol, isSelected: boolean): number {
