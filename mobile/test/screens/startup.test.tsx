@@ -1,0 +1,47 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getInstalledPackage } from '../../src/offline/contentPackage';
+import { buildPackage, buildRoute } from '../support/contentFixtures';
+import { serveContent } from '../support/fakeContentApi';
+import { createFakeDevice } from '../support/fakeServices';
+import { renderApp } from '../support/renderApp';
+import { startRuntime } from '../support/startRuntime';
+
+async function createDeviceWithOutdatedPackage() {
+  const device = await createFakeDevice();
+  device.http.addHandler(serveContent(buildPackage()));
+  await (await startRuntime(device.services)).contentUpdater.update();
+  const routes = [buildRoute({ name: { en: 'Renamed Way' } })];
+  device.http.addHandler(serveContent(buildPackage({ version: 8, routes })));
+  device.setNetwork({ isConnected: true, isWifi: false });
+  return device;
+}
+
+it('preselects the device language on first run', async () => {
+  const { services } = await createFakeDevice();
+  services.device.preferredLanguageTags = ['de-AT'];
+  await renderApp(services);
+  expect(await screen.findByRole('radio', { name: 'Deutsch' })).toBeChecked();
+});
+
+it('does not update the package on a mobile connection', async () => {
+  const { services } = await createDeviceWithOutdatedPackage();
+  await renderApp(services, {});
+  await screen.findByText('French Way');
+  expect((await getInstalledPackage(services.database))?.version).toBe(7);
+});
+
+it('updates the package and the open screen when Wi-Fi connects', async () => {
+  const device = await createDeviceWithOutdatedPackage();
+  await renderApp(device.services, {});
+  await screen.findByText('French Way');
+  act(() => device.setNetwork({ isConnected: true, isWifi: true }));
+  await waitFor(() => expect(screen.getByText('Renamed Way')).toBeOnTheScreen());
+});
+
+it('keeps 112 reachable when the database does not open', async () => {
+  const { services } = await createFakeDevice();
+  services.database.execute = () => Promise.reject(new Error('SQLITE_CORRUPT'));
+  await renderApp(services, {});
+  fireEvent.press(await screen.findByRole('button', { name: 'Emergency: call 112' }));
+  expect(services.links.openUrl).toHaveBeenCalledWith('tel:112');
+});
