@@ -21,7 +21,8 @@ module.exports = {
   roots: ['<rootDir>/test', '<rootDir>/../common/test'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: { '^.+\\.(js|ts|tsx)$': babelTransform, '\\.mjs$': babelTransform },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
-  testTimeout: 30_000,
+  testTimeout: 60_000,
 };

@@ -132,7 +132,11 @@ it('keeps the old content when the disk is full during the download', async () =
 it('keeps the old content whole when the database fills up during the install', async () => {
   device.http.addHandler(serveContent(buildLargePackage(8)));
   await device.services.database.execute('PRAGMA max_page_count = 1');
-  expect(await relaunchAndUpdate()).toEqual({ failure: 'device', version: 7, routeIds: ['french'] });
+  expect(await relaunchAndUpdate()).toEqual({
+    failure: 'device',
+    version: 7,
+    routeIds: ['french'],
+  });
 });
 
 it('treats a captive portal as offline', async () => {

@@ -8,7 +8,10 @@ export function compressPackage(content: ContentPackage): Uint8Array {
 }
 
 /** Serves `content` as the published version, with the Range and If-Range rules of the API. */
-export function serveContent(content: ContentPackage, bytes = compressPackage(content)): FakeHandler {
+export function serveContent(
+  content: ContentPackage,
+  bytes = compressPackage(content),
+): FakeHandler {
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   const { version, schemaVersion, publishedAt } = content;
   return ({ url, headers }) => {
