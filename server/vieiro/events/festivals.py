@@ -8,12 +8,12 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from vieiro.catalog.entries import FestivalEntry
+from vieiro.catalog.festivals import expand_rule
 from vieiro.clock import LOCAL_TIME_ZONE
 from vieiro.content.corrections import merge_catalog_fields
 from vieiro.content.revisions import save_row
 from vieiro.content.schemas import Stage
 from vieiro.events.models import EventRow, FestivalRow
-from vieiro.events.recurrence import expand_rule
 from vieiro.events.schemas import EventFields
 from vieiro.events.service import begin_event_change, find_stage_ids, list_upcoming_events
 
