@@ -10,6 +10,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  globalTeardown: './support/contactSheets.ts',
   webServer: listWebServers(),
   use: {
     baseURL: PREVIEW_URL,

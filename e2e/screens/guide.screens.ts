@@ -1,4 +1,5 @@
-import { expect, test } from '../support/screenshots';
+import { LANGUAGE_NAMES } from '@vieiro/common/languages';
+import { createPhoneVariants, expect, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
 const MORGADE = { lat: 42.7822, lng: -7.5213 };
@@ -6,11 +7,15 @@ const MORGADE = { lat: 42.7822, lng: -7.5213 };
 test('first run', async ({ page, openApp, captureScreen }) => {
   const phone = await openApp({ isFirstRun: true });
   await expect(page.getByText('Choose your language')).toBeVisible();
-  await captureScreen('language-picker');
+  // Storing a language would leave the picker.
+  const variants = createPhoneVariants((_phone, lang) =>
+    page.getByRole('radio', { name: LANGUAGE_NAMES[lang] }).dispatchEvent('click'),
+  );
+  await captureScreen('language-picker', { variants });
 
   // The request is never answered, so the download stays in progress.
   await page.route(`${API_URL}/content/package*`, () => {});
-  await phone.updateSettings({ lang: 'en' });
+  await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('progressbar', { name: 'Download progress' })).toBeVisible();
   await captureScreen('download');
 

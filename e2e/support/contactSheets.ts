@@ -1,10 +1,12 @@
-import type { Browser } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
+import { chromium } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import { appendFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { getLaunchOptions } from './chromium';
 
 export const SCREENSHOT_DIRECTORY = path.resolve(import.meta.dirname, '../screenshots');
 
-export interface Capture {
+interface Capture {
   area: string;
   name: string;
   variantName: string;
@@ -12,6 +14,8 @@ export interface Capture {
   filePath: string;
 }
 
+/** A file, because a failed test restarts its worker. Playwright empties the directory each run. */
+const MANIFEST_PATH = path.resolve(import.meta.dirname, '../test-results/captures.jsonl');
 const CAPTURES_PER_SHEET = 8;
 const SHEET_WIDTH_PX = 1660;
 const SHEET_STYLE = `
@@ -19,17 +23,24 @@ const SHEET_STYLE = `
   figure { margin: 0; font: 15px/2 sans-serif; }
   img { display: block; border-radius: 28px; }`;
 
+export async function recordCapture(capture: Capture): Promise<void> {
+  await appendFile(MANIFEST_PATH, `${JSON.stringify(capture)}\n`);
+}
+
 async function renderFigure({ name, widthPt, filePath }: Capture): Promise<string> {
   const source = `data:image/png;base64,${await readFile(filePath, 'base64')}`;
   return `<figure><figcaption>${name}</figcaption><img width="${widthPt}" src="${source}"></figure>`;
 }
 
 /** Writes AREA.VARIANT.N.png, with the captures in the order in which they were taken. */
-export async function writeContactSheets(browser: Browser, captures: Capture[]): Promise<void> {
+export default async function writeContactSheets(): Promise<void> {
+  if (!existsSync(MANIFEST_PATH)) return;
+  const lines = (await readFile(MANIFEST_PATH, 'utf8')).trim().split('\n');
+  const captures = lines.map((line) => JSON.parse(line) as Capture);
+  const browser = await chromium.launch(getLaunchOptions());
   const getGroupName = ({ area, variantName }: Capture) => `${area}.${variantName}`;
   const page = await browser.newPage({
     viewport: { width: SHEET_WIDTH_PX, height: 100 },
-    deviceScaleFactor: 1,
   });
   for (const groupName of new Set(captures.map(getGroupName))) {
     const group = captures.filter((capture) => getGroupName(capture) === groupName);
@@ -42,5 +53,5 @@ export async function writeContactSheets(browser: Browser, captures: Capture[]):
       });
     }
   }
-  await page.close();
+  await browser.close();
 }

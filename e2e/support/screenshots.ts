@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { Language } from '@vieiro/common/languages';
 import path from 'node:path';
-import { SCREENSHOT_DIRECTORY, writeContactSheets, type Capture } from './contactSheets';
+import { recordCapture, SCREENSHOT_DIRECTORY } from './contactSheets';
 import { test as baseTest, expect } from './fixtures';
 import { Phone, PHONE_VIEWPORT } from './phone';
 
@@ -27,29 +27,32 @@ const DISABLED_AXE_RULES = ['scrollable-region-focusable'];
 const QUIET_PERIOD_MS = 200;
 const SETTLE_TIMEOUT_MS = 3000;
 
-function createTextSetter(lang: Language, textScale: number): Variant['apply'] {
-  return async (page) => {
+type LanguageSetter = (phone: Phone, lang: Language) => Promise<void>;
+
+export function createPhoneVariants(
+  setLanguage: LanguageSetter = (phone, lang) => phone.updateSettings({ lang }),
+): [Variant, ...Variant[]] {
+  const createTextSetter = (lang: Language, textScale: number) => async (page: Page) => {
     const phone = new Phone(page);
-    await phone.updateSettings({ lang });
+    await setLanguage(phone, lang);
     await phone.setSwitches({ textScale });
   };
+  return [
+    {
+      name: 'light',
+      viewport: PHONE_VIEWPORT,
+      colorScheme: 'light',
+      apply: createTextSetter('en', 1),
+    },
+    { name: 'dark', viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
+    {
+      name: 'german-large',
+      viewport: { width: 320, height: 640 },
+      colorScheme: 'light',
+      apply: createTextSetter('de', 2),
+    },
+  ];
 }
-
-const PHONE_VARIANTS: [Variant, ...Variant[]] = [
-  {
-    name: 'light',
-    viewport: PHONE_VIEWPORT,
-    colorScheme: 'light',
-    apply: createTextSetter('en', 1),
-  },
-  { name: 'dark', viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
-  {
-    name: 'german-large',
-    viewport: { width: 320, height: 640 },
-    colorScheme: 'light',
-    apply: createTextSetter('de', 2),
-  },
-];
 
 /** Waits for the fonts, then until the document stops changing or the timeout passes. */
 async function waitUntilSettled(page: Page): Promise<void> {
@@ -94,39 +97,31 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-export const test = baseTest.extend<
-  { captureScreen: (name: string, options?: CaptureOptions) => Promise<void> },
-  { captures: Capture[] }
->({
-  captures: [
-    async ({ browser }, provide) => {
-      const captures: Capture[] = [];
-      await provide(captures);
-      await writeContactSheets(browser, captures);
-    },
-    { scope: 'worker', timeout: 300_000 },
-  ],
-
-  captureScreen: ({ page: defaultPage, captures }, provide, testInfo) =>
-    provide(async (name, { heightPt, page = defaultPage, variants = PHONE_VARIANTS } = {}) => {
-      const area = path.basename(testInfo.file, '.screens.ts');
-      for (const variant of variants) {
-        await applyVariant(page, variant, heightPt);
-        const filePath = path.join(SCREENSHOT_DIRECTORY, area, `${name}.${variant.name}.png`);
-        await page.screenshot({ path: filePath, animations: 'disabled' });
-        captures.push({
-          area,
-          name,
-          variantName: variant.name,
-          widthPt: variant.viewport.width,
-          filePath,
-        });
-        expect
-          .soft(await listSeriousViolations(page), `accessibility of ${name}.${variant.name}`)
-          .toEqual([]);
-      }
-      await applyVariant(page, variants[0]);
-    }),
+export const test = baseTest.extend<{
+  captureScreen: (name: string, options?: CaptureOptions) => Promise<void>;
+}>({
+  captureScreen: ({ page: defaultPage }, provide, testInfo) =>
+    provide(
+      async (name, { heightPt, page = defaultPage, variants = createPhoneVariants() } = {}) => {
+        const area = path.basename(testInfo.file, '.screens.ts');
+        for (const variant of variants) {
+          await applyVariant(page, variant, heightPt);
+          const filePath = path.join(SCREENSHOT_DIRECTORY, area, `${name}.${variant.name}.png`);
+          await page.screenshot({ path: filePath, animations: 'disabled' });
+          await recordCapture({
+            area,
+            name,
+            variantName: variant.name,
+            widthPt: variant.viewport.width,
+            filePath,
+          });
+          expect
+            .soft(await listSeriousViolations(page), `accessibility of ${name}.${variant.name}`)
+            .toEqual([]);
+        }
+        await applyVariant(page, variants[0]);
+      },
+    ),
 });
 
 export { expect };
