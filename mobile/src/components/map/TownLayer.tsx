@@ -33,7 +33,6 @@ function TownName({ town, label }: { town: MapTown; label: TownLabel }) {
       </Text>
       <Text
         {...textProps}
-        testID="map-town-name"
         fill={town.ringColor ? colors.text : colors.textMuted}
       >
         {town.name}
@@ -49,7 +48,7 @@ export const TownLayer = memo(function TownLayer({ towns }: { towns: PlacedTown[
     const strokeWidth = town.ringColor ? 2.5 : 1.5;
     return (
       <Fragment key={`${town.lat},${town.lng}`}>
-        <Circle
+        <Circle testID={`map-town-${town.name}`}
           cx={point.x}
           cy={point.y}
           r={getTownStyle(town).radius - strokeWidth / 2}
