@@ -23,14 +23,20 @@ export async function dragFingers(page: Page, fingers: [TouchPoint, TouchPoint][
     });
 
   await dispatchTouches('touchStart', 0);
-  for (let step = 1; step <= STEP_COUNT; step++) await dispatchTouches('touchMove', step / STEP_COUNT);
+  for (let step = 1; step <= STEP_COUNT; step++)
+    await dispatchTouches('touchMove', step / STEP_COUNT);
   await page.waitForTimeout(REST_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
 
 /** Pinches about `center` with two fingers, one above the other. */
-export function pinchFingers(page: Page, center: TouchPoint, startGapPx: number, endGapPx: number): Promise<void> {
+export function pinchFingers(
+  page: Page,
+  center: TouchPoint,
+  startGapPx: number,
+  endGapPx: number,
+): Promise<void> {
   return dragFingers(
     page,
     [-0.5, 0.5].map((side) => [

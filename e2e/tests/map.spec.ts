@@ -28,7 +28,12 @@ test('a drag moves the map with the finger', async ({ page, openApp }) => {
   const map = await openFullScreenMap(page);
   const before = await locateTown(map, 'Pontevedra');
 
-  await dragFingers(page, [[{ x: 300, y: 300 }, { x: 300, y: 540 }]]);
+  await dragFingers(page, [
+    [
+      { x: 300, y: 300 },
+      { x: 300, y: 540 },
+    ],
+  ]);
 
   // The first few points of the drag only activate the gesture.
   const distancePx = (await locateTown(map, 'Pontevedra')).y - before.y;

@@ -21,17 +21,37 @@ describe('buildStageTrack', () => {
   });
 
   it("gives an approximate line its villages' km marks", () => {
-    const stage = createApproximateStage([42, 42.01, 42.04], [[42, 0], [42.01, 3], [42.04, 7]]);
+    const stage = createApproximateStage(
+      [42, 42.01, 42.04],
+      [
+        [42, 0],
+        [42.01, 3],
+        [42.04, 7],
+      ],
+    );
     expect(listKmMarks(stage)).toEqual([0, 3, 7]);
   });
 
   it('interpolates the waypoints between two villages', () => {
-    const stage = createApproximateStage([42, 42.01, 42.02, 42.04], [[42, 0], [42.01, 3], [42.04, 9]]);
+    const stage = createApproximateStage(
+      [42, 42.01, 42.02, 42.04],
+      [
+        [42, 0],
+        [42.01, 3],
+        [42.04, 9],
+      ],
+    );
     expect(listKmMarks(stage)).toEqual([0, 3, 5, 9]);
   });
 
   it('gives a village that is passed twice both of its marks', () => {
-    const marks = [[42, 0], [42.01, 2], [42.02, 5], [42.01, 8], [42, 10]];
+    const marks = [
+      [42, 0],
+      [42.01, 2],
+      [42.02, 5],
+      [42.01, 8],
+      [42, 10],
+    ];
     const stage = createApproximateStage([42, 42.01, 42.02, 42.01, 42], marks);
     expect(listKmMarks(stage)).toEqual([0, 2, 5, 8, 10]);
   });

@@ -5,6 +5,7 @@ import { createPreviewServices } from '../services/createPreviewServices';
 import { pressNotification } from '../services/notifications';
 import { eraseAppData } from '../services/persistence';
 import { log, subscribeToSwitch, switches } from '../sharedState';
+import { suppressClicksAfterDrag } from './dragClicks';
 import { reportFontScale } from './fontScale';
 import { interceptTraffic } from './offlineTraffic';
 import './phone.css';
@@ -24,6 +25,7 @@ export async function startPhone(): Promise<void> {
   applySafeAreaInsets();
   reportFontScale();
   applyTextScale();
+  suppressClicksAfterDrag();
 
   // A user changes permissions and the clock in the system settings, then returns to the app.
   subscribeToSwitch(

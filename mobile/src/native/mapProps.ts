@@ -26,6 +26,8 @@ export interface MapPin extends Coordinate {
 export interface MapInsets {
   top: number;
   bottom: number;
+  /** Round buttons in a row at the bottom right, above `bottom`. Defaults to 0. */
+  cornerButtonCount?: number;
 }
 
 /** The props of both maps. Keep the arrays referentially stable: each change rebuilds an index. */

@@ -1,6 +1,14 @@
 import { projectCoordinate } from '@vieiro/common/geo/mercator';
 
-import { computeLayerTransform, fitCamera, interpolateCamera, NO_INSETS, panCamera, requiresRedraw, zoomCamera } from '../../src/utils/map/camera';
+import {
+  computeLayerTransform,
+  fitCamera,
+  interpolateCamera,
+  NO_INSETS,
+  panCamera,
+  requiresRedraw,
+  zoomCamera,
+} from '../../src/utils/map/camera';
 import { createFrame, projectOntoFrame } from '../../src/utils/map/frame';
 
 const SIZE = { width: 400, height: 600 };
@@ -19,6 +27,16 @@ describe('fitCamera', () => {
   it('fits the points between the insets, with padding', () => {
     const camera = fitCamera([SANTIAGO, TUI], SIZE, { top: 100, bottom: 20 });
     expect([SANTIAGO, TUI].map((town) => locateOnScreen(town, camera).y)).toEqual([128, 552]);
+  });
+
+  it('keeps the points from under the corner buttons', () => {
+    const southEast = { lat: 42.05, lng: -7.85 };
+    const camera = fitCamera([SANTIAGO, southEast], SIZE, {
+      top: 0,
+      bottom: 0,
+      cornerButtonCount: 2,
+    });
+    expect(locateOnScreen(southEast, camera).y).toBe(528);
   });
 
   it('shows a single point at street level', () => {
@@ -41,7 +59,10 @@ describe('fitCamera', () => {
 
 describe('panCamera', () => {
   it('moves the content with the finger', () => {
-    expect(locateOnScreen(SANTIAGO, panCamera(CAMERA, { x: 30, y: -50 }))).toEqual({ x: 230, y: 250 });
+    expect(locateOnScreen(SANTIAGO, panCamera(CAMERA, { x: 30, y: -50 }))).toEqual({
+      x: 230,
+      y: 250,
+    });
   });
 
   it('stops off the Atlantic coast', () => {
@@ -59,7 +80,10 @@ describe('zoomCamera', () => {
   });
 
   it('keeps the focal point fixed halfway through an animation', () => {
-    expect(locateOnScreen(SANTIAGO, interpolateCamera(panned, zoomed, 0.5))).toEqual({ x: 300, y: 350 });
+    expect(locateOnScreen(SANTIAGO, interpolateCamera(panned, zoomed, 0.5))).toEqual({
+      x: 300,
+      y: 350,
+    });
   });
 
   it.each([

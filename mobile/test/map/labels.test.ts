@@ -31,7 +31,12 @@ it('puts a name to the left at the right edge', () => {
 });
 
 it('puts a name above a horizontal line', () => {
-  const lines = [[{ x: 0, y: 200 }, { x: 400, y: 200 }]];
+  const lines = [
+    [
+      { x: 0, y: 200 },
+      { x: 400, y: 200 },
+    ],
+  ];
   expect(placeLabel(createTown('Melide', 200, 200), { lines }).direction).toEqual({ x: 0, y: -1 });
 });
 
@@ -41,7 +46,9 @@ it('puts the name of a town under a pin beside the pin', () => {
 });
 
 it('keeps the ring of a stage end whose name is covered', () => {
-  expect(placeLabel(createTown('Melide', 200, 200, 'red'), { overlays: [FRAME.bounds] })).toBeNull();
+  expect(
+    placeLabel(createTown('Melide', 200, 200, 'red'), { overlays: [FRAME.bounds] }),
+  ).toBeNull();
 });
 
 it('prefers a stage end to a village at the same spot', () => {
@@ -66,12 +73,18 @@ it('never overlaps a name with another name or a pin', () => {
     .map(([name, { x, y }, isStageEnd]) => createTown(name, x, y, isStageEnd ? 'red' : undefined));
   const pin = point.map((center) => createSquare(center, 14));
 
-  const property = fc.property(fc.array(town, { minLength: 30 }), fc.array(pin), (towns, symbols) => {
-    const rects = placeTowns(towns, FRAME, { ...NO_CONSTRAINTS, symbols }).flatMap(({ label }) => label?.rect ?? []);
-    const overlapping = rects.filter((rect) =>
-      [...rects, ...symbols].some((other) => other !== rect && intersectsRect(rect, other)),
-    );
-    expect(overlapping).toEqual([]);
-  });
+  const property = fc.property(
+    fc.array(town, { minLength: 30 }),
+    fc.array(pin),
+    (towns, symbols) => {
+      const rects = placeTowns(towns, FRAME, { ...NO_CONSTRAINTS, symbols }).flatMap(
+        ({ label }) => label?.rect ?? [],
+      );
+      const overlapping = rects.filter((rect) =>
+        [...rects, ...symbols].some((other) => other !== rect && intersectsRect(rect, other)),
+      );
+      expect(overlapping).toEqual([]);
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 50 });
 });

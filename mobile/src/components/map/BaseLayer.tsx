@@ -28,7 +28,12 @@ export const BaseLayer = memo(function BaseLayer({ frame, lineGroups }: BaseLaye
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Path d={paths.municipalBorders} stroke={BORDER_COLORS[scheme].municipal} />
       <Path d={paths.regionalBorder} stroke={BORDER_COLORS[scheme].regional} strokeWidth={1.5} />
-      <Path d={paths.sea} fill={colors.sea} fillRule="evenodd" />
+      <Path
+        d={paths.sea}
+        fill={colors.sea}
+        fillRule="evenodd"
+        stroke={BORDER_COLORS[scheme].coast}
+      />
       <Path d={casingPath} stroke={colors.surface} strokeWidth={CASING_WIDTH} />
       {groups.map(({ key, path, color, isDashed, isMuted }) => (
         <Path

@@ -22,6 +22,9 @@ import { TownLayer } from './TownLayer';
 import { useMapCamera } from './useMapCamera';
 import { usePinIndex } from './usePinIndex';
 
+/** Keeps the stroke around the sea's clipped edge out of view. */
+const STATIC_OVERSCAN_PX = 2;
+
 /** The map that needs no network. It fills its parent. */
 export function OfflineMap(props: MapProps) {
   const { colors } = useTheme();
@@ -40,12 +43,15 @@ export function OfflineMap(props: MapProps) {
 function MapViewport(props: MapProps & { size: Size }) {
   const { size, focusPoints, lines, towns, position, marker, isInteractive = true } = props;
   const { t } = useTranslation('map');
-  const { top, bottom } = props.insets ?? NO_INSETS;
-  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const { top, bottom, cornerButtonCount } = props.insets ?? NO_INSETS;
+  const insets = useMemo(
+    () => ({ top, bottom, cornerButtonCount }),
+    [top, bottom, cornerButtonCount],
+  );
   const { camera, controller } = useMapCamera(focusPoints, size, insets);
   const { pinIndex, selectedPin } = usePinIndex(props);
 
-  const overscanPx = isInteractive ? OVERSCAN_PX : 0;
+  const overscanPx = isInteractive ? OVERSCAN_PX : STATIC_OVERSCAN_PX;
   const frame = useMemo(() => createFrame(camera, size, overscanPx), [camera, size, overscanPx]);
   const lineGroups = useMemo(() => buildLineGroups(lines ?? [], frame), [lines, frame]);
   const symbols = useMemo(

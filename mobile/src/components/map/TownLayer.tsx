@@ -31,10 +31,7 @@ function TownName({ town, label }: { town: MapTown; label: TownLabel }) {
       <Text {...textProps} stroke={colors.land} strokeWidth={HALO_WIDTH} strokeLinejoin="round">
         {town.name}
       </Text>
-      <Text
-        {...textProps}
-        fill={town.ringColor ? colors.text : colors.textMuted}
-      >
+      <Text {...textProps} fill={town.ringColor ? colors.text : colors.textMuted}>
         {town.name}
       </Text>
     </>
@@ -48,7 +45,8 @@ export const TownLayer = memo(function TownLayer({ towns }: { towns: PlacedTown[
     const strokeWidth = town.ringColor ? 2.5 : 1.5;
     return (
       <Fragment key={`${town.lat},${town.lng}`}>
-        <Circle testID={`map-town-${town.name}`}
+        <Circle
+          testID={`map-town-${town.name}`}
           cx={point.x}
           cy={point.y}
           r={getTownStyle(town).radius - strokeWidth / 2}

@@ -1,8 +1,11 @@
 import type { ColorScheme } from '@vieiro/common/tokens';
 
-export const BORDER_COLORS: Record<ColorScheme, { municipal: string; regional: string }> = {
-  light: { municipal: '#DFD9C5', regional: '#C6BFA8' },
-  dark: { municipal: '#2A383E', regional: '#3B4C54' },
+export const BORDER_COLORS: Record<
+  ColorScheme,
+  Record<'municipal' | 'regional' | 'coast', string>
+> = {
+  light: { municipal: '#DFD9C5', regional: '#C6BFA8', coast: '#B7D3DB' },
+  dark: { municipal: '#2A383E', regional: '#3B4C54', coast: '#2C434D' },
 };
 
 export const LINE_WIDTH = { normal: 4, muted: 3 };

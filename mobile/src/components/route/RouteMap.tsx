@@ -45,7 +45,7 @@ export function RouteMap({
         {...mapProps}
         focusPoints={focusPoints}
         position={position.fix}
-        insets={insets}
+        insets={{ ...insets, cornerButtonCount: onExpand ? 2 : 1 }}
         accessibilityLabel={t('map.label', { name })}
       />
       <View style={[styles.controls, { bottom: insets.bottom + SPACING.md }]}>

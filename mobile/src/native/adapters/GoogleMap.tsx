@@ -66,11 +66,11 @@ function GoogleViewport(props: MapProps & { size: Size }) {
   const [isReady, setIsReady] = useState(false);
 
   // Google centres its camera in the area that mapPadding leaves.
-  const uncoveredHeight = size.height - insets.top - insets.bottom;
-  const fitted = useMemo(
-    () => fitCamera(focusPoints, { width: size.width, height: uncoveredHeight }, NO_INSETS),
-    [focusPoints, size.width, uncoveredHeight],
-  );
+  const { top, bottom, cornerButtonCount } = insets;
+  const fitted = useMemo(() => {
+    const paddedSize = { width: size.width, height: size.height - top - bottom };
+    return fitCamera(focusPoints, paddedSize, { ...NO_INSETS, cornerButtonCount });
+  }, [focusPoints, size, top, bottom, cornerButtonCount]);
   const fittedGoogleCamera = toGoogleCamera(fitted);
   const moveToFocus = useEffectEvent(() => mapRef.current?.setCamera(fittedGoogleCamera));
   useEffect(() => {
@@ -103,7 +103,7 @@ function GoogleViewport(props: MapProps & { size: Size }) {
       customMapStyle={GOOGLE_MAP_STYLES[scheme]}
       userInterfaceStyle={scheme}
       initialCamera={fittedGoogleCamera}
-      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
+      mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
       maxZoomLevel={MAX_ZOOM}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

@@ -13,6 +13,7 @@ import {
   type Rect,
   type Size,
 } from '@vieiro/common/geo/plane';
+import { MIN_TOUCH_SIZE, SPACING } from '@vieiro/common/tokens';
 
 import type { MapInsets } from '../../native/mapProps';
 
@@ -28,6 +29,8 @@ export const OVERSCAN_PX = 160;
 
 const MAX_FIT_ZOOM = 15;
 const FIT_PADDING_PX = { x: 40, y: 28 };
+const CORNER_BUTTON_PITCH_PX = MIN_TOUCH_SIZE + SPACING.sm;
+const CORNER_HEIGHT_PX = CORNER_BUTTON_PITCH_PX + SPACING.md;
 const MIN_FIT_SIZE_PX = 48;
 /** A drawing that is magnified by more zoom levels than this is replaced during the gesture. */
 const MAX_MAGNIFICATION_LEVELS = 0.75;
@@ -46,17 +49,36 @@ function computeFitZoom(bounds: Rect, width: number, height: number): number {
   return Math.log2(Math.min(scaleX, scaleY));
 }
 
-/** Fits the `coordinates` that the map covers between the insets; without any, fits Galicia. */
-export function fitCamera(coordinates: Coordinate[], size: Size, insets: MapInsets): Camera {
-  const points = coordinates
-    .map(projectCoordinate)
-    .filter((point) => containsPoint(CENTER_BOUNDS, point));
-  const bounds = points.length > 0 ? computeBounds(points) : GALICIA_BOUNDS;
+function fitBounds(bounds: Rect, size: Size, insets: MapInsets): Camera {
   const width = size.width - 2 * FIT_PADDING_PX.x;
   const height = size.height - insets.top - insets.bottom - 2 * FIT_PADDING_PX.y;
   const zoom = Math.min(MAX_FIT_ZOOM, computeFitZoom(bounds, width, height));
   const center = getRectCenter(bounds);
   return { x: center.x, y: center.y + (insets.bottom - insets.top) / 2 / 2 ** zoom, zoom };
+}
+
+/** Returns the part of `viewport` under the corner buttons; `scale` is pixels per unit. */
+export function computeCornerRect(viewport: Rect, insets: MapInsets, scale = 1): Rect {
+  const { bottom, cornerButtonCount = 0 } = insets;
+  const width = cornerButtonCount > 0 ? cornerButtonCount * CORNER_BUTTON_PITCH_PX + SPACING.lg : 0;
+  return {
+    ...viewport,
+    left: viewport.right - width / scale,
+    top: viewport.bottom - (bottom + CORNER_HEIGHT_PX) / scale,
+  };
+}
+
+/** Fits the `coordinates` that the map covers clear of the insets; without any, fits Galicia. */
+export function fitCamera(coordinates: Coordinate[], size: Size, insets: MapInsets): Camera {
+  const points = coordinates
+    .map(projectCoordinate)
+    .filter((point) => containsPoint(CENTER_BOUNDS, point));
+  const bounds = points.length > 0 ? computeBounds(points) : GALICIA_BOUNDS;
+  const camera = fitBounds(bounds, size, insets);
+  const corner = computeCornerRect(computeWorldRect(camera, size, 0), insets, 2 ** camera.zoom);
+  if (!points.some((point) => containsPoint(corner, point))) return camera;
+  const bottom = insets.bottom + CORNER_HEIGHT_PX + SPACING.sm - FIT_PADDING_PX.y;
+  return fitBounds(bounds, size, { ...insets, bottom });
 }
 
 /** The lowest zoom shows all of Galicia with a margin. */

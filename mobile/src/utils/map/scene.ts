@@ -3,6 +3,7 @@ import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { containsPoint, createSquare, type Point, type Rect } from '@vieiro/common/geo/plane';
 
 import type { MapInsets, MapPin, MapTown } from '../../native/mapProps';
+import { computeCornerRect } from './camera';
 import { getSymbolRadius, type MapSymbol, type PinIndex } from './clusters';
 import { projectOntoFrame, type Frame } from './frame';
 import { placeTowns, type PlacedTown } from './labels';
@@ -11,8 +12,6 @@ import { MAX_SCALE_BAR_WIDTH_PX } from './scaleBar';
 
 const POSITION_CLEARANCE_PX = 12;
 const SCALE_BAR_AREA = { width: MAX_SCALE_BAR_WIDTH_PX + 20, height: 36 };
-/** Screens float a round button over the bottom right corner. */
-const CORNER_BUTTON_AREA_PX = 64;
 
 export interface PlacedSymbol {
   symbol: MapSymbol;
@@ -32,13 +31,14 @@ export function placeSymbols(index: PinIndex, frame: Frame, selectedPin?: MapPin
     .filter(({ point }) => containsPoint(frame.bounds, point));
 }
 
-function listOverlays({ left, top, right, bottom }: Rect, insets: MapInsets): Rect[] {
+function listOverlays(viewport: Rect, insets: MapInsets): Rect[] {
+  const { left, top, right, bottom } = viewport;
   const baseline = bottom - insets.bottom;
   return [
     { left, top, right, bottom: top + insets.top },
     { left, top: baseline, right, bottom },
     { left, top: baseline - SCALE_BAR_AREA.height, right: left + SCALE_BAR_AREA.width, bottom },
-    { left: right - CORNER_BUTTON_AREA_PX, top: baseline - CORNER_BUTTON_AREA_PX, right, bottom },
+    computeCornerRect(viewport, insets),
   ];
 }
 
