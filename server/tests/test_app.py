@@ -5,8 +5,9 @@ from fastapi.testclient import TestClient
 from pydantic import BaseModel
 
 from vieiro.app import create_api
+from vieiro.content.models import EmergencyNumberRow
 from vieiro.dependencies import ServicesDependency, SessionDependency
-from vieiro.errors import ConflictError
+from vieiro.errors import ConflictError, ContentTooLargeError
 from vieiro.tasks.queue import enqueue_after_commit
 
 
@@ -29,6 +30,14 @@ def probe_client(app):
         enqueue_after_commit(session, services.task_queue, "probe", {})
         if fail:
             raise ConflictError("revision=1 is stale")
+
+    @app.post("/probe/quota")
+    def exceed_quota():
+        raise ContentTooLargeError("The photo quota is used up")
+
+    @app.post("/probe/invalid-row")
+    def add_invalid_row(session: SessionDependency):
+        session.add(EmergencyNumberRow(sort_index=0, service="general", phone=None))
 
     @app.get("/probe/crash")
     def raise_unexpected_error():
@@ -84,7 +93,15 @@ def test_oversized_body_is_refused_with_the_error_schema(probe_client):
 
 def test_oversized_chunked_body_is_refused(probe_client):
     response = probe_client.post("/probe/note", content=(b"a" * 100_000 for _ in range(3)))
-    assert response.status_code == 413
+    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+
+
+def test_endpoint_keeps_its_own_size_error(probe_client):
+    assert probe_client.post("/probe/quota").json()["detail"] == "The photo quota is used up"
+
+
+def test_failed_commit_is_not_reported_as_a_success(probe_client):
+    assert probe_client.post("/probe/invalid-row").status_code == 500
 
 
 def test_route_can_raise_its_body_size_limit(probe_client):

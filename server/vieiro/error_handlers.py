@@ -10,6 +10,7 @@ from fastapi.responses import JSONResponse
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm.exc import StaleDataError
+from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -37,6 +38,10 @@ def render_error(error: VieiroError) -> JSONResponse:
     return build_error_response(error.status_code, body, error.headers)
 
 
+def render_body_limit_error(scope: Scope) -> JSONResponse:
+    return render_error(ContentTooLargeError(f"The request body is too large for {scope['path']}"))
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(VieiroError)
     async def handle_expected_error(request: Request, error: VieiroError) -> JSONResponse:
@@ -59,6 +64,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == ContentTooLargeError.status_code:
+            return render_body_limit_error(request.scope)
         body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), detail=error.detail)
         return build_error_response(error.status_code, body, error.headers)
 
@@ -77,6 +84,10 @@ def register_error_handlers(app: FastAPI) -> None:
         return render_error(VieiroError("Internal server error"))
 
 
+def is_plain_text(response_start: Message) -> bool:
+    return Headers(raw=response_start["headers"]).get("Content-Type", "").startswith("text/plain")
+
+
 class ContentTooLargeMiddleware:
     """Replaces the plain-text 413 of Starlette's body size limit with an ErrorResponse."""
 
@@ -88,10 +99,9 @@ class ContentTooLargeMiddleware:
 
         async def send_or_replace(message: Message) -> None:
             nonlocal is_replaced
-            if message.get("status") == ContentTooLargeError.status_code:
+            if message.get("status") == ContentTooLargeError.status_code and is_plain_text(message):
                 is_replaced = True
-                error = ContentTooLargeError(f"The request body is too large for {scope['path']}")
-                await render_error(error)(scope, receive, send)
+                await render_body_limit_error(scope)(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 

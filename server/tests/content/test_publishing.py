@@ -109,6 +109,10 @@ def test_public_holidays_are_galician_and_cover_two_years(guide):
     assert dt.date(2027, 5, 17) in public_holidays
 
 
+def test_public_holiday_on_a_sunday_is_listed(guide):
+    assert dt.date(2027, 7, 25) in guide.load_and_publish().public_holidays
+
+
 def test_unchanged_content_publishes_no_new_version(guide, clock):
     guide.load_and_publish()
     clock.advance(hours=1)

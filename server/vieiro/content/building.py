@@ -92,4 +92,9 @@ def build_events(
 def list_public_holidays(now: dt.datetime) -> list[dt.date]:
     """Returns the national and Galician holidays of this year and the next."""
     year = to_local_date(now).year
-    return sorted(holidays.country_holidays("ES", subdiv="GA", years=[year, year + 1]))
+    # The observed calendar has the holidays moved to a Monday, but omits those on a Sunday.
+    calendars = [
+        holidays.country_holidays("ES", subdiv="GA", years=[year, year + 1], observed=observed)
+        for observed in (True, False)
+    ]
+    return sorted({day for calendar in calendars for day in calendar})

@@ -19,14 +19,12 @@ def create_worker(redis_url: str, services: Services) -> Celery:
 def register_task(
     celery_app: Celery, task_name: str, handler: TaskHandler, services: Services
 ) -> None:
-    def run_task(payload: TaskPayload) -> None:
-        handler(services, payload)
-
-    celery_app.task(
-        run_task,
+    @celery_app.task(
         name=task_name,
         shared=False,
         autoretry_for=(Exception,),
         retry_backoff=True,
         max_retries=MAX_TASK_RETRIES,
     )
+    def run_task(payload: TaskPayload) -> None:
+        handler(services, payload)
