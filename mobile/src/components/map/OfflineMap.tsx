@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { useViewSize } from '../../hooks/useViewSize';
+import { useViewSize } from '../common/useViewSize';
 import type { MapProps } from '../../native/mapProps';
 import { useTheme } from '../../styles/theme';
 import { NO_INSETS, OVERSCAN_PX } from '../../utils/map/camera';

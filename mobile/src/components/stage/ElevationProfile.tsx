@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
-import { useViewSize } from '../../hooks/useViewSize';
+import { useViewSize } from '../common/useViewSize';
 import { useTheme } from '../../styles/theme';
 import { LocationDot } from '../map/LocationDot';
 import { ProfileAxis } from './ProfileAxis';

@@ -35,11 +35,13 @@ export function ProfileScrubber(props: ProfileScrubberProps) {
   const selectAtX = (x: number) => onSelectKm(clampValue(x / width, 0, 1) * lengthKm);
 
   const pan = usePanGesture({
+    testID: 'profile-pan',
     activeOffsetX: [-DRAG_THRESHOLD_PX, DRAG_THRESHOLD_PX],
     failOffsetY: [-DRAG_THRESHOLD_PX, DRAG_THRESHOLD_PX],
     onUpdate: ({ x }) => selectAtX(x),
   });
   const tap = useTapGesture({
+    testID: 'profile-tap',
     maxDistance: DRAG_THRESHOLD_PX,
     onActivate: ({ x }) => {
       const isOnSelection =

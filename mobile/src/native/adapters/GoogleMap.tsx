@@ -15,7 +15,7 @@ import { LocationDot } from '../../components/map/LocationDot';
 import { SymbolBadge } from '../../components/map/SymbolBadge';
 import { usePinIndex } from '../../components/map/usePinIndex';
 import { useSymbolLabel } from '../../components/map/useSymbolLabel';
-import { useViewSize } from '../../hooks/useViewSize';
+import { useViewSize } from '../../components/common/useViewSize';
 import { useTheme } from '../../styles/theme';
 import {
   computeWorldRect,
