@@ -58,3 +58,25 @@
   licence: Published facts
   credit: primocamminodisantiago.com
   date: 2019-01-01
+- id: camino-ahora
+  name: Hostels of the Camino in Galicia
+  licence: CC BY-SA 4.0
+  credit: Camino Ahora (caminoahora.com), with data from REAT and caminodesantiago.gal
+  date: 2026-11-25
+  url: https://caminoahora.com
+- id: xunta-hostels
+  name: Rules and hours of the public hostel network
+  licence: Published facts
+  credit: Xunta de Galicia
+  date: 2021-07-01
+  url: https://www.caminodesantiago.gal
+- id: hostel-facilities
+  name: Facilities of the public hostel network
+  licence: Published facts
+  credit: alberguescaminosantiago.com
+  date: 2024-10-01
+- id: festivals
+  name: Festival calendar
+  licence: Published facts
+  credit: Compiled from public pages
+  date: 2027-01-01

@@ -43,6 +43,18 @@ def build_source(**fields):
     } | fields
 
 
+def build_resource(**fields):
+    return {
+        "id": "inn",
+        "category": "hotel",
+        "name": "Inn",
+        "town": "Alba",
+        "lat": 42.8,
+        "lng": -7.6,
+        "source_ids": ["survey"],
+    } | fields
+
+
 class CatalogFiles:
     def __init__(self, directory):
         self.directory = directory

@@ -3,7 +3,9 @@
 from pathlib import Path
 
 from vieiro.catalog.entries import EmergencyNumberEntry, MunicipalityEntry, SourceEntry
+from vieiro.catalog.festivals import read_festivals
 from vieiro.catalog.files import read_file, require_known_ids
+from vieiro.catalog.resources import read_resources
 from vieiro.catalog.routes import read_routes
 from vieiro.catalog.schemas import Catalog, CatalogStage
 from vieiro.content.schemas import EmergencyNumber, Municipality, Source
@@ -30,8 +32,8 @@ def read_catalog(directory: Path = CATALOG_DIRECTORY) -> Catalog:
     return Catalog(
         routes=routes,
         stages=stages,
-        resources=[],
-        festivals=[],
+        resources=read_resources(directory, sources),
+        festivals=read_festivals(directory, source_ids),
         municipalities=[Municipality.model_validate(entry) for entry in municipalities],
         sources=[Source.model_validate(entry) for entry in sources],
         emergency_numbers=[EmergencyNumber.model_validate(entry) for entry in emergency_numbers],
