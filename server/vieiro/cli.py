@@ -5,6 +5,7 @@ import json
 import typer
 
 from vieiro.app import create_api
+from vieiro.catalog import cli as catalog_cli
 from vieiro.console import begin_command_transaction
 from vieiro.content import cli as content_cli
 from vieiro.importers import cli as import_cli
@@ -16,6 +17,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_show_locals=False,
 )
+app.add_typer(catalog_cli.app)
 app.add_typer(content_cli.app)
 app.add_typer(import_cli.app)
 

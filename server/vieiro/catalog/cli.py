@@ -10,7 +10,10 @@ from vieiro.catalog.files import CatalogError
 from vieiro.catalog.reader import read_catalog
 from vieiro.console import exit_with_error
 
+app = typer.Typer()
 
+
+@app.command("export-bundled-content")
 def export_bundled_content(
     output_path: Annotated[
         Path, typer.Option("--output", dir_okay=False, help="The file to write.")
