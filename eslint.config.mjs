@@ -30,7 +30,8 @@ const HIGHER_LAYERS = {
   store: ['screens', 'components', 'hooks', 'navigation'],
   offline: ['screens', 'components', 'hooks', 'navigation', 'store'],
   utils: ['screens', 'components', 'hooks', 'navigation', 'store', 'offline', 'lib'],
-  native: ['screens', 'hooks', 'navigation', 'store', 'offline', 'lib'],
+  // An adapter that is a component, such as the online map, may use components and hooks.
+  native: ['screens', 'navigation', 'store', 'offline', 'lib'],
 };
 
 /** Node and Chromium have these, so no test would notice that the phone's engine may not. */

@@ -105,7 +105,12 @@ def run_worker() -> None:
     worker.worker_main(["--quiet", "worker", "--pool=threads", "--concurrency=2"])
 
 
+def exit_after_cleanup(signal_number: int, _frame: object) -> None:
+    """Unwinds the stack, which removes temporary data. A repeated signal cannot interrupt that."""
+    signal.signal(signal_number, signal.SIG_IGN)
+    sys.exit(128 + signal_number)
+
+
 if __name__ == "__main__":
-    # The default SIGTERM action would skip the removal of temporary data.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
+    signal.signal(signal.SIGTERM, exit_after_cleanup)
     cli()

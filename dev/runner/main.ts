@@ -1,5 +1,13 @@
 /** Usage: npm run dev -- [--stand-in] [--no-metro] [--no-seed] */
-import { concurrently } from 'concurrently';
+import {
+  createConcurrently,
+  KillOnSignal,
+  KillOthers,
+  LogError,
+  LogExit,
+  Logger,
+  LogOutput,
+} from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -41,7 +49,7 @@ function exitWithError(message: string): never {
 }
 
 function listProcesses(ports: Ports): StackProcess[] {
-  const apiCli = `"${PYTHON_PATH}" -m dev.api`;
+  const apiCli = `exec "${PYTHON_PATH}" -m dev.api`;
   const processes: StackProcess[] = [
     {
       name: 'api',
@@ -51,14 +59,14 @@ function listProcesses(ports: Ports): StackProcess[] {
     ...WEB_CLIENTS.map(({ name, directory }) => ({
       name,
       port: ports[name],
-      command: `vite ${directory} --host ${HOST} --port ${ports[name]} --strictPort --logLevel warn`,
+      command: `exec vite ${directory} --host ${HOST} --port ${ports[name]} --strictPort --logLevel warn`,
     })),
   ];
   if (!flags['no-metro']) {
     processes.push({
       name: 'metro',
       port: ports.metro,
-      command: `cd mobile && react-native start --no-interactive --host ${HOST} --port ${ports.metro}`,
+      command: `cd mobile && exec react-native start --no-interactive --host ${HOST} --port ${ports.metro}`,
     });
   }
   if (process.env.REDIS_URL && !flags['stand-in']) {
@@ -96,6 +104,18 @@ function prepareDatabase(): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/**
+ * Ctrl-C already sends SIGINT to every child, and a second one makes uvicorn and Celery abort.
+ * Each command starts with `exec`, so `pid` is the server and not its shell.
+ */
+function terminateProcess(pid: number): void {
+  try {
+    process.kill(pid, 'SIGTERM');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
+  }
+}
+
 process.chdir(REPOSITORY_DIRECTORY);
 loadEnvironmentFile();
 if (!existsSync(PYTHON_PATH)) {
@@ -112,9 +132,19 @@ Object.assign(process.env, createStackEnvironment(ports, getDevDataDirectory()),
 });
 if (!flags['stand-in']) prepareDatabase();
 
-const { result } = concurrently(processes, {
-  killOthersOn: ['failure', 'success'],
+const logger = new Logger({});
+const { result } = createConcurrently(processes, {
+  logger,
+  outputStream: process.stdout,
   prefixColors: ['auto'],
+  kill: terminateProcess,
+  controllers: [
+    new LogError({ logger }),
+    new LogOutput({ logger }),
+    new LogExit({ logger }),
+    new KillOnSignal({ process }),
+    new KillOthers({ logger, conditions: ['failure', 'success'] }),
+  ],
 });
 void printAddressesWhenReady(servers);
 await result.catch(() => {
