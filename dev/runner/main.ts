@@ -143,7 +143,7 @@ const { result } = createConcurrently(processes, {
     new LogOutput({ logger }),
     new LogExit({ logger }),
     new KillOnSignal({ process }),
-    new KillOthers({ logger, conditions: ['failure', 'success'] }),
+    new KillOthers({ logger, conditions: ['failure', 'success'], killSignal: 'SIGTERM' }),
   ],
 });
 void printAddressesWhenReady(servers);
