@@ -16,10 +16,10 @@ from vieiro.importers.photos import store_photos
 from vieiro.importers.reading import read_file
 from vieiro.importers.schemas import FileReport, ImportReport, SkippedFile
 from vieiro.importers.storing import count_merged_records, store_datasets, store_reference_rows
+from vieiro.importers.tracks.checks import check_stage_track
 from vieiro.importers.tracks.models import SourceTrackRow
 from vieiro.importers.tracks.service import (
     TrackMismatchError,
-    build_stage_track,
     load_source_tracks,
 )
 from vieiro.media.store import MediaStore
@@ -144,7 +144,7 @@ def _count_surveyed_stages(
     """Cut every stage, so that a track which does not fit fails now and not when publishing."""
     tracks = load_source_tracks(session)
     try:
-        return sum(build_stage_track(tracks, stage.track_slices) is not None for stage in stages)
+        return sum(check_stage_track(tracks, stage) for stage in stages)
     except TrackMismatchError as error:
         file_names = _find_track_files(contents)
         names = [file_names[track_id] for track_id in error.track_ids if track_id in file_names]
