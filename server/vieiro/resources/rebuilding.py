@@ -73,16 +73,20 @@ def _merge_clusters(session: Session, clusters: Clusters) -> Iterator[tuple[str,
     speller = Speller(locator.list_place_names(), (name for name in names if not name.isupper()))
     merged_fields = [merge_fields(cluster, speller) for cluster in clusters.values()]
     coordinates = np.array([(item.lat, item.lng) for item in merged_fields]).reshape(-1, 2)
-    for (resource_id, cluster), fields, village, municipality in zip(
-        clusters.items(),
-        merged_fields,
-        locator.find_villages(coordinates),
-        locator.find_municipalities(coordinates),
-        strict=True,
+    towns = locator.find_towns(coordinates)
+    for (resource_id, cluster), fields, town in zip(
+        clusters.items(), merged_fields, towns, strict=True
     ):
-        # A register states only the municipality, which a close village refines.
-        if not any(item.authority == "curated" and item.fields.town for item in cluster):
-            fields.town = village or municipality or fields.town
+        is_curated = any(item.authority == "curated" and item.fields.town for item in cluster)
+        is_surveyed = any(item.authority in ("curated", "survey") for item in cluster)
+        if not is_surveyed and locator.is_far_from_municipality(
+            fields.lat, fields.lng, fields.town or ""
+        ):
+            # The register geocoded a namesake elsewhere: the app must not give directions to it.
+            fields.approximate_position = True
+        elif not is_curated:
+            # A register states only the municipality, which a close village refines.
+            fields.town = town or fields.town
         yield resource_id, fields
 
 

@@ -1,22 +1,27 @@
 """Finds the pairs of records whose names and positions suggest one place."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from typing import NamedTuple
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from rapidfuzz import fuzz, process
 
-from vieiro.geo.distance import build_planar_points
+from vieiro.geo.distance import FloatArray, build_planar_points
 from vieiro.resources.candidates import Candidate, build_match_name
 
 MIN_NAME_SCORE = 86
+# At the same door, a name that shares a long fragment with the other is enough.
+MIN_FRAGMENT_SCORE = 80
+MIN_FRAGMENT_LENGTH = 5
+SAME_DOOR_RADIUS_M = 20
 
 
 class MatchRadii(NamedTuple):
     """The greatest distance, in metres, at which each kind of evidence makes a match."""
 
-    similar_name_m: float = 60
+    equal_name_m: float = 60
     contained_name_m: float = 25
     same_phone_m: float = 25
     missing_name_m: float = 8
@@ -27,12 +32,13 @@ _RADII_BY_GROUP = {
     "accommodation": MatchRadii(1000, 120, 40, 15),
     "attraction": MatchRadii(400, 150),
     "care": MatchRadii(1500, 300, 0, 60),
-    "pharmacy": MatchRadii(150, 60, 1000, 100),
+    "pharmacy": MatchRadii(350, 60, 350, 350),
     "train": MatchRadii(1000, 500, 0, 300),
     "water": MatchRadii(missing_name_m=15),
     "bus": MatchRadii(missing_name_m=5),
 }
-_OFFICIAL_HOSTEL_RADIUS_M = 150
+_PUBLIC_HOSTEL_RADIUS_M = 150
+_QUERY_BATCH_SIZE = 500
 
 
 class SimilarPair(NamedTuple):
@@ -42,47 +48,75 @@ class SimilarPair(NamedTuple):
     distance_m: float
     first_index: int
     second_index: int
-    has_equal_names: bool
+
+    @property
+    def has_equal_names(self) -> bool:
+        return self.rank == 0
+
+
+class _Columns(NamedTuple):
+    """One array item per record."""
+
+    names: NDArray[np.object_]
+    name_lengths: NDArray[np.int64]
+    phones: NDArray[np.object_]
+    is_public_hostel: NDArray[np.bool_]
+
+    def select_rows(self, indexes: NDArray[np.int64]) -> "_Columns":
+        return _Columns._make(column[indexes] for column in self)
 
 
 def find_similar_pairs(group: str, candidates: Sequence[Candidate]) -> Iterator[SimilarPair]:
     """Yield pairs of indexes into `candidates`, which all belong to match group `group`."""
     radii = _RADII_BY_GROUP.get(group, MatchRadii())
     fields = [candidate.fields for candidate in candidates]
+    names = [build_match_name(item.signposted_name) for item in fields]
+    columns = _Columns(
+        np.array(names, dtype=object),
+        np.array([len(name) for name in names]),
+        np.array([item.phones[0] if item.phones else "" for item in fields], dtype=object),
+        np.array([item.category == "public_hostel" for item in fields]),
+    )
     points = build_planar_points([(item.lat, item.lng) for item in fields])
     positions = shapely.get_coordinates(points)
     tree = shapely.STRtree(points)
-    names = np.array([build_match_name(item.signposted_name) for item in fields], dtype=object)
-    phones = np.array([item.phones[0] if item.phones else "" for item in fields], dtype=object)
-    is_official = np.array([item.category == "public_hostel" for item in fields])
 
-    for indexes in np.array_split(np.arange(len(points)), len(points) // 500 + 1):
-        query_indexes, second = tree.query(points[indexes], "dwithin", distance=max(radii))
-        first = indexes[query_indexes]
+    for start in range(0, len(points), _QUERY_BATCH_SIZE):
+        batch = points[start : start + _QUERY_BATCH_SIZE]
+        first, second = tree.query(batch, "dwithin", distance=max(radii))
+        first += start
         first, second = first[first < second], second[first < second]
         distances_m = np.hypot(*(positions[first] - positions[second]).T)
-        has_names = (names[first] != "") & (names[second] != "")
-        scores = process.cpdist(names[first], names[second], scorer=fuzz.ratio)
-        is_close = distances_m <= radii.contained_name_m
-        contained_scores = np.zeros(len(first))
-        contained_scores[is_close] = process.cpdist(
-            names[first[is_close]], names[second[is_close]], scorer=fuzz.token_set_ratio
+        ranks = _rank_pairs(
+            columns.select_rows(first), columns.select_rows(second), distances_m, radii
         )
-        has_same_phone = (phones[first] != "") & (phones[first] == phones[second])
-        evidence = [
-            has_names & (scores == 100) & (distances_m <= radii.similar_name_m),
-            has_names & (scores >= MIN_NAME_SCORE) & (distances_m <= radii.similar_name_m / 2),
-            has_names & (contained_scores >= MIN_NAME_SCORE),
-            has_same_phone & (distances_m < radii.same_phone_m),
-            is_official[first] & is_official[second] & (distances_m <= _OFFICIAL_HOSTEL_RADIUS_M),
-            ~has_names & (distances_m <= radii.missing_name_m),
-        ]
-        ranks = np.select(evidence, list(range(len(evidence))), default=-1)
-        for index in np.flatnonzero(ranks >= 0):
-            yield SimilarPair(
-                int(ranks[index]),
-                float(distances_m[index]),
-                int(first[index]),
-                int(second[index]),
-                has_equal_names=bool(ranks[index] == 0),
-            )
+        is_match = ranks >= 0
+        values = [array[is_match].tolist() for array in (ranks, distances_m, first, second)]
+        yield from map(SimilarPair, *values)
+
+
+def _rank_pairs(
+    first: _Columns, second: _Columns, distances_m: FloatArray, radii: MatchRadii
+) -> NDArray[np.int64]:
+    """Return the index of each pair's strongest evidence, or -1 where it has none."""
+    shorter_lengths = np.minimum(first.name_lengths, second.name_lengths)
+
+    def score_names(scorer: Callable[..., float], radius_m: float) -> FloatArray:
+        is_scored = (distances_m <= radius_m) & (shorter_lengths > 0)
+        scores = np.zeros(len(distances_m))
+        scores[is_scored] = process.cpdist(
+            first.names[is_scored], second.names[is_scored], scorer=scorer
+        )
+        return scores
+
+    evidence = [
+        (first.names == second.names) & (shorter_lengths > 0) & (distances_m <= radii.equal_name_m),
+        score_names(fuzz.ratio, radii.equal_name_m / 2) >= MIN_NAME_SCORE,
+        score_names(fuzz.token_set_ratio, radii.contained_name_m) >= MIN_NAME_SCORE,
+        (score_names(fuzz.partial_ratio, SAME_DOOR_RADIUS_M) >= MIN_FRAGMENT_SCORE)
+        & (shorter_lengths >= MIN_FRAGMENT_LENGTH),
+        (first.phones == second.phones) & (first.phones != "") & (distances_m < radii.same_phone_m),
+        first.is_public_hostel & second.is_public_hostel & (distances_m <= _PUBLIC_HOSTEL_RADIUS_M),
+        (shorter_lengths == 0) & (distances_m <= radii.missing_name_m),
+    ]
+    return np.select(evidence, list(range(len(evidence))), default=-1)

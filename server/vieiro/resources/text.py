@@ -24,6 +24,7 @@ _COMMON_WORDS = [
     "rúa", "travesía", "polígono", "urbanización", "estación", "constitución", "maría", "josé",
     "xosé", "ramón", "nicolás", "álvaro", "rosalía", "concepción", "fátima", "lázaro", "río",
     "garcía", "fernández", "gonzález", "lópez", "martínez", "pérez", "rodríguez", "domínguez",
+    "república", "mártires", "exército", "ejército", "héroes", "díaz", "sánchez", "vázquez",
 ]  # fmt: skip
 
 
@@ -64,7 +65,7 @@ class Speller:
             return word
         if word == "s" and preceding_text.endswith(("'", "’", "´")):
             return word
-        return self._spellings.get(word, word).capitalize()
+        return self._spellings.get(word, re.sub("cion$", "ción", word)).capitalize()
 
 
 def _find_dominant_spellings(names: Iterable[str]) -> dict[str, str]:

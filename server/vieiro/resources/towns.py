@@ -4,51 +4,73 @@ from collections.abc import Sequence
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from vieiro.geo.distance import FloatArray, build_planar_points
 from vieiro.resources.models import MunicipalityRow, SettlementRow
+from vieiro.resources.text import fold_text
 
-CATALOG_VILLAGE_RADIUS_M = 1000
-IMPORTED_SETTLEMENT_RADIUS_M = 400
+# The town that gives a municipality its name includes the hamlets on its outskirts.
+MAIN_TOWN_RADIUS_M = 1200
+CATALOG_VILLAGE_RADIUS_M = 700
+IMPORTED_SETTLEMENT_RADIUS_M = 250
+# About 5 km.
+MAX_DISTANCE_FROM_MUNICIPALITY_DEG = 0.05
 
 
 class TownLocator:
     def __init__(self, session: Session) -> None:
-        self._municipalities = session.scalars(select(MunicipalityRow).order_by("id")).all()
+        municipalities = session.scalars(select(MunicipalityRow).order_by("id")).all()
+        self._municipality_names = [row.name for row in municipalities]
         self._settlements = session.scalars(select(SettlementRow).order_by("lat", "lng")).all()
-        self._boundary_tree = shapely.STRtree(
-            shapely.from_wkb(np.array([row.boundary for row in self._municipalities], dtype=object))
+        self._boundaries = shapely.from_wkb(
+            np.array([row.boundary for row in municipalities], object)
+        )
+        shapely.prepare(self._boundaries)
+        self._boundaries_by_name = dict(
+            zip(map(fold_text, self._municipality_names), self._boundaries, strict=True)
         )
 
     def list_place_names(self) -> list[str]:
-        return [row.name for row in self._municipalities] + [row.name for row in self._settlements]
+        return self._municipality_names + [row.name for row in self._settlements]
 
-    def find_municipalities(self, coordinates: FloatArray) -> list[str | None]:
-        """Return the name of the municipality that contains each (lat, lng)."""
-        names: list[str | None] = [None] * len(coordinates)
-        pairs = self._boundary_tree.query(shapely.points(coordinates[:, ::-1]), "within")
-        for position_index, boundary_index in pairs.T:
-            names[position_index] = self._municipalities[boundary_index].name
-        return names
-
-    def find_villages(self, coordinates: FloatArray) -> list[str | None]:
-        """Return the name of a settlement close to each (lat, lng), a catalog village first."""
+    def find_towns(self, coordinates: FloatArray) -> list[str | None]:
+        """Return for each (lat, lng) a close settlement, or else the municipality around it."""
         catalog_rows = [row for row in self._settlements if row.is_from_catalog]
-        imported_rows = [row for row in self._settlements if not row.is_from_catalog]
-        catalog_names = _find_nearest_names(coordinates, catalog_rows, CATALOG_VILLAGE_RADIUS_M)
-        other_names = _find_nearest_names(coordinates, imported_rows, IMPORTED_SETTLEMENT_RADIUS_M)
-        return [first or second for first, second in zip(catalog_names, other_names, strict=True)]
+        main_rows = [row for row in catalog_rows if row.name in self._municipality_names]
+        points = build_planar_points(coordinates)
+        alternatives = [
+            _find_nearest_names(points, main_rows, MAIN_TOWN_RADIUS_M),
+            _find_nearest_names(points, catalog_rows, CATALOG_VILLAGE_RADIUS_M),
+            _find_nearest_names(points, self._settlements, IMPORTED_SETTLEMENT_RADIUS_M),
+            self._find_municipalities(coordinates),
+        ]
+        return [next(filter(None, names), None) for names in zip(*alternatives, strict=True)]
+
+    def is_far_from_municipality(self, lat: float, lng: float, name: str) -> bool:
+        """Return False when `name` is not a municipality with a known boundary."""
+        boundary = self._boundaries_by_name.get(fold_text(name))
+        if boundary is None:
+            return False
+        return not shapely.dwithin(
+            boundary, shapely.Point(lng, lat), MAX_DISTANCE_FROM_MUNICIPALITY_DEG
+        )
+
+    def _find_municipalities(self, coordinates: FloatArray) -> list[str | None]:
+        names: list[str | None] = [None] * len(coordinates)
+        point_tree = shapely.STRtree(np.asarray(shapely.points(coordinates[:, ::-1])))
+        for index, position_index in point_tree.query(self._boundaries, "contains").T.tolist():
+            names[position_index] = self._municipality_names[index]
+        return names
 
 
 def _find_nearest_names(
-    coordinates: FloatArray, settlements: Sequence[SettlementRow], radius_m: float
+    points: NDArray[np.object_], settlements: Sequence[SettlementRow], radius_m: float
 ) -> list[str | None]:
-    names: list[str | None] = [None] * len(coordinates)
-    settlement_coordinates = np.array([(row.lat, row.lng) for row in settlements])
-    tree = shapely.STRtree(build_planar_points(settlement_coordinates))
-    points = build_planar_points(coordinates)
-    for position_index, index in tree.query_nearest(points, radius_m, all_matches=False).T:
+    names: list[str | None] = [None] * len(points)
+    tree = shapely.STRtree(build_planar_points([(row.lat, row.lng) for row in settlements]))
+    for position_index, index in tree.query_nearest(points, radius_m, all_matches=False).T.tolist():
         names[position_index] = settlements[index].name
     return names

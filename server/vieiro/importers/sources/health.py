@@ -7,18 +7,20 @@ from vieiro.importers.errors import RowError
 from vieiro.importers.formats import Format, Place
 from vieiro.importers.rows import Row
 from vieiro.importers.sources import publishers
-from vieiro.importers.sources.values import build_place, clean_address, move_article_to_front
+from vieiro.importers.sources.addresses import clean_address
+from vieiro.importers.sources.values import build_place, move_article_to_front
 from vieiro.resources.phones import parse_phones
 from vieiro.resources.schemas import Dataset
 from vieiro.resources.text import fold_text
 
 _YES_VALUES = ("si", "s", "yes", "true", "1")
 _NO_VALUES = ("no", "non", "n", "false", "0", "")
-# Premises that the hospital list includes but that treat no visitor.
+# Premises that the hospital list includes but that treat no walk-in patient.
 _NON_CLINICAL_PATTERN = re.compile(
     r"biobanco|facultade|hotel pacientes|fertility|dispositivo de soporte|orient familiar"
-    r"|edificio de sanidade|psiquiatric|mental"
+    r"|edificio de sanidade|unidade"
 )
+_PSYCHIATRIC_PATTERN = re.compile(r"psiquiatric|mental")
 _HOSPITAL_PATTERN = re.compile(r"hospital|sanatorio|maternidad|oncoloxico|hestia")
 _ABBREVIATIONS = {
     r"^C\. ?ESP\. ": "CENTRO DE ESPECIALIDADES ",
@@ -57,9 +59,13 @@ def _get_service_category(row: Row) -> ResourceCategory | None:
     if "hospital" not in kind:
         raise RowError("tipo is not a known type of health service")
     name = fold_text(row.get_text("nombre"))
-    if _NON_CLINICAL_PATTERN.search(f"{name} {fold_text(row.get_text('tipo_de_centro'))}"):
+    if _NON_CLINICAL_PATTERN.search(name):
         return None
-    if _has_urgent_care(row) and fold_text(row.get_text("titularidad")) == "publico":
+    is_public = fold_text(row.get_text("titularidad")) == "publico"
+    is_psychiatric = _PSYCHIATRIC_PATTERN.search(
+        fold_text(f"{name} {row.get_text('tipo_de_centro')}")
+    )
+    if _has_urgent_care(row) and is_public and not is_psychiatric:
         return "emergency_department"
     return (
         "hospital" if _has_urgent_care(row) or _HOSPITAL_PATTERN.search(name) else "health_centre"

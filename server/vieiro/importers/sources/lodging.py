@@ -7,7 +7,8 @@ from vieiro.importers.errors import RowError
 from vieiro.importers.formats import Format, Place
 from vieiro.importers.rows import Row
 from vieiro.importers.sources import publishers
-from vieiro.importers.sources.values import build_place, clean_address, parse_hours
+from vieiro.importers.sources.addresses import clean_address
+from vieiro.importers.sources.values import build_place, parse_hours
 from vieiro.resources.phones import parse_phones
 from vieiro.resources.schemas import Dataset
 from vieiro.resources.seasons import parse_season
@@ -45,7 +46,7 @@ def _get_key(row: Row) -> str:
     return row.get_text("feature_id") or f"sen-signatura-{slug.replace(' ', '-')}"
 
 
-def _get_category(row: Row) -> ResourceCategory | None:
+def _get_category(row: Row, default: ResourceCategory | None = None) -> ResourceCategory | None:
     kind = fold_text(row.require_text("tipo"))
     if "xacobeo" in f"{kind} {row.get_text('especialidad')}".lower():
         return "public_hostel"
@@ -54,10 +55,9 @@ def _get_category(row: Row) -> ResourceCategory | None:
     for category, pattern in _CATEGORY_PATTERNS.items():
         if re.search(pattern, kind):
             return category
-    # The contact list puts some lodgings' speciality, such as "Rústicos", in place of the type.
-    if "g" in row.values:
-        return "guesthouse"
-    raise RowError("tipo is not a known type of lodging")
+    if default is None:
+        raise RowError("tipo is not a known type of lodging")
+    return default
 
 
 def _build_lodging(row: Row, category: ResourceCategory, **values: object) -> Place:
@@ -66,7 +66,6 @@ def _build_lodging(row: Row, category: ResourceCategory, **values: object) -> Pl
         [f"reat:{_get_key(row)}"],
         category=category,
         name=row.require_text("denominacion").upper(),
-        official=category == "public_hostel",
         bed_count=row.get_count("plazas"),
         phones=parse_phones(row.get_text("telefono")),
         address=clean_address(row.get_text("direccion"), row.get_text("lugar")),
@@ -77,14 +76,22 @@ def _build_lodging(row: Row, category: ResourceCategory, **values: object) -> Pl
 
 def _convert_register_row(row: Row) -> Place | None:
     category = _get_category(row)
+    if category is None:
+        return None
+    return _build_lodging(row, category, official=category == "public_hostel")
+
+
+def _convert_contact_row(row: Row) -> Place | None:
+    """The list puts some lodgings' speciality, such as "Rústicos", in place of their type."""
+    category = _get_category(row, default="guesthouse")
     return _build_lodging(row, category) if category else None
 
 
 def _convert_hostel_row(row: Row) -> Place:
-    is_official = row.get_text("red_xunta") == "1" or not row.get_text("signatura")
     return _build_lodging(
         row,
-        "public_hostel" if is_official else "private_hostel",
+        "private_hostel" if row.get_text("signatura") else "public_hostel",
+        official=row.get_text("red_xunta") == "1",
         **parse_hours(row.get_text("horario_admision"))
         | {"season": parse_season(row.get_text("apertura"))},
         reported_closed=bool(row.get_text("cierre_desde")),
@@ -125,7 +132,7 @@ REAT_CONTACTS_FORMAT = Format(
         "c": "municipio",
     },
     get_key=_get_key,
-    convert_row=_convert_register_row,
+    convert_row=_convert_contact_row,
     dataset=Dataset("reat-contacts", "secondary"),
 )
 HOSTEL_LIST_FORMAT = Format(

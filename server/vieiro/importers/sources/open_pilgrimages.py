@@ -102,5 +102,5 @@ OPEN_PILGRIMAGES_FORMAT = Format(
     column_aliases={"osmid": "osm_id"},
     get_key=lambda row: f"{row.require_text('routeid')}/{row.require_text('feature_id')}",
     convert_row=_convert_row,
-    dataset=Dataset("open-pilgrimages", "survey"),
+    dataset=Dataset("osm-waypoints", "survey"),
 )

@@ -13,7 +13,6 @@ from vieiro.resources.seasons import parse_season
 MAX_WEBSITE_LENGTH = 200
 
 _TRAILING_ARTICLE_PATTERN = re.compile(r"(.+?),? (?:\((OS?|AS?)\)|(OS?|AS?))", re.IGNORECASE)
-_STREET_TYPES = "CALLE|RUA|AVENIDA|PLAZA|PRAZA|TRAVESIA|CARRETERA|ESTRADA|LUGAR|PASEO|BARRIO|CAMINO"
 _WEBSITE_PATTERN = re.compile(r"(https?://)?[\w-]+(\.[\w-]+)+([/?#]\S*)?", re.IGNORECASE)
 _OSM_ID_PATTERN = re.compile(r"(n|w|r)(?:ode/|ay/|elation/)?(\d+)")
 _OSM_TYPES = {"n": "node", "w": "way", "r": "relation"}
@@ -55,24 +54,6 @@ def move_article_to_front(name: str) -> str:
     """Return `O PINO` for `PINO (O)`."""
     match = _TRAILING_ARTICLE_PATTERN.fullmatch(name)
     return f"{match[2] or match[3]} {match[1]}" if match else name
-
-
-def clean_address(text: str, hamlet: str = "") -> str:
-    """Rewrite a register's street address as it is said. A bare number follows `hamlet`."""
-    text = text.upper()
-    text = re.sub(
-        r",? ?\b(PISO|PORTA|PUERTA|ESCALERA)\b(?<!^PORTA)(?<!^PUERTA) \S{1,6}\b\S*$", "", text
-    )
-    text = re.sub(rf"^(?:{_STREET_TYPES}) (?=(?:{_STREET_TYPES})\b)", "", text)
-    text = re.sub(rf"^({_STREET_TYPES}) (.+) \((D\w*(?: L\w+)?|OS?|AS?)\)", r"\1 \3 \2", text)
-    text = re.sub(r"^(.+) \((OS?|AS?)\)", r"\2 \1", text)
-    text = re.sub(r" \(D(?:E|EL|OS?|AS?)(?: L\w+)?\)", "", text)
-    text = re.sub(r"[, ]*(?:\bN[º°] ?)?\bS/N\b", "", text)
-    text = re.sub(r"[, ]*\bN[º°]\.? ?", ", ", text)
-    text = re.sub(r"\b0+(?=\d)", "", text).strip(" ,-")
-    if re.search(r"[^\W\d]{3}", text):
-        return text
-    return ", ".join(filter(None, [hamlet.upper(), text])) if hamlet else ""
 
 
 def _is_stated(value: object) -> bool:
