@@ -6,7 +6,6 @@ from collections.abc import Sequence
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from vieiro.importers.errors import ImportFailedError
 from vieiro.importers.formats import FileContent
 from vieiro.importers.schemas import FileReport
 from vieiro.resources.models import RecordRow
@@ -66,10 +65,12 @@ def _store_dataset(session: Session, dataset: Dataset, contents: list[FileConten
         select(func.max(RecordRow.date)).where(RecordRow.dataset_id == dataset.id)
     )
     if newest.stated_date and stored_date and newest.stated_date < stored_date:
-        raise ImportFailedError(
-            newest.report.file_name,
-            f"the file is dated {newest.stated_date}, before the imported data of {stored_date}",
-        )
+        for content in contents:
+            content.report.ignored_count += len(content.records)
+            content.report.warnings.append(
+                f"the file is older than the imported data of {stored_date} and was not stored"
+            )
+        return {}
 
     entries = {record.key: (record, item.report) for item in contents for record in item.records}
     changes = store_records(session, dataset, (record for record, _ in entries.values()))
