@@ -1,8 +1,10 @@
 """Every router of the API."""
 
 from vieiro import health
+from vieiro.app_versions import router as app_versions
 from vieiro.content import router as content
 from vieiro.events import router as events
+from vieiro.feedback import router as feedback
 from vieiro.media import router as media
 from vieiro.offers import router as offers
 
@@ -11,5 +13,7 @@ ROUTERS = [
     content.router,
     events.router,
     offers.router,
+    feedback.router,
+    app_versions.router,
     media.router,
 ]
