@@ -40,6 +40,11 @@ it('puts a name above a horizontal line', () => {
   expect(placeLabel(createTown('Melide', 200, 200), { lines }).direction).toEqual({ x: 0, y: -1 });
 });
 
+it("puts a name on the side away from another town's dot", () => {
+  const towns = [createTown('Melide', 200, 200), createTown('Furelos', 230, 215)];
+  expect(placeTowns(towns, FRAME, NO_CONSTRAINTS)[0].label.direction).toEqual({ x: -1, y: 0 });
+});
+
 it('puts the name of a town under a pin beside the pin', () => {
   const symbols = [createSquare({ x: 205, y: 200 }, 14)];
   expect(placeLabel(createTown('Melide', 200, 200), { symbols }).rect.left).toBeCloseTo(223);

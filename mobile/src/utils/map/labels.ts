@@ -23,6 +23,10 @@ const MIN_VILLAGE_ZOOM = 10;
 const LABEL_GAP_PX = 4;
 const LABEL_SPACING_PX = 3;
 const EDGE_MARGIN_PX = 6;
+/** A name this close to another town's dot could be read as its name. */
+const AMBIGUITY_DISTANCE_PX = 14;
+/** In cells of hidden line. */
+const AMBIGUITY_COST = 3;
 const LINE_HEIGHT_RATIO = 1.25;
 /** The sides of a dot on which its name can be, in order of preference. */
 const DIRECTIONS: Point[] = [
@@ -145,7 +149,8 @@ export function placeTowns(
           !overlapsAny(rect, placedRects) &&
           !overlapsAny(rect, obstacles),
       ),
-      ({ rect }) => lineGrid.countCells(rect),
+      ({ rect }) =>
+        lineGrid.countCells(rect) + (isNearOtherTown(rect, point, entries) ? AMBIGUITY_COST : 0),
     );
     if (!label && !town.ringColor) continue;
 
@@ -154,6 +159,14 @@ export function placeTowns(
     placedTowns.push({ town, point, label });
   }
   return placedTowns;
+}
+
+function isNearOtherTown(label: Rect, ownPoint: Point, towns: { point: Point }[]): boolean {
+  const surroundings = expandRect(label, AMBIGUITY_DISTANCE_PX);
+  return towns.some(
+    ({ point }) =>
+      containsPoint(surroundings, point) && (point.x !== ownPoint.x || point.y !== ownPoint.y),
+  );
 }
 
 function overlapsAny(rect: Rect, others: Rect[]): boolean {
