@@ -1,0 +1,80 @@
+import { adaptColor, SPACING } from '@vieiro/common/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { defineStyles, useTheme } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { IconTile } from '../common/IconTile';
+import { Touchable } from '../common/Touchable';
+
+/** From this font scale on, the texts take the row's whole width. */
+const STACKED_FONT_SCALE = 1.5;
+
+interface PlaceRowProps {
+  Icon: LucideIcon;
+  /** A light-scheme colour. */
+  color: string;
+  title: string;
+  detail: string;
+  trailingText?: string;
+  /** A second control at the end of the row. */
+  accessory?: ReactNode;
+  hasDivider?: boolean;
+  onPress?: () => void;
+}
+
+/** The row of every list of places. `children` is the third line. */
+export function PlaceRow({
+  Icon,
+  color,
+  title,
+  detail,
+  trailingText,
+  accessory,
+  hasDivider = true,
+  onPress,
+  children,
+}: PropsWithChildren<PlaceRowProps>): ReactNode {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const trailing = trailingText ? (
+    <AppText variant="secondaryStrong" style={styles.trailing}>
+      {trailingText}
+    </AppText>
+  ) : null;
+  return (
+    <View style={[styles.row, hasDivider && styles.divider]}>
+      <Touchable onPress={onPress} style={styles.button}>
+        {!isStacked && <IconTile Icon={Icon} color={adaptColor(color, scheme)} />}
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {detail ? (
+            <AppText variant="secondary" color="textMuted">
+              {detail}
+            </AppText>
+          ) : null}
+          {children}
+          {isStacked && trailing}
+        </View>
+        {!isStacked && trailing}
+      </Touchable>
+      {accessory}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  button: {
+    flex: 1,
+    minHeight: 64,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  texts: { flex: 1 },
+  trailing: { flexShrink: 0 },
+}));

@@ -1,0 +1,39 @@
+import type { Resource, ResourceCategory } from '@vieiro/common/api/types';
+import { getResourceStatus } from '@vieiro/common/schedule/status';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { usePublicHolidays } from '../../hooks/useResources';
+import { describeStatus } from '../../utils/describeStatus';
+import { AppText } from '../common/AppText';
+
+/** Places without a door, for which "hours not known" would say nothing. */
+const OPEN_AIR_CATEGORIES: ResourceCategory[] = [
+  'bridge',
+  'monument',
+  'viewpoint',
+  'archaeological_site',
+  'nature',
+  'water',
+  'rest_area',
+  'bus',
+];
+
+interface ResourceStatusTextProps {
+  resource: Resource;
+  timeMs: number;
+}
+
+export function ResourceStatusText({ resource, timeMs }: ResourceStatusTextProps): ReactNode {
+  const { t } = useTranslation('resource');
+  const format = useFormat();
+  const status = getResourceStatus(resource, timeMs, usePublicHolidays());
+  if (status.kind === 'unknown' && OPEN_AIR_CATEGORIES.includes(resource.category)) return null;
+  const isHostel = resource.type === 'hostel';
+  const { text, color } = describeStatus(status, { isHostel, t, format });
+  return (
+    <AppText variant="secondaryStrong" color={color}>
+      {text}
+    </AppText>
+  );
+}
