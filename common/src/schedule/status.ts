@@ -47,7 +47,11 @@ function buildStatusChange(dayNumber: number, minute: number): StatusChange {
 }
 
 /** Joins the intervals that touch, such as one until midnight and the next from midnight. */
-function getOpenStatus(getIntervals: IntervalLookup, dayNumber: number, endMinute: number): ResourceStatus {
+function getOpenStatus(
+  getIntervals: IntervalLookup,
+  dayNumber: number,
+  endMinute: number,
+): ResourceStatus {
   let closingMinute = endMinute;
   while (closingMinute <= (DAYS_PER_WEEK + 1) * MINUTES_PER_DAY) {
     const nextEndMinute = findIntervalEnd(getIntervals, closingMinute);

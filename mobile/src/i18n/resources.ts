@@ -3,6 +3,7 @@ import content from './content';
 import guide from './guide';
 import map from './map';
 import more from './more';
+import resource from './resource';
 
 /** Translations by namespace, then by language. English defines the keys. */
 export const NAMESPACES = {
@@ -11,6 +12,7 @@ export const NAMESPACES = {
   guide,
   map,
   more,
+  resource,
 };
 
 type Namespaces = typeof NAMESPACES;

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { DiaryListScreen } from '../screens/diary/DiaryListScreen';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
+import { ResourceScreen } from '../screens/explore/ResourceScreen';
 import { ContentUpdateScreen } from '../screens/more/ContentUpdateScreen';
 import { LanguageSettingsScreen } from '../screens/more/LanguageSettingsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -24,6 +25,7 @@ export function TabStack({ initialScreen }: { initialScreen: keyof StackParams }
       <Stack.Screen name="Stage" component={StageScreen} />
 
       <Stack.Screen name="Explore" component={ExploreScreen} />
+      <Stack.Screen name="Resource" component={ResourceScreen} />
 
       <Stack.Screen name="DiaryList" component={DiaryListScreen} />
 

@@ -8,6 +8,7 @@ export type StackParams = {
   Stage: { routeId: string; stageId: string; variantId?: string | null };
 
   Explore: undefined;
+  Resource: { resourceId: string };
 
   DiaryList: undefined;
 

@@ -3,6 +3,7 @@ import type { Language } from '@vieiro/common/languages';
 import type { Database, SqlBatchStatement, SqlExecutor } from '../native/services';
 import { createMutex } from '../utils/createMutex';
 import { buildContentListInserts } from './contentLists';
+import { buildResourceInserts, RESOURCE_TABLES } from './resources';
 import { buildRouteInserts } from './routes';
 import { buildStageInserts } from './stages';
 
@@ -22,6 +23,7 @@ const CONTENT_TABLES = [
   'routes',
   'stages',
   'stage_photos',
+  ...RESOURCE_TABLES,
 ];
 
 const CLEAR_STATEMENTS: SqlBatchStatement[] = CONTENT_TABLES.map((table) => ({
@@ -37,6 +39,7 @@ function buildContentInserts(content: ContentPackage): SqlBatchStatement[] {
     ...buildContentListInserts(content),
     ...buildRouteInserts(content.routes),
     ...buildStageInserts(content),
+    ...buildResourceInserts(content.resources),
   ];
 }
 

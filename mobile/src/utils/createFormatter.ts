@@ -20,6 +20,8 @@ export interface Formatter {
   formatElevation: (elevationM: number) => string;
   /** "4 h 35" or "40 min". */
   formatDuration: (durationMin: number) => string;
+  /** "10 €" or "12.50 €". */
+  formatPrice: (priceEur: number) => string;
   formatSize: (sizeBytes: number) => string;
   /** "09:05"; wraps past midnight. */
   formatMinuteOfDay: (minuteOfDay: number) => string;
@@ -121,6 +123,7 @@ export function createFormatter(
     formatProximity,
     formatElevation: (elevationM) => formatShortLength(elevationM, 1),
     formatDuration,
+    formatPrice: (priceEur) => formatQuantity(priceEur, '€', Number.isInteger(priceEur) ? 0 : 2),
     formatSize,
     formatMinuteOfDay,
     formatTime: (timeMs) => formatMinuteOfDay(toMadridTime(timeMs).minuteOfDay),

@@ -26,7 +26,10 @@ function formatChange({ date, minuteOfDay }: StatusChange, format: Formatter) {
   };
 }
 
-function describeOpen(closesAt: StatusChange | null, { isHostel, t, format }: StatusWording): string {
+function describeOpen(
+  closesAt: StatusChange | null,
+  { isHostel, t, format }: StatusWording,
+): string {
   if (!closesAt) return t('status.alwaysOpen');
   const { dayOffset, minuteOfDay } = closesAt;
   const isTonight = dayOffset === 0 || (dayOffset === 1 && minuteOfDay < NIGHT_END_MIN);
@@ -34,7 +37,10 @@ function describeOpen(closesAt: StatusChange | null, { isHostel, t, format }: St
   return t(isHostel ? 'status.doorCloses' : 'status.openUntil', formatChange(closesAt, format));
 }
 
-function describeClosed(opensAt: StatusChange | null, { t, format }: StatusWording): StatusDescription {
+function describeClosed(
+  opensAt: StatusChange | null,
+  { t, format }: StatusWording,
+): StatusDescription {
   if (!opensAt) return { text: t('status.closed'), color: 'danger' };
   const values = formatChange(opensAt, format);
   if (opensAt.dayOffset === 0) return { text: t('status.opensAt', values), color: 'warning' };

@@ -4,7 +4,10 @@ import type { DeviceInfo } from '../native/services';
 
 const SPANISH_PHONE = /^\+34(\d{3})(\d{3})(\d{3})$/;
 
-export function listPhones({ phone, otherPhones }: Pick<Resource, 'phone' | 'otherPhones'>): string[] {
+export function listPhones({
+  phone,
+  otherPhones,
+}: Pick<Resource, 'phone' | 'otherPhones'>): string[] {
   return [...(phone ? [phone] : []), ...(otherPhones ?? [])];
 }
 

@@ -58,7 +58,12 @@ function OpenPhotoViewer({
           index={index}
           onIndexChange={setIndex}
           renderPhoto={({ uri, label }) => (
-            <ImageView uri={uri} accessibilityLabel={label} resizeMode="contain" style={styles.photo} />
+            <ImageView
+              uri={uri}
+              accessibilityLabel={label}
+              resizeMode="contain"
+              style={styles.photo}
+            />
           )}
         />
         <View style={styles.bar}>

@@ -1,4 +1,5 @@
 import content from './001_content';
+import resources from './002_resources';
 
 /** Migration N is at index N - 1 and is a list of single statements. Never edit a released one. */
-export const MIGRATIONS: string[][] = [content];
+export const MIGRATIONS: string[][] = [content, resources];

@@ -1,0 +1,25 @@
+export default [
+  `CREATE TABLE resources (id TEXT PRIMARY KEY, data TEXT NOT NULL) STRICT`,
+  // Explore scans this narrow table and reads the JSON of one page only.
+  `CREATE TABLE resource_index (
+    id TEXT PRIMARY KEY,
+    type TEXT NOT NULL,
+    category TEXT NOT NULL,
+    is_official INTEGER NOT NULL,
+    availability_id INTEGER,
+    lat REAL NOT NULL,
+    lng REAL NOT NULL,
+    search_text TEXT NOT NULL,
+    route_order TEXT NOT NULL
+  ) STRICT, WITHOUT ROWID`,
+  // Many resources share a schedule, so "open now" evaluates each distinct one once.
+  `CREATE TABLE availabilities (id INTEGER PRIMARY KEY, data TEXT NOT NULL UNIQUE) STRICT`,
+  `CREATE TABLE placements (
+    stage_id TEXT NOT NULL,
+    km REAL NOT NULL,
+    resource_id TEXT NOT NULL,
+    PRIMARY KEY (stage_id, km, resource_id)
+  ) STRICT, WITHOUT ROWID`,
+  // User data: a favourite outlives a content version that lacks its resource.
+  `CREATE TABLE favourites (resource_id TEXT PRIMARY KEY) STRICT`,
+];
