@@ -29,7 +29,11 @@ REAT = Publisher(
     "Turismo de Galicia",
 )
 CAMINO_AHORA = Publisher(
-    "camino-ahora", "Hostels of the Camino in Galicia", "CC BY-SA 4.0", "Camino Ahora (caminoahora.com), with data from REAT and caminodesantiago.gal", "https://caminoahora.com"
+    "camino-ahora",
+    "Hostels of the Camino in Galicia",
+    "CC BY-SA 4.0",
+    "Camino Ahora (caminoahora.com), with data from REAT and caminodesantiago.gal",
+    "https://caminoahora.com",
 )
 SERGAS = Publisher(
     "sergas",
