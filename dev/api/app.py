@@ -2,6 +2,7 @@
 
 from fastapi import FastAPI
 
+from dev.api import mailbox
 from dev.api.services import create_dev_services
 from dev.api.settings import load_server_settings
 from vieiro.app import create_app
@@ -11,7 +12,9 @@ from vieiro.settings import Settings
 
 def create_dev_app(settings: Settings, services: Services) -> FastAPI:
     """Routes that exist only in development are added here."""
-    return create_app(settings, services)
+    app = create_app(settings, services)
+    app.include_router(mailbox.router)
+    return app
 
 
 def create_app_from_environment() -> FastAPI:

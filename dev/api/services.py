@@ -1,9 +1,11 @@
 """Chooses between the real adapter and the stand-in of each service."""
 
 from dev.api.in_process import InProcessCache, InProcessTaskQueue
+from dev.api.mailbox import ConsoleMailer
 from vieiro.cache import RedisCache
 from vieiro.clock import SystemClock
 from vieiro.database import Database, create_database_engine
+from vieiro.mail.mailer import SmtpMailer
 from vieiro.media.store import FileMediaStore
 from vieiro.services import Services
 from vieiro.settings import Settings
@@ -16,15 +18,17 @@ def create_dev_services(settings: Settings, database: Database | None = None) ->
         TASK_HANDLERS[task_name](services, payload)
 
     redis_url = settings.redis_url
+    cache = RedisCache(redis_url) if redis_url else InProcessCache()
     services = Services(
         database=database or Database(create_database_engine(settings.database_url)),
         clock=SystemClock(),
-        cache=RedisCache(redis_url) if redis_url else InProcessCache(),
+        cache=cache,
         task_queue=(
             CeleryTaskQueue(create_celery_app(redis_url))
             if redis_url
             else InProcessTaskQueue(run_task)
         ),
         media_store=FileMediaStore(settings.media_directory),
+        mailer=SmtpMailer(settings) if settings.smtp_host else ConsoleMailer(cache),
     )
     return services

@@ -7,8 +7,9 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 
+from tests.accounts.builders import create_signed_in_user
 from tests.content.builders import Guide
-from tests.fakes import FakeCache, FakeClock, RecordingTaskQueue
+from tests.fakes import FakeCache, FakeClock, RecordingMailer, RecordingTaskQueue
 from vieiro.app import create_app
 from vieiro.database import Database, create_database_engine
 from vieiro.media.store import FileMediaStore
@@ -85,6 +86,7 @@ def services(database, clock, settings):
         cache=FakeCache(clock),
         task_queue=RecordingTaskQueue(),
         media_store=FileMediaStore(settings.media_directory),
+        mailer=RecordingMailer(),
     )
 
 
@@ -111,3 +113,18 @@ def cli_environment(database, settings, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", settings.database_url)
     monkeypatch.setenv("MEDIA_DIRECTORY", str(settings.media_directory))
     monkeypatch.delenv("REDIS_URL", raising=False)
+
+
+@pytest.fixture
+def pilgrim(services, settings):
+    return create_signed_in_user(services, settings, "uxia@example.com")
+
+
+@pytest.fixture
+def other_pilgrim(services, settings):
+    return create_signed_in_user(services, settings, "jonas@example.com")
+
+
+@pytest.fixture
+def editor(services, settings):
+    return create_signed_in_user(services, settings, "editor@example.com", "editor")

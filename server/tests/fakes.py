@@ -33,6 +33,14 @@ class RecordingTaskQueue:
             TASK_HANDLERS[task_name](services, payload)
 
 
+class RecordingMailer:
+    def __init__(self):
+        self.sent_mails = []
+
+    def send(self, mail):
+        self.sent_mails.append(mail)
+
+
 class FakeCache:
     """Expires keys by the injected clock and records what is published."""
 

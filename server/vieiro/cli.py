@@ -4,6 +4,7 @@ import json
 
 import typer
 
+from vieiro.accounts import cli as account_cli
 from vieiro.app import create_api
 from vieiro.catalog import cli as catalog_cli
 from vieiro.console import begin_command_transaction
@@ -18,6 +19,7 @@ app = typer.Typer(
     pretty_exceptions_show_locals=False,
 )
 app.add_typer(catalog_cli.app)
+app.add_typer(account_cli.app)
 app.add_typer(content_cli.app)
 app.add_typer(import_cli.app)
 

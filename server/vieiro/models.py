@@ -1,7 +1,9 @@
 """Model registry: importing this module puts every table on Base.metadata."""
 
+import vieiro.accounts.models
 import vieiro.app_versions.models
 import vieiro.content.models
+import vieiro.diary.models
 import vieiro.events.models
 import vieiro.feedback.models
 import vieiro.importers.tracks.models

@@ -1,6 +1,7 @@
 """Every router of the API."""
 
 from vieiro import health
+from vieiro.accounts import router as accounts
 from vieiro.app_versions import router as app_versions
 from vieiro.content import router as content
 from vieiro.events import router as events
@@ -10,6 +11,7 @@ from vieiro.offers import router as offers
 
 ROUTERS = [
     health.router,
+    accounts.router,
     content.router,
     events.router,
     offers.router,

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from vieiro.cache import Cache, RedisCache
 from vieiro.clock import Clock, SystemClock
 from vieiro.database import Database, create_database_engine
+from vieiro.mail.mailer import Mailer, SmtpMailer
 from vieiro.media.store import FileMediaStore, MediaStore
 from vieiro.settings import Settings
 from vieiro.tasks.queue import CeleryTaskQueue, TaskQueue, create_celery_app
@@ -17,6 +18,7 @@ class Services:
     cache: Cache
     task_queue: TaskQueue
     media_store: MediaStore
+    mailer: Mailer
 
 
 def create_services(settings: Settings) -> Services:
@@ -28,4 +30,5 @@ def create_services(settings: Settings) -> Services:
         cache=RedisCache(redis_url),
         task_queue=CeleryTaskQueue(create_celery_app(redis_url)),
         media_store=FileMediaStore(settings.media_directory),
+        mailer=SmtpMailer(settings),
     )

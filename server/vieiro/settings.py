@@ -1,7 +1,7 @@
 """Typed configuration, read from the environment and from a .env file."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -33,6 +33,12 @@ class Settings(StorageSettings):
 
     secret_key: SecretStr
     cors_origins: Annotated[list[str], NoDecode] = []
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str | None = None
 
     @field_validator("secret_key")
     @classmethod

@@ -4,10 +4,13 @@ from collections.abc import Callable
 
 from sqlalchemy.orm import Session
 
+from dev.api.demo.accounts import seed_accounts
 from vieiro.services import Services
 
 DemoSeeder = Callable[[Session, Services], None]
 
 # Each runs on every start, after the catalog and the import and before publishing, so each is
 # idempotent.
-DEMO_SEEDERS: list[DemoSeeder] = []
+DEMO_SEEDERS: list[DemoSeeder] = [
+    seed_accounts,
+]

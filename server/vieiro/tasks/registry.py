@@ -2,9 +2,14 @@
 
 from collections.abc import Callable
 
+from vieiro.mail.tasks import SEND_MAIL_TASK, send_mail
+from vieiro.media.tasks import DELETE_MEDIA_TASK, delete_media
 from vieiro.services import Services
 from vieiro.tasks.queue import TaskPayload
 
 TaskHandler = Callable[[Services, TaskPayload], None]
 
-TASK_HANDLERS: dict[str, TaskHandler] = {}
+TASK_HANDLERS: dict[str, TaskHandler] = {
+    DELETE_MEDIA_TASK: delete_media,
+    SEND_MAIL_TASK: send_mail,
+}
