@@ -1,9 +1,12 @@
 import { useContentRefresh } from './hooks/useContentRefresh';
 import { useForegroundTracking } from './hooks/useForegroundTracking';
+import { useOutboxDelivery } from './hooks/useOutbox';
+import { useLiveHint } from './hooks/useRemoteSync';
 
 /** Runs the work that belongs to no screen. It is a component so that it re-renders alone. */
 export function BackgroundTasks(): null {
   useForegroundTracking();
-  useContentRefresh();
+  useLiveHint('content', useContentRefresh());
+  useOutboxDelivery();
   return null;
 }

@@ -1,5 +1,6 @@
 import common from './common';
 import content from './content';
+import feedback from './feedback';
 import guide from './guide';
 import map from './map';
 import more from './more';
@@ -9,6 +10,7 @@ import resource from './resource';
 export const NAMESPACES = {
   common,
   content,
+  feedback,
   guide,
   map,
   more,

@@ -11,6 +11,7 @@ import { setNetworkState } from '../store/deviceSlice';
 import { createApiClient } from './apiClient';
 import { createContentUpdater, type ContentUpdater } from './content/contentUpdater';
 import { createSectionLoader, type SectionLoader } from './content/sectionLoader';
+import { createLiveUpdates, type LiveUpdates } from './live/liveUpdates';
 
 /** The long-lived objects of one app process. */
 export interface Runtime {
@@ -21,6 +22,7 @@ export interface Runtime {
   queryClient: QueryClient;
   contentUpdater: ContentUpdater;
   sectionLoader: SectionLoader;
+  liveUpdates: LiveUpdates;
   /** Migrates the database and restores the settings. Screens render once it has resolved. */
   start(): Promise<void>;
 }
@@ -61,6 +63,7 @@ export function createRuntime(services: Services): Runtime {
     queryClient,
     contentUpdater: createContentUpdater({ services, api, store, queryClient }),
     sectionLoader: createSectionLoader(services.database, api, queryClient),
+    liveUpdates: createLiveUpdates(services),
     async start() {
       await Promise.all([migrateDatabase(services.database), rehydration]);
     },

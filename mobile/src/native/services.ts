@@ -139,6 +139,15 @@ export interface ShareService {
   shareFile(path: string, mimeType: string): Promise<void>;
 }
 
+/** The part of WebSocket that the app uses. */
+export interface Socket {
+  onopen: (() => void) | null;
+  onmessage: ((event: { data?: unknown }) => void) | null;
+  onclose: (() => void) | null;
+  send(message: string): void;
+  close(): void;
+}
+
 export interface Clock {
   getTimeMs(): number;
 }
@@ -149,6 +158,8 @@ export interface Services {
   portalUrl: string;
   /** Defaults to axios's own transport. */
   httpAdapter?: AxiosAdapter;
+  /** Defaults to the runtime's WebSocket. */
+  openSocket?: (url: string) => Socket;
   database: Database;
   files: FileStore;
   settingsStorage: KeyValueStorage;

@@ -3,6 +3,8 @@ import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppStore';
+import { FeedbackScreen } from '../screens/more/FeedbackScreen';
+import { SurveyScreen } from '../screens/more/SurveyScreen';
 import { ContentDownloadScreen } from '../screens/onboarding/ContentDownloadScreen';
 import { LanguagePickerScreen } from '../screens/onboarding/LanguagePickerScreen';
 import { FullScreenMapScreen } from '../screens/routes/FullScreenMapScreen';
@@ -43,6 +45,8 @@ export function RootNavigator(): ReactNode {
         {hasLanguage && isOnboarded && <Stack.Screen name="Tabs" component={TabNavigator} />}
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
           <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
+          <Stack.Screen name="Feedback" component={FeedbackScreen} />
+          <Stack.Screen name="Survey" component={SurveyScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -23,6 +23,8 @@ export type StackParams = {
 
 /** Screens that cover the tabs. */
 export type ModalParams = {
+  Feedback: { resourceId?: string; resourceName?: string } | undefined;
+  Survey: undefined;
   FullScreenMap: { routeId: string; stageId?: string; variantId?: string | null };
 };
 

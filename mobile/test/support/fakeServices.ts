@@ -5,6 +5,7 @@ import { createMemoryFileStore } from '../../../dev/stand-ins/memoryFileStore';
 import { createSqlJsDatabase } from '../../../dev/stand-ins/sqlJsDatabase';
 import type { KeyValueStorage, NetworkState, Services } from '../../src/native/services';
 import { createFakeHttp } from './fakeHttp';
+import { FakeSocket } from './fakeSocket';
 
 export function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -22,6 +23,7 @@ export async function createEmptyDatabase() {
 /** A phone on Wi-Fi with location refused. A second runtime on the same services is a relaunch. */
 export async function createFakeDevice(overrides: Partial<Services> = {}) {
   const http = createFakeHttp();
+  const sockets: FakeSocket[] = [];
   const networkListeners = new Set<(state: NetworkState) => void>();
   let networkState = { isConnected: true, isWifi: true };
   let timeMs = Date.parse('2027-05-18T10:00+02:00');
@@ -30,6 +32,11 @@ export async function createFakeDevice(overrides: Partial<Services> = {}) {
     apiUrl: 'http://127.0.0.1:1',
     portalUrl: 'http://127.0.0.1:2',
     httpAdapter: http.adapter,
+    openSocket(url) {
+      const socket = new FakeSocket(url);
+      sockets.push(socket);
+      return socket;
+    },
     database: await createEmptyDatabase(),
     files: createMemoryFileStore(),
     settingsStorage: createMemoryStorage(),
@@ -70,6 +77,7 @@ export async function createFakeDevice(overrides: Partial<Services> = {}) {
   return {
     services,
     http,
+    sockets,
     setNetwork(state: NetworkState) {
       networkState = state;
       networkListeners.forEach((listener) => listener(state));

@@ -7,7 +7,13 @@ import type { OutboxState } from '../../offline/outbox';
 import { EmptyState } from '../common/EmptyState';
 
 /** Replaces a form once its message is in the outbox. */
-export function SubmissionResult({ title, state }: { title: string; state: OutboxState }): ReactNode {
+export function SubmissionResult({
+  title,
+  state,
+}: {
+  title: string;
+  state: OutboxState;
+}): ReactNode {
   const { t } = useTranslation('feedback');
   const navigation = useNavigation();
   const isSent = state === 'sent';

@@ -15,7 +15,7 @@ export interface LiveUpdates {
 
 export function createLiveUpdates({
   apiUrl,
-  openSocket = (url) => new WebSocket(url),
+  openSocket = (url) => new WebSocket(url) as Socket,
 }: Pick<Services, 'apiUrl' | 'openSocket'>): LiveUpdates {
   const subscriptions = new Set<{ topic: LiveTopic; listener: () => void }>();
 

@@ -1,5 +1,6 @@
 import content from './001_content';
 import resources from './002_resources';
+import outbox from './003_outbox';
 
 /** Migration N is at index N - 1 and is a list of single statements. Never edit a released one. */
-export const MIGRATIONS: string[][] = [content, resources];
+export const MIGRATIONS: string[][] = [content, resources, outbox];

@@ -2,6 +2,8 @@ import { LANGUAGE_NAMES } from '@vieiro/common/languages';
 import { toMadridTime } from '@vieiro/common/time/madrid';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Languages from 'lucide-react-native/icons/languages';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Star from 'lucide-react-native/icons/star';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
@@ -16,7 +18,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
-  const { t } = useTranslation(['more', 'common', 'content']);
+  const { t } = useTranslation(['more', 'common', 'content', 'feedback']);
   const { formatDateWithYear } = useFormat();
   const language = useLanguage();
   const { themeMode, distanceUnit } = useAppSelector((state) => state.settings);
@@ -53,6 +55,18 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
               : t('content:update.notInstalled')
           }
           onPress={() => navigation.navigate('ContentUpdate')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          Icon={Star}
+          title={t('feedback:survey.title')}
+          onPress={() => navigation.navigate('Survey')}
+        />
+        <ListRow
+          Icon={MessageSquare}
+          title={t('feedback:form.title')}
+          onPress={() => navigation.navigate('Feedback')}
         />
       </ListGroup>
     </Screen>
