@@ -1,7 +1,10 @@
+import datetime as dt
+
 import openpyxl
 import pytest
 
-from vieiro.importers.errors import ImportFailedError
+from vieiro.importers.errors import ImportFailedError, RowError
+from vieiro.importers.rows import Row
 from vieiro.settings import REPOSITORY_DIRECTORY
 
 HEADER = "name,category,latitude,longitude,phone,beds,price\n"
@@ -68,6 +71,7 @@ def test_a_workbook_gives_the_same_records(importer):
         ("list.csv", LIST.replace("phone", "Name"), "the header has the column name 2 times"),
         ("list.csv", LIST.replace("42.801", "4"), "every row is rejected; line 2: latitude=4.0"),
         ("list.xlsx", LIST, "not a valid .xlsx archive"),
+        ("list.csv", "", "the file is empty"),
         ("list.geojson", "{", "not valid JSON"),
         ("list.xls", LIST, "the extension is not one of"),
     ],
@@ -99,3 +103,14 @@ def test_an_oversized_file_is_refused_unread(importer):
 def test_a_bad_row_is_rejected_with_its_line_and_column(importer, line, expected_reason):
     [rejection] = list_rejections(importer, line)
     assert rejection.startswith(f"line 3: {expected_reason}")
+
+
+@pytest.mark.parametrize("text", ["2027-03-14", "2027-03-14 00:00:00", "14/03/2027", "3/14/2027"])
+def test_a_date_with_one_reading_is_accepted(text):
+    assert Row("line 2", {"price_date": text}).get_date("price_date") == dt.date(2027, 3, 14)
+
+
+@pytest.mark.parametrize("text", ["01/02/2027", "March 2027", "46418", "soon"])
+def test_a_date_without_exactly_one_reading_is_rejected(text):
+    with pytest.raises(RowError, match="write it like 2027-03-31"):
+        Row("line 2", {"price_date": text}).get_date("price_date")

@@ -28,3 +28,8 @@ def test_a_foreign_number_keeps_its_country_code():
 @pytest.mark.parametrize("text", ["", "0", "98200", "sin teléfono"])
 def test_text_without_a_valid_number_gives_none(text):
     assert parse_phones(text) == []
+
+
+@pytest.mark.parametrize("text", ["982,000,172", "982.000.172", "982000172 / 173"])
+def test_three_digits_of_a_longer_number_are_not_a_short_number(text):
+    assert parse_phones(text) == ["+34982000172"]

@@ -39,6 +39,8 @@ def read_file(path: Path, file_name: str) -> FileContent:
     suffix = path.suffix.lower()
     if suffix not in SUPPORTED_SUFFIXES:
         raise UnrecognisedFileError(f"the extension is not one of {' '.join(SUPPORTED_SUFFIXES)}")
+    if path.stat().st_size == 0:
+        raise FileError("the file is empty")
     modified_date = dt.datetime.fromtimestamp(path.stat().st_mtime, dt.UTC).date()
     if suffix in _TRACK_SUFFIXES:
         return _read_track(path, file_name, modified_date)
@@ -70,7 +72,9 @@ def _read_table(table: Table, file_name: str, date: dt.date) -> FileContent:
             raise FileError(f"the file has more than {MAX_ROW_COUNT} rows")
         _read_row(row, table.format, content, locations_by_key)
     rejected_rows = content.report.rejected_rows
-    if row_count and len(rejected_rows) == row_count:
+    if row_count == 0:
+        content.report.warnings.append("the file has no rows")
+    elif len(rejected_rows) == row_count:
         first_row = rejected_rows[0]
         raise FileError(f"every row is rejected; {first_row.location}: {first_row.reason}")
     return content

@@ -7,18 +7,20 @@ import phonenumbers
 _DEFAULT_REGION = "ES"
 _SEPARATOR_PATTERN = re.compile(r"[;,/|]|\s(?:y|e|o|ou|or)\s|(?<=\d{3}) ?- ?(?=\d{9})")
 _SHORT_NUMBER_PATTERN = re.compile(r"[01]\d\d")
+# A spreadsheet can format a phone as a number with thousands separators.
+_GROUPED_NUMBER_PATTERN = re.compile(r"\b([6-9]\d\d),(\d{3}),(\d{3})\b")
 
 
 def parse_phones(text: str) -> list[str]:
-    """Return the distinct valid numbers in `text`: E.164, or a short number such as 112."""
-    phones = [phone for part in _SEPARATOR_PATTERN.split(text) for phone in _parse_part(part)]
-    return list(dict.fromkeys(phones))
-
-
-def _parse_part(text: str) -> list[str]:
-    if _SHORT_NUMBER_PATTERN.fullmatch(text.strip()):
-        return [text.strip()]
-    return [
+    """Return the distinct valid numbers in `text`: E.164, or short numbers such as 112."""
+    text = _GROUPED_NUMBER_PATTERN.sub(r"\1\2\3", text)
+    parts = [part.strip() for part in _SEPARATOR_PATTERN.split(text) if part.strip()]
+    # Beside a full number, three digits are an extension or a fragment.
+    if all(map(_SHORT_NUMBER_PATTERN.fullmatch, parts)):
+        return list(dict.fromkeys(parts))
+    phones = [
         phonenumbers.format_number(match.number, phonenumbers.PhoneNumberFormat.E164)
-        for match in phonenumbers.PhoneNumberMatcher(text, _DEFAULT_REGION)
+        for part in parts
+        for match in phonenumbers.PhoneNumberMatcher(part, _DEFAULT_REGION)
     ]
+    return list(dict.fromkeys(phones))

@@ -1,6 +1,5 @@
 """The files that editors write: a list of places and a photo manifest."""
 
-import datetime as dt
 import re
 from typing import Any, get_args
 
@@ -29,13 +28,6 @@ def _parse_choice(column: str, text: str, choices: tuple[str, ...]) -> str:
     return choice
 
 
-def _parse_date(text: str) -> dt.date | None:
-    try:
-        return dt.datetime.fromisoformat(text).date()
-    except ValueError:
-        return None
-
-
 def _parse_checked_values(row: Row) -> dict[str, Any]:
     """Unlike a publisher, an editor can fix a value, so an unreadable one rejects the row."""
     values = {}
@@ -43,7 +35,6 @@ def _parse_checked_values(row: Row) -> dict[str, Any]:
         ("phone", "phones", parse_phones, "982 000 001"),
         ("website", "website", parse_website, "https://example.org"),
         ("season", "season", parse_season, "01/03-31/10"),
-        ("price_date", "price_date", _parse_date, "2027-03-31"),
     ]:
         if text := row.get_text(column):
             values[field_name] = parse_value(text)
@@ -70,6 +61,7 @@ def _convert_place_row(row: Row) -> Place:
         ],
         bed_count=row.get_count("beds"),
         price_eur=row.get_decimal("price"),
+        price_date=row.get_date("price_date"),
         **parse_hours(row.get_text("opening_hours")) | _parse_checked_values(row),
     )
 

@@ -48,7 +48,7 @@ def _get_key(row: Row) -> str:
 
 def _get_category(row: Row, default: ResourceCategory | None = None) -> ResourceCategory | None:
     kind = fold_text(row.require_text("tipo"))
-    if "xacobeo" in f"{kind} {row.get_text('especialidad')}".lower():
+    if "xacobeo" in f"{kind} {fold_text(row.get_text('especialidad'))}":
         return "public_hostel"
     if _PRIVATE_HOME_PATTERN.search(kind):
         return None
