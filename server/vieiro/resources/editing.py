@@ -38,13 +38,15 @@ def get_resource(session: Session, resource_id: str) -> ResourceRow:
     return get_resource(session, row.merged_into_id) if row.merged_into_id else row
 
 
-def create_resource(session: Session, values: Mapping[str, Any], now: dt.datetime) -> ResourceRow:
+def create_resource(
+    session: Session, values: Mapping[str, Any], now: dt.datetime, resource_id: str | None = None
+) -> ResourceRow:
     """Add a place that no source lists. `values` is keyed by ResourceFields attribute."""
     lock_content(session)
     fields = _validate_fields(_normalize_values(values))
-    resource_id = generate_resource_id(
-        uuid.uuid4().hex, set(session.scalars(select(ResourceRow.id)))
-    )
+    if resource_id is None:
+        used_ids = set(session.scalars(select(ResourceRow.id)))
+        resource_id = generate_resource_id(uuid.uuid4().hex, used_ids)
     source = Source.model_validate(EDITOR_SOURCE | {"date": now.date()})
     store_source(session, source)
     record = Record(resource_id, fields, (source.id,), source.date, fixed_id=resource_id)
