@@ -5,6 +5,7 @@ from collections.abc import Callable
 from sqlalchemy.orm import Session
 
 from dev.api.demo.accounts import seed_accounts
+from dev.api.demo.resources import seed_resources
 from vieiro.services import Services
 
 DemoSeeder = Callable[[Session, Services], None]
@@ -12,5 +13,6 @@ DemoSeeder = Callable[[Session, Services], None]
 # Each runs on every start, after the catalog and the import and before publishing, so each is
 # idempotent.
 DEMO_SEEDERS: list[DemoSeeder] = [
+    seed_resources,
     seed_accounts,
 ]
