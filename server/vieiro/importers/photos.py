@@ -1,11 +1,8 @@
 """Attaches the photos of a manifest to resources and stages."""
 
-import hashlib
-import io
 from collections.abc import Sequence
 from pathlib import Path
 
-from PIL import Image, ImageOps
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -16,12 +13,11 @@ from vieiro.importers import limits
 from vieiro.importers.errors import FileError, RowError
 from vieiro.importers.formats import FileContent, PhotoEntry
 from vieiro.importers.schemas import RejectedRow
+from vieiro.media.images import InvalidImageError, build_content_photo_key, convert_image
 from vieiro.resources.editing import get_resource
 from vieiro.resources.models import PhotoRow
 from vieiro.resources.text import fold_text
 
-MAX_EDGE_PX = 1600
-JPEG_QUALITY = 82
 SAME_VILLAGE_RADIUS_M = 3000
 
 # A resource id and a stage id, one of which is None.
@@ -38,9 +34,9 @@ def store_photos(
         try:
             owners = _find_owners(session, entry, stages)
             original = _read_original(directory, entry.file_name)
-            media_key = f"content/{hashlib.sha256(original).hexdigest()[:20]}.jpg"
-            images[media_key] = _convert_image(original)
-        except (RowError, FileError) as error:
+            media_key = build_content_photo_key(original)
+            images[media_key] = convert_image(original)
+        except (RowError, FileError, InvalidImageError) as error:
             report.rejected_rows.append(RejectedRow(location=entry.location, reason=str(error)))
             continue
         rows = [_get_or_add_photo(session, media_key, owner) for owner in owners]
@@ -100,18 +96,3 @@ def _read_original(directory: Path, file_name: str) -> bytes:
         raise RowError(f"file={file_name!r} is not in the manifest's directory")
     limits.check_file_size(path, limits.MAX_PHOTO_BYTES)
     return path.read_bytes()
-
-
-def _convert_image(original: bytes) -> bytes:
-    """Return an upright JPEG of at most MAX_EDGE_PX, without metadata."""
-    try:
-        with Image.open(io.BytesIO(original), formats=["JPEG", "PNG", "WEBP"]) as image:
-            if image.width * image.height > limits.MAX_PHOTO_PIXELS:
-                raise RowError(f"the image has more than {limits.MAX_PHOTO_PIXELS} pixels")
-            upright_image = ImageOps.exif_transpose(image).convert("RGB")
-    except (OSError, Image.DecompressionBombError) as error:
-        raise RowError("the file is not a readable JPEG, PNG or WebP image") from error
-    upright_image.thumbnail((MAX_EDGE_PX, MAX_EDGE_PX))
-    output = io.BytesIO()
-    upright_image.save(output, "JPEG", quality=JPEG_QUALITY, comment=b"")
-    return output.getvalue()
