@@ -1,3 +1,4 @@
+import { SessionEndedError } from '@vieiro/common/accounts/authClient';
 import axios, {
   isAxiosError,
   type AxiosAdapter,
@@ -38,6 +39,7 @@ export function createApiClient(apiUrl: string, adapter?: AxiosAdapter): AxiosIn
 
 export function classifyRequestFailure(error: unknown): RequestFailure {
   if (error instanceof OfflineError) return 'offline';
+  if (error instanceof SessionEndedError) return 'refused';
   if (!isAxiosError(error)) return 'device';
   if (error.response) return error.response.status >= 500 ? 'server' : 'refused';
   return error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT' ? 'timeout' : 'offline';

@@ -8,6 +8,7 @@ import type { Services } from '../native/services';
 import { migrateDatabase } from '../offline/migrateDatabase';
 import { createAppStore, type AppStore } from '../store/createAppStore';
 import { setNetworkState } from '../store/deviceSlice';
+import { createAuth, type Auth } from './account/createAuth';
 import { createApiClient } from './apiClient';
 import { createContentUpdater, type ContentUpdater } from './content/contentUpdater';
 import { createSectionLoader, type SectionLoader } from './content/sectionLoader';
@@ -18,7 +19,9 @@ export interface Runtime {
   services: Services;
   store: AppStore;
   i18n: I18n;
+  /** Sends no token; `auth.api` does. */
   api: AxiosInstance;
+  auth: Auth;
   queryClient: QueryClient;
   contentUpdater: ContentUpdater;
   sectionLoader: SectionLoader;
@@ -47,6 +50,7 @@ export function createRuntime(services: Services): Runtime {
   const rehydration = new Promise<void>((resolve) => persistStore(store, null, resolve));
   const i18n = createI18n(selectLanguage(services.device.preferredLanguageTags));
   const api = createApiClient(services.apiUrl, services.httpAdapter);
+  const auth = createAuth(services, store);
   const queryClient = createQueryClient();
 
   services.network.subscribe((state) => store.dispatch(setNetworkState(state)));
@@ -60,12 +64,14 @@ export function createRuntime(services: Services): Runtime {
     store,
     i18n,
     api,
+    auth,
     queryClient,
     contentUpdater: createContentUpdater({ services, api, store, queryClient }),
     sectionLoader: createSectionLoader(services.database, api, queryClient),
     liveUpdates: createLiveUpdates(services),
     async start() {
       await Promise.all([migrateDatabase(services.database), rehydration]);
+      await auth.restoreSession();
     },
   };
 }

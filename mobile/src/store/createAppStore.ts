@@ -2,16 +2,17 @@ import { combineSlices, configureStore, type EnhancedStore } from '@reduxjs/tool
 import { PERSIST, persistReducer, PURGE, REHYDRATE } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import type { KeyValueStorage } from '../native/services';
+import { accountSlice } from './accountSlice';
 import { contentUpdateSlice } from './contentUpdateSlice';
 import { deviceSlice } from './deviceSlice';
 import { settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(contentUpdateSlice, deviceSlice, settingsSlice);
+const rootReducer = combineSlices(accountSlice, contentUpdateSlice, deviceSlice, settingsSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;
 
-const PERSISTED_SLICES: (keyof RootState)[] = ['settings'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'settings'];
 
 export function createAppStore(storage: KeyValueStorage): AppStore {
   const persistConfig = {

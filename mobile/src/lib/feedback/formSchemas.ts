@@ -9,7 +9,7 @@ import {
 } from '@vieiro/common/feedback';
 import type { TFunction } from 'i18next';
 import Joi from 'joi';
-import { countCodePoints } from '../../utils/countCodePoints';
+import { countCodePoints } from '@vieiro/common/text/codePoints';
 
 export interface FeedbackValues {
   topic: FeedbackTopic;

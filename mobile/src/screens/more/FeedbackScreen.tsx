@@ -18,7 +18,7 @@ import { useEnqueueMessage, useOutboxItems } from '../../hooks/useOutbox';
 import { useServices } from '../../hooks/useServices';
 import { createFeedbackSchema, type FeedbackValues } from '../../lib/feedback/formSchemas';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { countCodePoints } from '../../utils/countCodePoints';
+import { countCodePoints } from '@vieiro/common/text/codePoints';
 
 export function FeedbackScreen({ route: { params } }: ScreenProps<'Feedback'>): ReactNode {
   const { t } = useTranslation('feedback');
