@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createFormatter, type Formatter } from '../utils/createFormatter';
+import { createFormatter, type Formatter } from '@vieiro/common/format/createFormatter';
 import { useAppSelector } from './useAppStore';
 import { useLanguage } from './useLanguage';
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@vieiro/common/languages';
-import type { DistanceUnit } from '../utils/createFormatter';
+import type { DistanceUnit } from '@vieiro/common/format/createFormatter';
 
 export type ThemeMode = 'system' | 'light' | 'dark';
 

@@ -2,7 +2,7 @@ import type { ResourceStatus, StatusChange } from '@vieiro/common/schedule/statu
 import { getWeekdayIndex } from '@vieiro/common/time/madrid';
 import type { ColorName } from '@vieiro/common/tokens';
 import type { TFunction } from 'i18next';
-import type { Formatter } from './createFormatter';
+import type { Formatter } from '@vieiro/common/format/createFormatter';
 
 export interface StatusDescription {
   text: string;

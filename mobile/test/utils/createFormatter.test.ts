@@ -1,6 +1,6 @@
 import type { Language } from '@vieiro/common/languages';
 import { createI18n } from '../../src/i18n/createI18n';
-import { createFormatter, type DistanceUnit } from '../../src/utils/createFormatter';
+import { createFormatter, type DistanceUnit } from '@vieiro/common/format/createFormatter';
 
 function buildFormatter(language: Language, unit: DistanceUnit = 'km') {
   return createFormatter(language, unit, createI18n(language).t);

@@ -1,4 +1,4 @@
-import type { DistanceUnit } from '../createFormatter';
+import type { DistanceUnit } from '@vieiro/common/format/createFormatter';
 
 export const MAX_SCALE_BAR_WIDTH_PX = 80;
 

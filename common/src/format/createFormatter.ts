@@ -1,8 +1,10 @@
-import type { Language } from '@vieiro/common/languages';
-import { getWeekdayIndex, toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
-import type { TFunction } from 'i18next';
+import { FALLBACK_LANGUAGES, type Language } from '../languages';
+import { getWeekdayIndex, toMadridTime, type IsoDate } from '../time/madrid';
 
 export type DistanceUnit = 'km' | 'mi';
+
+type DateKey = `date.${'short' | 'long' | 'withWeekday' | 'months' | 'weekdays'}`;
+export type TranslateDate = (key: DateKey, values?: Record<string, string | number>) => string;
 
 const KM_PER_MILE = 1.609344;
 const METRES_PER_FOOT = 0.3048;
@@ -41,11 +43,11 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-/** Month and weekday names come from the translations, since a phone may lack Galician data. */
+/** Month and weekday names come from the translations, since a phone or browser may lack Galician data. */
 export function createFormatter(
   language: Language,
   distanceUnit: DistanceUnit,
-  t: TFunction<'common'>,
+  t: TranslateDate,
 ): Formatter {
   const isMetric = distanceUnit === 'km';
   const monthNames = t('date.months').split(',');
@@ -55,7 +57,7 @@ export function createFormatter(
   function formatNumber(value: number, fractionDigits = 0): string {
     const numberFormat =
       numberFormats.get(fractionDigits) ??
-      new Intl.NumberFormat(language, {
+      new Intl.NumberFormat([language, ...FALLBACK_LANGUAGES], {
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
       });
