@@ -21,10 +21,10 @@ def build_hospital_row(**values):
 @pytest.mark.parametrize(
     ("name", "expected"),
     [
-        ("CENTRO SAUDE PINO (O)", "Centro de Saúde do Pino"),
-        ("CENTRO SAUDE A GUDIÑA", "Centro de Saúde da Gudiña"),
-        ("CENTRO SAUDE DODRO", "Centro de Saúde de Dodro"),
-        ("CONSULTORIO URDILDE", "Consultorio de Urdilde"),
+        ("CENTRO SAUDE PINO (O)", "Centro de saúde O Pino"),
+        ("CENTRO SAUDE A GUDIÑA", "Centro de saúde A Gudiña"),
+        ("CENTRO SAUDE DODRO", "Centro de saúde Dodro"),
+        ("CONSULTORIO URDILDE", "Consultorio Urdilde"),
         ("PAC+USM EDIFICIO H. CLINICO", "PAC Hospital Clínico"),
     ],
 )
@@ -36,7 +36,7 @@ def test_a_centre_is_named_as_on_its_sign(importer, name, expected):
 def test_a_place_name_regains_its_accent_from_the_municipalities(importer):
     importer.write_geojson("concellos.geojson", [build_boundary("15006", "Arzúa", -7.7, -7.5)])
     importer.write_csv("sergas.csv", [build_sergas_row(name="CENTRO SAUDE ARZUA")])
-    assert importer.import_resource().name == {"gl": "Centro de Saúde de Arzúa"}
+    assert importer.import_resource().name == {"gl": "Centro de saúde Arzúa"}
 
 
 @pytest.mark.parametrize(

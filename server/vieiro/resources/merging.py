@@ -56,7 +56,7 @@ def merge_fields(candidates: Sequence[Candidate], speller: Speller) -> ResourceF
         items = [item for record in fact_records for item in getattr(record, field_name) or []]
         values[field_name] = list(dict.fromkeys(items)) or None
 
-    merged = ResourceFields.model_construct(**values)
+    merged = ResourceFields.model_validate(values)
     merged.phones = merged.phones and merged.phones[:MAX_PHONE_COUNT]
     merged.name = merged.name and {
         language: speller.respell_text(text) for language, text in merged.name.items()
@@ -83,6 +83,8 @@ def _list_aliases(
     merged: ResourceFields, records: list[ResourceFields], speller: Speller
 ) -> list[str]:
     """Return the other names that add a word by which the place can be searched."""
+    if len(records) == 1:
+        return merged.aliases or []
     known_words = set(build_match_name(merged.signposted_name).split())
     aliases = []
     for name in [*(merged.aliases or []), *(record.signposted_name for record in records)]:

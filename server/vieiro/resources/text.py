@@ -16,7 +16,9 @@ _PREPOSITIONS = frozenset(
 )
 _ARTICLES = frozenset(["o", "a", "os", "as", "el", "la", "los", "las", "the"])
 PARTICLES = _PREPOSITIONS | _ARTICLES
-_ACRONYMS = frozenset(["pac", "hm", "ac", "nh", "pr", "cis", "usm", "cof", "ies", "ceip", "chuou"])
+_ACRONYMS = frozenset(
+    ["pac", "hm", "ac", "nh", "pr", "cis", "usm", "cof", "ies", "ceip", "chuou", "bbva"]
+)
 # Words of the registers that a guide with few imports cannot learn from other names.
 _COMMON_WORDS = [
     "saúde", "público", "pública", "clínico", "clínica", "policlínico", "médico", "médicas",
@@ -50,11 +52,17 @@ class Speller:
         """Return single-case `text` in title case with accents; mixed-case text is kept."""
         if not (text.islower() or re.sub("[ºª]", "", text).isupper()):
             return text
-        return _WORD_PATTERN.sub(self._respell_word, text)
+        title = _WORD_PATTERN.sub(self._respell_word, text)
+        return title.replace("Centro de Saúde", "Centro de saúde")
 
     def _respell_word(self, match: re.Match[str]) -> str:
         word = match[0].lower()
-        if word in _ACRONYMS or _ROMAN_NUMERAL_PATTERN.fullmatch(match[0]):
+        has_vowel = re.search("[aeiouyáéíóúº]", word)
+        if (
+            word in _ACRONYMS
+            or not (has_vowel or len(word) == 1)
+            or _ROMAN_NUMERAL_PATTERN.fullmatch(match[0])
+        ):
             return match[0]
         preceding_text = match.string[: match.start()].lower()
         previous_word = preceding_text.split()[-1] if preceding_text.strip() else ""
@@ -63,7 +71,7 @@ class Speller:
             return word
         if previous_word == "de" and word in ("la", "las", "los"):
             return word
-        if word == "s" and preceding_text.endswith(("'", "’", "´")):
+        if word == "s" and preceding_text.endswith(("'", "’")):
             return word
         return self._spellings.get(word, re.sub("cion$", "ción", word)).capitalize()
 

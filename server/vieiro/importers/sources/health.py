@@ -23,16 +23,18 @@ _NON_CLINICAL_PATTERN = re.compile(
 _PSYCHIATRIC_PATTERN = re.compile(r"psiquiatric|mental")
 _HOSPITAL_PATTERN = re.compile(r"hospital|sanatorio|maternidad|oncoloxico|hestia")
 _ABBREVIATIONS = {
+    r"^CENTRO (?=SA[UÚ]DE)": "CENTRO DE ",
     r"^C\. ?ESP\. ": "CENTRO DE ESPECIALIDADES ",
     r"^C\.M\. ": "CENTRO MEDICO ",
     r"^PAC\S* EDIFICIO H\. ": "PAC HOSPITAL ",
     r"^PAC\S* EDIFICIO C\. ESP\. ": "PAC ",
     r", S\.L\.$": "",
 }
-_CENTRE_PATTERN = re.compile(r"(CENTRO(?: DE)? SA[UÚ]DE|CONSULTORIO) (?:DE )?(.+)")
+_CENTRE_PATTERN = re.compile(r"(CENTRO DE SA[UÚ]DE|CONSULTORIO) (.+)")
 _CLOSED_PREMISES = ("empresa privada", "residencia de maiores")
 _MOBILE_OR_PRIVATE_PATTERN = re.compile(
-    r"vehicul|ambulancia|coche|patrull|furgon|camion|movil|mobil|embarcacion|buque|domicilio|vivi?enda"
+    r"vehicul|ambulancia|coche|patrull|furgon|camion|movil|mobil|embarcacion|buque"
+    r"|domicilio|vivi?enda|militar"
 )
 
 
@@ -73,18 +75,12 @@ def _get_service_category(row: Row) -> ResourceCategory | None:
 
 
 def _format_service_name(text: str) -> str:
-    """Return `CENTRO DE SAUDE DO PINO` for `CENTRO SAUDE PINO (O)`."""
+    """Return `CENTRO DE SAUDE O PINO` for `CENTRO SAUDE PINO (O)`."""
     name = text.upper()
     for pattern, replacement in _ABBREVIATIONS.items():
         name = re.sub(pattern, replacement, name)
     match = _CENTRE_PATTERN.fullmatch(name)
-    if match is None:
-        return name
-    kind = "CONSULTORIO" if match[1] == "CONSULTORIO" else "CENTRO DE SAUDE"
-    locality = move_article_to_front(match[2])
-    if re.match(r"D?[OA]S? ", locality):
-        return f"{kind} D{locality.removeprefix('D')}"
-    return f"{kind} DE {locality}"
+    return f"{match[1]} {move_article_to_front(match[2])}" if match else name
 
 
 def _convert_service_row(row: Row) -> Place | None:

@@ -22,10 +22,10 @@ def get_osm_key(row: Row) -> str:
 
 
 def clean_osm_name(name: str, category: ResourceCategory) -> str:
-    """Drops a placeholder, and a pharmacy's name when it could be its owner's full name."""
+    """Returns the first name, except a placeholder or what could be a pharmacist's full name."""
     if category == "pharmacy" and not _ONE_WORD_PHARMACY_PATTERN.fullmatch(name):
         return ""
-    return "" if name.lower() == "unnamed" else name
+    return "" if name.lower() == "unnamed" else name.partition(";")[0].strip()
 
 
 def _get_first_text(row: Row, *columns: str) -> str:

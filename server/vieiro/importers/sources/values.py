@@ -21,7 +21,7 @@ _OSM_TYPES = {"n": "node", "w": "way", "r": "relation"}
 def build_place(row: Row, external_ids: list[str], *, name: str, **values: Any) -> Place:  # noqa: ANN401
     """Build a place at the position of `row`. Empty and false `values` count as not stated."""
     lat, lng = row.get_position()
-    values.update(lat=lat, lng=lng, name=name and {"gl": name})
+    values.update(lat=lat, lng=lng, name=name and {"gl": name.replace("´", "’")})
     stated_values = {key: value for key, value in values.items() if _is_stated(value)}
     return Place(ResourceFields.model_validate(stated_values), tuple(external_ids))
 
