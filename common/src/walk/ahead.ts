@@ -1,0 +1,56 @@
+/** The services between the pilgrim and the end of the day. */
+import { estimateArrival, estimateArrivalMs, isKnownClosed, listNearestArrivals } from './arrival';
+import type { Arrival, Departure } from './arrival';
+import type { PathVillage } from './path';
+import { groupByVillage, type PathResource } from './placement';
+import { getServiceKind, listVillageServices, SERVICE_KINDS, type ServiceKind } from './services';
+
+/** What lies this little behind the pilgrim is still at hand. */
+export const LOOK_BACK_KM = 0.1;
+
+export interface VillageAhead {
+  village: PathVillage;
+  distanceKm: number;
+  arrivalMs: number;
+  /** The village's own services, nearest to the pilgrim first. */
+  services: Arrival[];
+  /** The kinds of which at least one is not known to be closed on arrival. */
+  kinds: ServiceKind[];
+}
+
+export function listItemsAhead(items: PathResource[], km: number): PathResource[] {
+  return items.filter((item) => item.km >= km - LOOK_BACK_KM);
+}
+
+/** Returns the nearest service of `kind` ahead that is not known to be closed on arrival. */
+export function findNextService(
+  departure: Departure,
+  items: PathResource[],
+  kind: ServiceKind,
+): Arrival | null {
+  const candidates = listItemsAhead(items, departure.km).filter(
+    ({ resource }) => getServiceKind(resource) === kind,
+  );
+  return listNearestArrivals(departure, candidates, 1)[0] ?? null;
+}
+
+export function listVillagesAhead(
+  departure: Departure,
+  villages: PathVillage[],
+  items: PathResource[],
+): VillageAhead[] {
+  return groupByVillage(villages, items)
+    .filter(({ village }) => village.km >= departure.km - LOOK_BACK_KM)
+    .map((group) => {
+      const { village } = group;
+      const services = listVillageServices(group)
+        .map((item) => estimateArrival(departure, item))
+        .sort((first, second) => first.distanceKm - second.distanceKm);
+      const kinds = SERVICE_KINDS.filter((kind) =>
+        services.some((item) => getServiceKind(item.resource) === kind && !isKnownClosed(item)),
+      );
+      const km = Math.max(village.km, departure.km);
+      const arrivalMs = estimateArrivalMs(departure, km);
+      return { village, distanceKm: km - departure.km, arrivalMs, services, kinds };
+    });
+}

@@ -1,0 +1,55 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { PersonalRoute } from '@vieiro/common/plan/personalRoute';
+import { CONTENT_QUERY_KEY } from '../lib/content/contentUpdater';
+import {
+  deletePersonalRoute,
+  listPersonalRoutes,
+  savePersonalRoute,
+} from '../offline/personalRoutes';
+import { endWalk, getSourceKey, selectActiveWalk } from '../store/walkSlice';
+import { useRuntime } from './useRuntime';
+import { WALK_QUERY_KEY } from './useWalk';
+
+const LIST_QUERY_KEY = ['personalRoutes'];
+
+/** Every writer of the personal_routes table calls this. */
+export async function invalidatePersonalRoutes(queryClient: QueryClient): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: LIST_QUERY_KEY }),
+    queryClient.invalidateQueries({ queryKey: [CONTENT_QUERY_KEY, WALK_QUERY_KEY] }),
+  ]);
+}
+
+export function usePersonalRoutes(): UseQueryResult<PersonalRoute[]> {
+  const { database } = useRuntime().services;
+  return useQuery({ queryKey: LIST_QUERY_KEY, queryFn: () => listPersonalRoutes(database) });
+}
+
+export function useSavePersonalRoute(): UseMutationResult<
+  void,
+  Error,
+  Omit<PersonalRoute, 'updatedAt'>
+> {
+  const { services, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (personalRoute) => {
+      const updatedAt = new Date(services.clock.getTimeMs()).toISOString();
+      return savePersonalRoute(services.database, { ...personalRoute, updatedAt });
+    },
+    onSuccess: () => invalidatePersonalRoutes(queryClient),
+  });
+}
+
+/** Deleting the route that is being walked ends the walk. */
+export function useDeletePersonalRoute(): UseMutationResult<void, Error, string> {
+  const { services, store, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (id) => deletePersonalRoute(services.database, id),
+    onSuccess: (_, id) => {
+      const source = selectActiveWalk(store.getState())?.source;
+      if (source && getSourceKey(source) === id) store.dispatch(endWalk());
+      void invalidatePersonalRoutes(queryClient);
+    },
+  });
+}

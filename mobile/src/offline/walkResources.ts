@@ -1,0 +1,20 @@
+import type { Resource, ResourceType } from '@vieiro/common/api/types';
+import type { SqlExecutor } from '../native/services';
+import { selectJsonRows } from './jsonRows';
+
+/** Returns each resource near any of the stages once. Null `types` selects every type. */
+export function listResourcesNearStages(
+  database: SqlExecutor,
+  stageIds: string[],
+  types: ResourceType[] | null,
+): Promise<Resource[]> {
+  const typesJson = types && JSON.stringify(types);
+  return selectJsonRows(
+    database,
+    `SELECT data FROM resource_index JOIN resources USING (id)
+      WHERE id IN (
+        SELECT resource_id FROM placements WHERE stage_id IN (SELECT value FROM json_each(?))
+      ) AND (? IS NULL OR type IN (SELECT value FROM json_each(?)))`,
+    [JSON.stringify(stageIds), typesJson, typesJson],
+  );
+}
