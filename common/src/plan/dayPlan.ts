@@ -119,5 +119,7 @@ export function moveStop(stops: PathStop[], stopIndex: number, village: PathVill
 }
 
 export function setRestDays(stops: PathStop[], stopIndex: number, count: number): PathStop[] {
-  return stops.map((stop, index) => (index === stopIndex ? { ...stop, restDayCount: count } : stop));
+  return stops.map((stop, index) =>
+    index === stopIndex ? { ...stop, restDayCount: count } : stop,
+  );
 }

@@ -99,7 +99,9 @@ export function listDayStageIds(days: WalkDay[]): string[] {
 
 /** The village where the night is spent. Fisterra's stage passes it and ends at the cape. */
 export function getDestination(day: WalkDay): PathVillage | undefined {
-  return day.villages.filter((village) => village.name === day.toName).at(-1) ?? day.villages.at(-1);
+  return (
+    day.villages.filter((village) => village.name === day.toName).at(-1) ?? day.villages.at(-1)
+  );
 }
 
 /** The guide has no timetables, so no time can be estimated across a boat leg. */

@@ -56,6 +56,9 @@ export function buildGpx({ name, days, formatDayName, credits = [] }: GpxDocumen
 
 /** Returns a name that every file system accepts, such as `Sarria-to-Portomarin.gpx`. */
 export function buildGpxFileName(name: string): string {
-  const words = name.normalize('NFD').replace(/[\u0300-\u036f]/g, '').match(/[a-z0-9]+/gi);
+  const words = name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .match(/[a-z0-9]+/gi);
   return `${(words ?? ['route']).join('-').slice(0, 60)}.gpx`;
 }

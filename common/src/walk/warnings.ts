@@ -60,7 +60,8 @@ function listGapWarnings(departure: Departure, day: WalkDay, items: PathResource
     return getLengthKm(gap) < MIN_WARNED_GAP_KM ? [] : [{ kind: 'noConfirmedFood', ...gap }];
   }
   if (getLengthKm(waterGap) < MIN_WARNED_GAP_KM) return [{ kind: 'noFood', ...foodGap }];
-  if (getLengthKm(waterGap) === getLengthKm(foodGap)) return [{ kind: 'noFoodOrWater', ...foodGap }];
+  if (getLengthKm(waterGap) === getLengthKm(foodGap))
+    return [{ kind: 'noFoodOrWater', ...foodGap }];
   return [
     { kind: 'noFood', ...foodGap },
     { kind: 'noWater', ...waterGap },
@@ -81,7 +82,9 @@ function listSunsetWarnings(departure: Departure, day: WalkDay): DayWarning[] {
 function listDoorWarnings(departure: Departure, day: WalkDay, items: PathResource[]): DayWarning[] {
   const hostels = items.filter(({ resource }) => resource.type === 'hostel');
   const destination = getDestination(day);
-  const group = groupByVillage(day.villages, hostels).find(({ village }) => village === destination);
+  const group = groupByVillage(day.villages, hostels).find(
+    ({ village }) => village === destination,
+  );
   const { date } = toMadridTime(departure.timeMs);
   const admissionMs = fromMadridTime({ date, minuteOfDay: ADMISSION_MINUTE });
   return (group ? listVillageServices(group) : [])

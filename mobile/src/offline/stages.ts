@@ -1,4 +1,4 @@
-import type { ContentPackage, Stage } from '@vieiro/common/api/types';
+import type { ContentPackage, Schemas, Stage } from '@vieiro/common/api/types';
 import type { SqlBatchStatement, SqlExecutor } from '../native/services';
 import { selectJsonRows } from './jsonRows';
 
@@ -18,4 +18,21 @@ export function buildStageInserts({ stages, stagePhotos }: ContentPackage): SqlB
 /** Returns the stages of the main line and of every variant, in no particular order. */
 export function listRouteStages(database: SqlExecutor, routeId: string): Promise<Stage[]> {
   return selectJsonRows(database, 'SELECT data FROM stages WHERE route_id = ?', [routeId]);
+}
+
+export function listStages(database: SqlExecutor): Promise<Stage[]> {
+  return selectJsonRows(
+    database,
+    'SELECT stages.data FROM stages JOIN routes ON routes.id = route_id ORDER BY list_index',
+  );
+}
+
+export type StagePhoto = Omit<Schemas['StagePhoto'], 'stageId'>;
+
+export function listStagePhotos(database: SqlExecutor, stageIds: string[]): Promise<StagePhoto[]> {
+  return database.execute<StagePhoto>(
+    `SELECT DISTINCT url, credit FROM stage_photos
+      WHERE stage_id IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
+    [JSON.stringify(stageIds)],
+  );
 }

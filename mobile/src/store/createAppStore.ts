@@ -6,13 +6,20 @@ import { accountSlice } from './accountSlice';
 import { contentUpdateSlice } from './contentUpdateSlice';
 import { deviceSlice } from './deviceSlice';
 import { settingsSlice } from './settingsSlice';
+import { walkSlice } from './walkSlice';
 
-const rootReducer = combineSlices(accountSlice, contentUpdateSlice, deviceSlice, settingsSlice);
+const rootReducer = combineSlices(
+  accountSlice,
+  contentUpdateSlice,
+  deviceSlice,
+  settingsSlice,
+  walkSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;
 
-const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'settings'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'settings', 'walk'];
 
 export function createAppStore(storage: KeyValueStorage): AppStore {
   const persistConfig = {
