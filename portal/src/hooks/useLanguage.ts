@@ -1,0 +1,6 @@
+import { selectLanguage, type Language } from '@vieiro/common/languages';
+import { useTranslation } from 'react-i18next';
+
+export function useLanguage(): Language {
+  return selectLanguage([useTranslation().i18n.language]);
+}
