@@ -13,6 +13,7 @@ export type Ports = typeof DEFAULT_PORTS;
 /** Vite projects, by the name of their port. */
 export const WEB_CLIENTS: { name: keyof Ports; directory: string }[] = [
   { name: 'preview', directory: 'dev/preview' },
+  { name: 'portal', directory: 'portal' },
 ];
 
 /** Variables that are already set win over the file. */
