@@ -19,6 +19,16 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
 }
 
+/** The direction from the Earth's centre, for ordering by distance without trigonometry. */
+export function toUnitVector({ lat, lng }: Coordinate): [x: number, y: number, z: number] {
+  const radius = Math.cos(toRadians(lat));
+  return [
+    radius * Math.cos(toRadians(lng)),
+    radius * Math.sin(toRadians(lng)),
+    Math.sin(toRadians(lat)),
+  ];
+}
+
 export function decodeGeometry(geometry: string): Coordinate[] {
   return polyline.decode(geometry).map(([lat, lng]) => ({ lat, lng }));
 }

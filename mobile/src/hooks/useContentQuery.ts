@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { CONTENT_QUERY_KEY } from '../lib/content/contentUpdater';
 import type { ContentSection } from '../lib/content/sectionLoader';
 import type { Database } from '../native/services';
@@ -10,6 +10,8 @@ interface ContentQueryOptions<Data> {
   sections: ContentSection[];
   read: (database: Database) => Promise<Data>;
   isEnabled?: boolean;
+  /** When `key` changes, the previous data stays until the new data has been read. */
+  keepsPreviousData?: boolean;
 }
 
 /** Reads content from SQLite, and again after each content update. */
@@ -18,6 +20,7 @@ export function useContentQuery<Data>({
   sections,
   read,
   isEnabled = true,
+  keepsPreviousData = false,
 }: ContentQueryOptions<Data>): UseQueryResult<Data> {
   const { services, sectionLoader } = useRuntime();
   return useQuery({
@@ -27,5 +30,6 @@ export function useContentQuery<Data>({
       return read(services.database);
     },
     enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -1,5 +1,8 @@
 import common from './common';
 import content from './content';
+import credits from './credits';
+import emergency from './emergency';
+import explore from './explore';
 import feedback from './feedback';
 import guide from './guide';
 import map from './map';
@@ -10,6 +13,9 @@ import resource from './resource';
 export const NAMESPACES = {
   common,
   content,
+  credits,
+  emergency,
+  explore,
   feedback,
   guide,
   map,

@@ -3,6 +3,7 @@ import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppStore';
+import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { FeedbackScreen } from '../screens/more/FeedbackScreen';
 import { SurveyScreen } from '../screens/more/SurveyScreen';
 import { ContentDownloadScreen } from '../screens/onboarding/ContentDownloadScreen';
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactNode {
         )}
         {hasLanguage && isOnboarded && <Stack.Screen name="Tabs" component={TabNavigator} />}
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <Stack.Screen name="Emergency" component={EmergencyScreen} />
           <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
           <Stack.Screen name="Survey" component={SurveyScreen} />

@@ -4,6 +4,7 @@ import { DiaryListScreen } from '../screens/diary/DiaryListScreen';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { ResourceScreen } from '../screens/explore/ResourceScreen';
 import { ContentUpdateScreen } from '../screens/more/ContentUpdateScreen';
+import { CreditsScreen } from '../screens/more/CreditsScreen';
 import { LanguageSettingsScreen } from '../screens/more/LanguageSettingsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ThemeSettingsScreen } from '../screens/more/ThemeSettingsScreen';
@@ -36,6 +37,7 @@ export function TabStack({ initialScreen }: { initialScreen: keyof StackParams }
       <Stack.Screen name="ThemeSettings" component={ThemeSettingsScreen} />
       <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
       <Stack.Screen name="ContentUpdate" component={ContentUpdateScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
     </Stack.Navigator>
   );
 }

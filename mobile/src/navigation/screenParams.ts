@@ -19,10 +19,12 @@ export type StackParams = {
   ThemeSettings: undefined;
   UnitSettings: undefined;
   ContentUpdate: undefined;
+  Credits: undefined;
 };
 
 /** Screens that cover the tabs. */
 export type ModalParams = {
+  Emergency: undefined;
   Feedback: { resourceId?: string; resourceName?: string } | undefined;
   Survey: undefined;
   FullScreenMap: { routeId: string; stageId?: string; variantId?: string | null };

@@ -1,6 +1,8 @@
 import type { Resource, Schemas } from '@vieiro/common/api/types';
+import { toUnitVector } from '@vieiro/common/geo/coordinates';
+import { localizeText } from '@vieiro/common/languages';
 import type { SqlBatchStatement, SqlExecutor, SqlValue } from '../native/services';
-import { buildSearchText } from '../utils/searchText';
+import { buildResourceSearchText } from '../utils/searchText';
 import { selectJsonRow, selectJsonRows } from './jsonRows';
 
 export type Placement = Schemas['Placement'];
@@ -25,10 +27,20 @@ function buildRouteOrder({ placements: [placement], town }: Resource): string {
 }
 
 function buildIndexRow(resource: Resource, availability: string | null): SqlValue[] {
-  const { id, type, category, official, lat, lng, name, town, aliases } = resource;
-  const searchText = buildSearchText([...Object.values(name), town, ...(aliases ?? [])]);
-  const routeOrder = buildRouteOrder(resource);
-  return [id, type, category, Number(official), lat, lng, routeOrder, searchText, availability];
+  const { id, type, category, official, lat, lng, name } = resource;
+  return [
+    id,
+    type,
+    category,
+    Number(official),
+    availability,
+    ...toUnitVector(resource),
+    buildResourceSearchText(resource),
+    buildRouteOrder(resource),
+    lat,
+    lng,
+    localizeText(name, 'gl'),
+  ];
 }
 
 export function buildResourceInserts(resources: Resource[]): SqlBatchStatement[] {
@@ -44,8 +56,9 @@ export function buildResourceInserts(resources: Resource[]): SqlBatchStatement[]
     },
     {
       sql: `INSERT OR REPLACE INTO resource_index
-        (id, type, category, is_official, lat, lng, route_order, search_text, availability_id)
-        VALUES (?, ?, ?, ?, ?, ?, ?, ?, (SELECT id FROM availabilities WHERE data = ?))`,
+        (id, type, category, is_official, availability_id, x, y, z,
+          search_text, route_order, lat, lng, name)
+        VALUES (?, ?, ?, ?, (SELECT id FROM availabilities WHERE data = ?), ?, ?, ?, ?, ?, ?, ?, ?)`,
       paramRows: resources.map((resource, index) =>
         buildIndexRow(resource, availabilities[index] ?? null),
       ),

@@ -1,3 +1,5 @@
+import type { Resource } from '@vieiro/common/api/types';
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const WORD_SEPARATORS = /[\s'’‘´`"“”«».,;:!?¡¿()/·–-]+/g;
 
@@ -14,6 +16,10 @@ export function foldText(text: string): string {
 /** Every word is preceded by a space, so a substring test finds the start of a word. */
 export function buildSearchText(texts: (string | null | undefined)[]): string {
   return ` ${foldText(texts.join(' '))}`;
+}
+
+export function buildResourceSearchText({ name, town, aliases }: Resource): string {
+  return buildSearchText([...Object.values(name), town, ...(aliases ?? [])]);
 }
 
 /** A search text matches `query` when it contains each of the returned prefixes. */

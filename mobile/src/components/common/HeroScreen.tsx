@@ -9,6 +9,7 @@ import type { MapInsets } from '../../native/mapProps';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SosButton } from './SosButton';
 
 export const HERO_BAR_HEIGHT = 60;
 
@@ -61,6 +62,7 @@ export function HeroScreen({
           )}
         </View>
         {actions}
+        <SosButton />
       </View>
       <ScrollView
         scrollEventThrottle={32}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SosButton } from './SosButton';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -37,6 +38,7 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
         {title}
       </AppText>
       {actions}
+      {kind !== 'modal' && <SosButton />}
     </View>
   );
 }

@@ -15,7 +15,7 @@ interface PlaceRowProps {
   /** A light-scheme colour. */
   color: string;
   title: string;
-  detail: string;
+  detail?: string;
   trailingText?: string;
   /** A second control at the end of the row. */
   accessory?: ReactNode;
@@ -23,7 +23,7 @@ interface PlaceRowProps {
   onPress?: () => void;
 }
 
-/** The row of every list of places. `children` is the third line. */
+/** The row of every list of places. `children` follow the detail line. */
 export function PlaceRow({
   Icon,
   color,

@@ -1,16 +1,21 @@
 export default [
   `CREATE TABLE resources (id TEXT PRIMARY KEY, data TEXT NOT NULL) STRICT`,
   // Explore scans this narrow table and reads the JSON of one page only.
+  // x, y and z are the position's unit vector.
   `CREATE TABLE resource_index (
     id TEXT PRIMARY KEY,
     type TEXT NOT NULL,
     category TEXT NOT NULL,
     is_official INTEGER NOT NULL,
     availability_id INTEGER,
+    x REAL NOT NULL,
+    y REAL NOT NULL,
+    z REAL NOT NULL,
+    search_text TEXT NOT NULL,
+    route_order TEXT NOT NULL,
     lat REAL NOT NULL,
     lng REAL NOT NULL,
-    search_text TEXT NOT NULL,
-    route_order TEXT NOT NULL
+    name TEXT NOT NULL
   ) STRICT, WITHOUT ROWID`,
   // Many resources share a schedule, so "open now" evaluates each distinct one once.
   `CREATE TABLE availabilities (id INTEGER PRIMARY KEY, data TEXT NOT NULL UNIQUE) STRICT`,

@@ -1,6 +1,8 @@
 import { LANGUAGE_NAMES } from '@vieiro/common/languages';
 import { toMadridTime } from '@vieiro/common/time/madrid';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Phone from 'lucide-react-native/icons/phone';
 import Languages from 'lucide-react-native/icons/languages';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Star from 'lucide-react-native/icons/star';
@@ -18,7 +20,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
-  const { t } = useTranslation(['more', 'common', 'content', 'feedback']);
+  const { t } = useTranslation(['more', 'common', 'content', 'credits', 'emergency', 'feedback']);
   const { formatDateWithYear } = useFormat();
   const language = useLanguage();
   const { themeMode, distanceUnit } = useAppSelector((state) => state.settings);
@@ -47,6 +49,13 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
       </ListGroup>
       <ListGroup title={t('groups.guide')}>
         <ListRow
+          isDanger
+          Icon={Phone}
+          title={t('emergency:title')}
+          detail={t('emergency:rowDetail')}
+          onPress={() => navigation.navigate('Emergency')}
+        />
+        <ListRow
           Icon={CloudDownload}
           title={t('content:update.title')}
           detail={
@@ -55,6 +64,12 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
               : t('content:update.notInstalled')
           }
           onPress={() => navigation.navigate('ContentUpdate')}
+        />
+        <ListRow
+          Icon={BookOpen}
+          title={t('credits:title')}
+          detail={t('credits:rowDetail')}
+          onPress={() => navigation.navigate('Credits')}
         />
       </ListGroup>
       <ListGroup>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { adaptColor, SPACING } from '@vieiro/common/tokens';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { AppText } from '../../components/common/AppText';
 import { BrandMark } from '../../components/common/BrandMark';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { SosButton } from '../../components/common/SosButton';
 import { DownloadProgress } from '../../components/content/DownloadProgress';
 import { UpdateFailureNotice } from '../../components/content/UpdateFailureNotice';
 import { GaliciaSketch } from '../../components/map/GaliciaSketch';
@@ -28,6 +30,7 @@ export function ContentDownloadScreen(): ReactNode {
     () => ROUTE_SKETCH_LINES.map((line) => ({ ...line, color: adaptColor(line.color, scheme) })),
     [scheme],
   );
+  const isFocused = useIsFocused();
   const hasFailed = phase === 'failed';
 
   // Starts on arrival and resumes when the connection returns.
@@ -35,9 +38,10 @@ export function ContentDownloadScreen(): ReactNode {
     void contentUpdater.update();
   }, [contentUpdater, isConnected]);
 
+  // Leaving while Emergency is open would give its close button no screen to return to.
   useEffect(() => {
-    if (phase === 'upToDate') dispatch(updateSettings({ isOnboarded: true }));
-  }, [dispatch, phase]);
+    if (phase === 'upToDate' && isFocused) dispatch(updateSettings({ isOnboarded: true }));
+  }, [dispatch, isFocused, phase]);
 
   function skipDownload(): void {
     contentUpdater.cancel();
@@ -58,6 +62,7 @@ export function ContentDownloadScreen(): ReactNode {
         </>
       }
     >
+      <SosButton style={styles.sosButton} />
       <View style={styles.content}>
         <BrandMark />
         <View style={styles.sketch}>
@@ -82,7 +87,8 @@ export function ContentDownloadScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingTop: SPACING.xl, paddingHorizontal: SPACING.sm },
+  sosButton: { alignSelf: 'flex-end', marginBottom: -SPACING.lg },
+  content: { gap: 20, paddingHorizontal: SPACING.sm },
   sketch: { alignItems: 'center' },
   texts: { gap: SPACING.sm },
 });

@@ -1,0 +1,64 @@
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useResourceName } from '../../hooks/useResourceName';
+import { hasOutOfHoursCare, type CareCentre } from '../../utils/emergency/careCentres';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { IconButton } from '../common/IconButton';
+import { PlaceRow } from '../resource/PlaceRow';
+import { CATEGORY_ICONS, TYPE_STYLES } from '../resource/resourceStyle';
+
+interface CareCentreItemProps {
+  centre: CareCentre;
+  isNearestOutOfHours: boolean;
+  onPress: () => void;
+  onCall: (phone: string) => void;
+}
+
+export function CareCentreItem({
+  centre: { resource, distanceM },
+  isNearestOutOfHours,
+  onPress,
+  onCall,
+}: CareCentreItemProps): ReactNode {
+  const { t } = useTranslation(['emergency', 'resource']);
+  const { formatProximity } = useFormat();
+  const name = useResourceName()(resource);
+  const { type, category, phone, town } = resource;
+  const isOutOfHours = hasOutOfHoursCare(resource);
+  const place = distanceM === null ? town : formatProximity(distanceM);
+  return (
+    <PlaceRow
+      Icon={CATEGORY_ICONS[category]}
+      color={TYPE_STYLES[type].color}
+      title={name}
+      onPress={onPress}
+      accessory={
+        phone ? (
+          <IconButton
+            variant="outlined"
+            color="accent"
+            Icon={Phone}
+            label={t('resource:callTarget', { target: name })}
+            onPress={() => onCall(phone)}
+          />
+        ) : null
+      }
+    >
+      <AppText variant="secondary" color="textMuted">
+        {place ? `${place} · ` : ''}
+        <AppText
+          variant={isOutOfHours ? 'secondaryStrong' : 'secondary'}
+          color={isOutOfHours ? 'success' : 'textMuted'}
+        >
+          {isOutOfHours ? t(`resource:category.${category}`) : t('centres.daytime')}
+        </AppText>
+      </AppText>
+      {isNearestOutOfHours && (
+        <Badge label={t('centres.nearestOutOfHours')} background="highlight" color="onHighlight" />
+      )}
+    </PlaceRow>
+  );
+}

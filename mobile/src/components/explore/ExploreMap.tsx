@@ -1,0 +1,121 @@
+import type { Coordinate } from '@vieiro/common/geo/coordinates';
+import { GALICIA_CORNERS } from '@vieiro/common/geo/outline';
+import { SPACING } from '@vieiro/common/tokens';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ExploreResults } from '../../hooks/useExplore';
+import { useAllRouteLayers, useResourcePoints } from '../../hooks/useExploreMap';
+import { usePositionFocus } from '../../hooks/usePositionFocus';
+import type { MapInsets, MapPin } from '../../native/mapProps';
+import { getListingRowId, type ExploreRow } from '../../utils/explore/rows';
+import { IconButton } from '../common/IconButton';
+import { LocationNotice } from '../common/LocationNotice';
+import { GuideMap } from '../map/GuideMap';
+import { buildResourcePin, TYPE_STYLES } from '../resource/resourceStyle';
+import { PinPreview } from './PinPreview';
+
+const NEAREST_FRAMED_COUNT = 8;
+const MAP_INSETS: MapInsets = { top: 0, bottom: 0, cornerButtonCount: 1 };
+/** The height of the row that holds the floating buttons. */
+const BUTTON_ROW_HEIGHT = 76;
+
+interface ExploreMapProps {
+  results: ExploreResults;
+  origin: Coordinate | null;
+  /** The camera frames the results again when this changes, and stays put otherwise. */
+  resetKey: string;
+}
+
+function listFramedPoints(
+  pins: MapPin[],
+  rows: ExploreRow[],
+  origin: Coordinate | null,
+): Coordinate[] {
+  const nearestPoints = rows
+    .slice(0, NEAREST_FRAMED_COUNT)
+    .map((row) => (row.kind === 'resource' ? row.resource : row.listing));
+  const points = origin ? [origin, ...nearestPoints] : pins;
+  return points.map(({ lat, lng }) => ({ lat, lng }));
+}
+
+export function ExploreMap({ results, origin, resetKey }: ExploreMapProps): ReactNode {
+  const { t } = useTranslation(['explore', 'resource', 'guide']);
+  const { filter, listings, rows, query } = results;
+  const layers = useAllRouteLayers();
+  const pointsQuery = useResourcePoints(filter);
+  const points = pointsQuery.data;
+  const pins = useMemo(
+    () => [
+      ...(points ?? []).map((point) =>
+        buildResourcePin(point, point.name || t(`resource:category.${point.category}`)),
+      ),
+      ...listings.map((listing): MapPin => {
+        const { type, title, lat, lng } = listing;
+        return { id: getListingRowId(listing), label: title, lat, lng, ...TYPE_STYLES[type] };
+      }),
+    ],
+    [listings, points, t],
+  );
+
+  const [frame, setFrame] = useState({ resetKey: '', points: GALICIA_CORNERS });
+  const isSettled = !query.isFetching && !pointsQuery.isFetching;
+  if (frame.resetKey !== resetKey && isSettled && rows && pins.length > 0) {
+    setFrame({ resetKey, points: listFramedPoints(pins, rows, origin) });
+  }
+  const { position, focusPoints, isRequested, showPosition } = usePositionFocus(frame.points);
+
+  const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
+  const selectedPin = useMemo(
+    () => pins.find(({ id }) => id === selectedPinId),
+    [pins, selectedPinId],
+  );
+
+  function selectPin(pinId: string | null): void {
+    Keyboard.dismiss();
+    setSelectedPinId(pinId);
+  }
+
+  return (
+    <View style={styles.container}>
+      <GuideMap
+        {...layers}
+        pins={pins}
+        focusPoints={focusPoints}
+        insets={MAP_INSETS}
+        position={position.fix}
+        selectedPinId={selectedPin?.id}
+        onPressPin={selectPin}
+        onPressBackground={() => selectPin(null)}
+        accessibilityLabel={t('mapLabel')}
+      />
+      <View style={styles.cards}>
+        {isRequested && <LocationNotice position={position} />}
+        {selectedPin && (
+          <PinPreview pin={selectedPin} listings={listings} position={position.fix} />
+        )}
+      </View>
+      <IconButton
+        variant="floating"
+        Icon={LocateFixed}
+        label={t('guide:map.showPosition')}
+        onPress={showPosition}
+        style={styles.positionButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  cards: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: BUTTON_ROW_HEIGHT,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  positionButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg + 2 },
+});

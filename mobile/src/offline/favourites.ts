@@ -1,0 +1,19 @@
+import type { SqlExecutor } from '../native/services';
+
+export async function listFavouriteIds(database: SqlExecutor): Promise<string[]> {
+  const rows = await database.execute<{ id: string }>('SELECT resource_id AS id FROM favourites');
+  return rows.map((row) => row.id);
+}
+
+export async function setFavourite(
+  database: SqlExecutor,
+  resourceId: string,
+  isFavourite: boolean,
+): Promise<void> {
+  await database.execute(
+    isFavourite
+      ? 'INSERT OR IGNORE INTO favourites (resource_id) VALUES (?)'
+      : 'DELETE FROM favourites WHERE resource_id = ?',
+    [resourceId],
+  );
+}

@@ -1,0 +1,85 @@
+import type { ResourceCategory, ResourceType } from '@vieiro/common/api/types';
+import type { Availability } from '@vieiro/common/schedule/openingHours';
+import { createOpenPredicate } from '@vieiro/common/schedule/status';
+import type { SqlExecutor, SqlValue } from '../native/services';
+import { getContentList } from './contentLists';
+
+/** One word of a search: it matches by the search text, or by naming the resource's category. */
+export interface SearchTerm {
+  prefix: string;
+  categories: ResourceCategory[];
+}
+
+/** A resource must meet every field that is present. */
+export interface ResourceFilter {
+  /** Whole types, and single categories of other types. */
+  kinds?: { types: ResourceType[]; categories: ResourceCategory[] };
+  searchTerms?: SearchTerm[];
+  openAtMs?: number;
+  isOfficialHostel?: boolean;
+  resourceIds?: string[];
+  stageIds?: string[];
+}
+
+/** An SQL expression over the columns of resource_index. */
+export interface SqlCondition {
+  sql: string;
+  params: SqlValue[];
+}
+
+function matchAny(column: string, values: SqlValue[]): SqlCondition {
+  if (values.length === 0) return { sql: 'FALSE', params: [] };
+  return { sql: `${column} IN (SELECT value FROM json_each(?))`, params: [JSON.stringify(values)] };
+}
+
+function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[]): SqlCondition {
+  return {
+    sql: `(${conditions.map(({ sql }) => sql).join(` ${operator} `)})`,
+    params: conditions.flatMap(({ params }) => params),
+  };
+}
+
+/** instr has no wildcards, so every character of the prefix is a literal. */
+function matchSearchTerm({ prefix, categories }: SearchTerm): SqlCondition {
+  return joinConditions('OR', [
+    { sql: 'instr(search_text, ?)', params: [prefix] },
+    matchAny('category', categories),
+  ]);
+}
+
+function matchStages(stageIds: string[]): SqlCondition {
+  const { sql, params } = matchAny('stage_id', stageIds);
+  return { sql: `id IN (SELECT resource_id FROM placements WHERE ${sql})`, params };
+}
+
+async function matchOpen(database: SqlExecutor, timeMs: number): Promise<SqlCondition> {
+  const isOpen = createOpenPredicate(timeMs, await getContentList(database, 'publicHolidays'));
+  const rows = await database.execute<{ id: number; data: string }>(
+    'SELECT id, data FROM availabilities',
+  );
+  const openRows = rows.filter(({ data }) => isOpen(JSON.parse(data) as Availability));
+  return matchAny(
+    'availability_id',
+    openRows.map(({ id }) => id),
+  );
+}
+
+export async function buildCondition(
+  database: SqlExecutor,
+  { kinds, searchTerms = [], openAtMs, isOfficialHostel, resourceIds, stageIds }: ResourceFilter,
+): Promise<SqlCondition> {
+  const conditions: SqlCondition[] = [{ sql: 'TRUE', params: [] }];
+  if (kinds) {
+    conditions.push(
+      joinConditions('OR', [matchAny('type', kinds.types), matchAny('category', kinds.categories)]),
+    );
+  }
+  if (isOfficialHostel) {
+    conditions.push({ sql: "is_official AND category = 'public_hostel'", params: [] });
+  }
+  if (openAtMs !== undefined) conditions.push(await matchOpen(database, openAtMs));
+  conditions.push(...searchTerms.map(matchSearchTerm));
+  if (resourceIds) conditions.push(matchAny('id', resourceIds));
+  if (stageIds) conditions.push(matchStages(stageIds));
+  return joinConditions('AND', conditions);
+}

@@ -1,0 +1,115 @@
+import type { Resource, ResourceCategory, ResourceType } from '@vieiro/common/api/types';
+import { toUnitVector, type Coordinate } from '@vieiro/common/geo/coordinates';
+import type { SqlExecutor } from '../native/services';
+import { buildCondition, type ResourceFilter, type SqlCondition } from './resourceFilter';
+import { listResourcesById } from './resources';
+
+export type ResourceOrder =
+  | { kind: 'distance'; origin: Coordinate }
+  /** Along these stages first, then route by route. */
+  | { kind: 'route'; stageIds: string[] };
+
+export interface ResourcePage {
+  resources: Resource[];
+  totalCount: number;
+}
+
+export interface ResourcePoint extends Coordinate {
+  id: string;
+  type: ResourceType;
+  category: ResourceCategory;
+  /** Empty if unnamed. */
+  name: string;
+}
+
+async function selectIds(
+  database: SqlExecutor,
+  sql: string,
+  params: SqlCondition['params'],
+): Promise<string[]> {
+  return (await database.execute<{ id: string }>(sql, params)).map((row) => row.id);
+}
+
+/** The dot product of two unit vectors falls exactly as their haversine distance grows. */
+function listNearestIds(
+  database: SqlExecutor,
+  { sql, params }: SqlCondition,
+  origin: Coordinate,
+  limit: number,
+): Promise<string[]> {
+  return selectIds(
+    database,
+    `SELECT id FROM resource_index WHERE ${sql} ORDER BY x * ? + y * ? + z * ? DESC LIMIT ?`,
+    [...params, ...toUnitVector(origin), limit],
+  );
+}
+
+/** Reads stage by stage in index order, and stops as soon as the page is full. */
+async function listIdsAlongRoute(
+  database: SqlExecutor,
+  { sql, params }: SqlCondition,
+  stageIds: string[],
+  limit: number,
+): Promise<string[]> {
+  const ids = new Set<string>();
+  for (const stageId of stageIds) {
+    const stageResourceIds = await selectIds(
+      database,
+      `SELECT id FROM placements CROSS JOIN resource_index ON id = resource_id
+        WHERE stage_id = ? AND ${sql} ORDER BY km LIMIT ?`,
+      [stageId, ...params, limit],
+    );
+    stageResourceIds.forEach((id) => ids.add(id));
+    if (ids.size >= limit) return [...ids].slice(0, limit);
+  }
+  const otherIds = await selectIds(
+    database,
+    `SELECT id FROM resource_index WHERE ${sql} AND id NOT IN (SELECT value FROM json_each(?))
+      ORDER BY route_order LIMIT ?`,
+    [...params, JSON.stringify([...ids]), limit - ids.size],
+  );
+  return [...ids, ...otherIds];
+}
+
+/** Returns the first `limit` resources that match `filter`, and the number of all matches. */
+export async function searchResources(
+  database: SqlExecutor,
+  filter: ResourceFilter,
+  order: ResourceOrder,
+  limit: number,
+): Promise<ResourcePage> {
+  const condition = await buildCondition(database, filter);
+  const [countRow] = await database.execute<{ totalCount: number }>(
+    `SELECT count(*) AS totalCount FROM resource_index WHERE ${condition.sql}`,
+    condition.params,
+  );
+  const totalCount = countRow?.totalCount ?? 0;
+  if (totalCount === 0) return { resources: [], totalCount };
+  const pageSize = Math.min(limit, totalCount);
+  const ids =
+    order.kind === 'distance'
+      ? await listNearestIds(database, condition, order.origin, pageSize)
+      : await listIdsAlongRoute(database, condition, order.stageIds, pageSize);
+  return { resources: await listResourcesById(database, ids), totalCount };
+}
+
+/** Returns what the map needs of every resource that matches `filter`. */
+export async function listResourcePoints(
+  database: SqlExecutor,
+  filter: ResourceFilter,
+): Promise<ResourcePoint[]> {
+  const { sql, params } = await buildCondition(database, filter);
+  return database.execute<ResourcePoint>(
+    `SELECT id, type, category, lat, lng, name FROM resource_index WHERE ${sql}`,
+    params,
+  );
+}
+
+export type CategoryEntry = Pick<Resource, 'type' | 'category'>;
+
+/** Returns the categories that have resources, the most frequent first. */
+export function listCategories(database: SqlExecutor): Promise<CategoryEntry[]> {
+  return database.execute<CategoryEntry>(
+    'SELECT type, category FROM resource_index GROUP BY category ORDER BY count(*) DESC',
+  );
+}
