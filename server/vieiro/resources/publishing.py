@@ -14,6 +14,7 @@ from vieiro.resources.categories import CARE_CATEGORIES, RESOURCE_TYPES
 from vieiro.resources.models import PhotoRow, ResourceRow, SourceRow
 from vieiro.resources.placements import compute_placements
 from vieiro.resources.schemas import ResourceFields
+from vieiro.resources.town_aliases import add_town_aliases
 
 COORDINATE_DECIMALS = 5
 
@@ -62,6 +63,7 @@ def _list_package_resources(
         for row, fields, placements in zip(rows, all_fields, all_placements, strict=True)
         if placements or _is_published_everywhere(row, fields)
     ]
+    add_town_aliases(resources, (village for stage in stages for village in stage.villages))
     # Neighbours in this order share most of their text, which shrinks the gzipped package.
     return sorted(resources, key=lambda item: (item.category, item.town or "", item.lat, item.id))
 
