@@ -65,7 +65,16 @@ def test_a_month_range_is_not_confused_with_the_hour_after_it():
 
 
 @pytest.mark.parametrize(
-    "text", ["", "Mo-Fr", "18:00+", "sunrise-sunset", 'Mo 09:00-14:00; Tu "ring"', "25:00-26:00"]
+    "text",
+    [
+        "",
+        "Mo-Fr",
+        "18:00+",
+        "sunrise-sunset",
+        'Mo 09:00-14:00; Tu "ring"',
+        "25:00-26:00",
+        "20:00-20:00",
+    ],
 )
 def test_text_without_an_exact_schedule_is_not_parsed(text):
     assert parse_opening_hours(text) is None

@@ -72,6 +72,9 @@ def _parse_days(text: str) -> list[int]:
 def _parse_interval(text: str) -> TimeInterval:
     start_hour, start_minute, end_hour, end_minute = map(int, re.split("[:-]", text))
     start_min, end_min = start_hour * 60 + start_minute, end_hour * 60 + end_minute
+    # "20:00-20:00" is more often a typing error than a whole day.
+    if end_min == start_min != 0:
+        raise _UnsupportedSyntaxError(text)
     if end_min <= start_min:
         end_min += _MINUTES_PER_DAY
     if start_min >= _MINUTES_PER_DAY or end_min > 2 * _MINUTES_PER_DAY:
