@@ -1,0 +1,47 @@
+from typing import Annotated, cast
+
+from fastapi import APIRouter, Depends, Query, Request
+from fastapi.concurrency import run_in_threadpool
+
+from vieiro.content.package_cache import PublishedContentDependency
+from vieiro.dependencies import ServicesDependency
+from vieiro.errors import InvalidInputError
+from vieiro.weather.places import PlaceLocator
+from vieiro.weather.schemas import WeatherSnapshot
+
+router = APIRouter(tags=["weather"])
+
+
+async def get_place_locator(
+    request: Request, content: PublishedContentDependency, services: ServicesDependency
+) -> PlaceLocator:
+    """Builds one locator per published version. No transaction stays open for the provider call."""
+
+    def build_locator() -> PlaceLocator:
+        with services.database.begin_transaction() as session:
+            return PlaceLocator(session, content.package.stages)
+
+    state = request.app.state
+    if getattr(state, "place_locator_content", None) is not content:
+        async with state.transaction_semaphore:
+            state.place_locator = await run_in_threadpool(build_locator)
+        state.place_locator_content = content
+    return cast(PlaceLocator, state.place_locator)
+
+
+@router.get("/weather")
+async def get_weather(
+    locator: Annotated[PlaceLocator, Depends(get_place_locator)],
+    services: ServicesDependency,
+    town: Annotated[str | None, Query(max_length=200, description="A town on a stage.")] = None,
+    lat: Annotated[float | None, Query(ge=-90, le=90)] = None,
+    lng: Annotated[float | None, Query(ge=-180, le=180)] = None,
+) -> WeatherSnapshot:
+    """The weather for `town`, or for `lat` and `lng`. Outside Galicia: 404 `outside_coverage`."""
+    if town is not None:
+        place = locator.locate_town(town)
+    elif lat is not None and lng is not None:
+        place = locator.locate_position(lat, lng)
+    else:
+        raise InvalidInputError("Either town, or both lat and lng, is required")
+    return await services.weather_source.fetch_snapshot(place)
