@@ -46,7 +46,9 @@ def run_server(app: FastAPI | str, reload_directories: list[str] | None = None) 
 
 def create_seeded_app(settings: Settings, database: Database | None = None) -> FastAPI:
     """Ignores REDIS_URL: a worker in another process could not see this database."""
-    settings = settings.model_copy(update={"redis_url": None, "smtp_host": None})
+    settings = settings.model_copy(
+        update={"redis_url": None, "meteogalicia_url": "", "smtp_host": None}
+    )
     services = create_dev_services(settings, database)
     seed_database(services, DevSettings().open_data_dir)
     return create_dev_app(settings, services)

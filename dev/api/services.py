@@ -19,9 +19,12 @@ def create_dev_services(settings: Settings, database: Database | None = None) ->
 
     redis_url = settings.redis_url
     cache = RedisCache(redis_url) if redis_url else InProcessCache()
+    clock = SystemClock()
+    cache = RedisCache(redis_url) if redis_url else InProcessCache()
+    has_provider = "meteogalicia_url" in settings.model_fields_set and settings.meteogalicia_url
     services = Services(
         database=database or Database(create_database_engine(settings.database_url)),
-        clock=SystemClock(),
+        clock=clock,
         cache=cache,
         task_queue=(
             CeleryTaskQueue(create_celery_app(redis_url))

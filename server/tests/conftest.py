@@ -10,6 +10,7 @@ from sqlalchemy import make_url, text
 from tests.accounts.builders import create_signed_in_user
 from tests.content.builders import Guide
 from tests.fakes import FakeCache, FakeClock, RecordingMailer, RecordingTaskQueue
+from tests.weather.fakes import FixedWeatherSource
 from vieiro.app import create_app
 from vieiro.database import Database, create_database_engine
 from vieiro.media.store import FileMediaStore
@@ -85,6 +86,7 @@ def services(database, clock, settings):
         clock=clock,
         cache=FakeCache(clock),
         task_queue=RecordingTaskQueue(),
+        weather_source=FixedWeatherSource(clock),
         media_store=FileMediaStore(settings.media_directory),
         mailer=RecordingMailer(),
     )

@@ -12,6 +12,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from vieiro.content.package_cache import PackageCache
 from vieiro.error_handlers import ContentTooLargeMiddleware, register_error_handlers
 from vieiro.errors import ErrorResponse
+from vieiro.live.hub import ChangeHub
 from vieiro.routers import ROUTERS
 from vieiro.services import Services
 from vieiro.settings import Settings
@@ -53,6 +54,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.transaction_semaphore = anyio.Semaphore(services.database.max_concurrent_requests)
     app.state.package_cache = PackageCache(services.database, app.state.transaction_semaphore)
+    app.state.change_hub = ChangeHub(services.cache)
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_SIZE_BYTES)
     app.add_middleware(ContentTooLargeMiddleware)

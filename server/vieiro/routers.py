@@ -6,8 +6,10 @@ from vieiro.app_versions import router as app_versions
 from vieiro.content import router as content
 from vieiro.events import router as events
 from vieiro.feedback import router as feedback
+from vieiro.live import router as live
 from vieiro.media import router as media
 from vieiro.offers import router as offers
+from vieiro.weather import router as weather
 
 ROUTERS = [
     health.router,
@@ -15,6 +17,8 @@ ROUTERS = [
     content.router,
     events.router,
     offers.router,
+    weather.router,
+    live.router,
     feedback.router,
     app_versions.router,
     media.router,

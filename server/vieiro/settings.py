@@ -39,6 +39,8 @@ class Settings(StorageSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: str | None = None
+    meteogalicia_url: str = "https://servizos.meteogalicia.gal"
+    meteosix_api_key: SecretStr | None = None
 
     @field_validator("secret_key")
     @classmethod

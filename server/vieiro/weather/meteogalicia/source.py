@@ -73,7 +73,14 @@ class MeteoGaliciaSource:
     async def fetch_snapshot(self, place: WeatherPlace) -> WeatherSnapshot:
         deadline = anyio.current_time() + self._timeout_s
         fetch, code = self._client.fetch, place.municipality_id
-        days, area_hours, point_hours, observations, warnings, station_values = await asyncio.gather(
+        (
+            days,
+            area_hours,
+            point_hours,
+            observations,
+            warnings,
+            station_values,
+        ) = await asyncio.gather(
             fetch(endpoints.DAYS, code, {"idConc": code}, deadline),
             fetch(endpoints.HOURS, code, {"idConc": code}, deadline),
             self._fetch_point_hours(place, deadline),
