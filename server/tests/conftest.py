@@ -4,6 +4,7 @@ import datetime as dt
 import secrets
 
 import pytest
+import redis
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 
@@ -18,6 +19,8 @@ from vieiro.migrations import upgrade_database
 from vieiro.models import Base
 from vieiro.services import Services
 from vieiro.settings import Settings, StorageSettings
+
+REDIS_URL = StorageSettings().redis_url or "redis://127.0.0.1:6379/0"
 
 
 @pytest.fixture(scope="session")
@@ -130,3 +133,13 @@ def other_pilgrim(services, settings):
 @pytest.fixture
 def editor(services, settings):
     return create_signed_in_user(services, settings, "editor@example.com", "editor")
+
+
+@pytest.fixture
+def namespace():
+    """A unique prefix for keys on the Redis server at REDIS_URL."""
+    namespace = f"vieiro-test-{secrets.token_hex(6)}"
+    yield namespace
+    with redis.Redis.from_url(REDIS_URL) as client:
+        for key in client.scan_iter(f"*{namespace}*"):
+            client.delete(key)

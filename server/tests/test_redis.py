@@ -2,30 +2,18 @@
 
 import asyncio
 import queue
-import secrets
 import time
 
 import pytest
-import redis
 from celery.contrib.testing.worker import start_worker
 
+from tests.conftest import REDIS_URL
 from vieiro.cache import RedisCache
 from vieiro.changes import CHANGES_CHANNEL, announce_change
-from vieiro.settings import StorageSettings
 from vieiro.tasks.queue import CeleryTaskQueue, create_celery_app
 from vieiro.tasks.worker import register_task
 
-REDIS_URL = StorageSettings().redis_url or "redis://127.0.0.1:6379/0"
 TIMEOUT_S = 20
-
-
-@pytest.fixture
-def namespace():
-    namespace = f"vieiro-test-{secrets.token_hex(6)}"
-    yield namespace
-    with redis.Redis.from_url(REDIS_URL) as client:
-        for key in client.scan_iter(f"*{namespace}*"):
-            client.delete(key)
 
 
 @pytest.fixture

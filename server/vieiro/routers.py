@@ -4,6 +4,7 @@ from vieiro import health
 from vieiro.accounts import router as accounts
 from vieiro.app_versions import router as app_versions
 from vieiro.content import router as content
+from vieiro.diary import router as diary
 from vieiro.events import router as events
 from vieiro.feedback import router as feedback
 from vieiro.live import router as live
@@ -15,6 +16,7 @@ ROUTERS = [
     health.router,
     accounts.router,
     content.router,
+    diary.router,
     events.router,
     offers.router,
     weather.router,

@@ -22,6 +22,10 @@ class DiaryPhotoRow(Base):
     height: Mapped[int | None]
     size_bytes: Mapped[int | None]
 
+    @property
+    def remote_url(self) -> str | None:
+        return f"/diary/{self.entry_id}/photos/{self.id}" if self.media_key else None
+
 
 class DiaryEntryRow(Base):
     """A deleted entry remains as a tombstone without content, so a late write cannot revive it."""

@@ -23,7 +23,10 @@ def convert_image(original: bytes) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise InvalidImageError(f"the image has more than {MAX_PIXEL_COUNT} pixels")
             upright_image = ImageOps.exif_transpose(image).convert("RGB")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except InvalidImageError:
+        raise
+    except Exception as error:
+        # Pillow reports corrupt data with many exception types, IndexError among them.
         raise InvalidImageError("the file is not a readable JPEG, PNG or WebP image") from error
     upright_image.thumbnail((MAX_EDGE_PX, MAX_EDGE_PX))
     output = io.BytesIO()

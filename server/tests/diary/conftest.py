@@ -1,0 +1,8 @@
+import pytest
+
+
+@pytest.fixture
+def client(client, pilgrim):
+    """Sends the pilgrim's token."""
+    client.headers.update(pilgrim.headers)
+    return client
