@@ -124,7 +124,7 @@ class MeteoGaliciaSource:
     async def _fetch_station_values(
         self, place: WeatherPlace, deadline: float
     ) -> tuple[float | None, float | None]:
-        """Returns the wind speed and the last hour's rain, each from the nearest station with it."""
+        """Returns the wind speed and the last hour's rain, each from its nearest station."""
         positions, latest = await asyncio.gather(
             self._client.fetch(endpoints.STATION_POSITIONS, "all", {}, deadline),
             self._client.fetch(endpoints.LATEST_READINGS, "all", {}, deadline),
