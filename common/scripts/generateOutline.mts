@@ -18,7 +18,11 @@ type SpainAtlas = TopoJson.Topology<{
   municipalities: { type: 'GeometryCollection'; geometries: TopoJson.MultiPolygon[] };
 }>;
 
-const OUTPUT_URL = new URL('../src/geo/outline.generated.json', import.meta.url);
+/** The server draws the diary book's map from its own copy. */
+const OUTPUT_URLS = [
+  new URL('../src/geo/outline.generated.json', import.meta.url),
+  new URL('../../server/vieiro/books/assets/outline.generated.json', import.meta.url),
+];
 const GALICIAN_MUNICIPALITY_ID = /^(15|27|32|36)/;
 const LAND_BOUNDS: BoundingBox = [-11, 36, 0, 47];
 const EO_RIVER_MOUTH = { lat: 43.47, lng: -7.05 };
@@ -66,4 +70,4 @@ const outline = {
   regionalBorder: [encodeGeometry(sliceRegionalBorder(galiciaRings[0]!))],
   municipalBorders: municipalBorders.map(encodeGeometry),
 };
-writeFileSync(OUTPUT_URL, `${JSON.stringify(outline)}\n`);
+for (const url of OUTPUT_URLS) writeFileSync(url, `${JSON.stringify(outline)}\n`);
