@@ -2,6 +2,8 @@
 
 from collections.abc import Callable
 
+from vieiro.books.service import RENDER_BOOK_TASK
+from vieiro.books.tasks import render_book
 from vieiro.mail.tasks import SEND_MAIL_TASK, send_mail
 from vieiro.media.tasks import DELETE_MEDIA_TASK, delete_media
 from vieiro.services import Services
@@ -11,5 +13,6 @@ TaskHandler = Callable[[Services, TaskPayload], None]
 
 TASK_HANDLERS: dict[str, TaskHandler] = {
     DELETE_MEDIA_TASK: delete_media,
+    RENDER_BOOK_TASK: render_book,
     SEND_MAIL_TASK: send_mail,
 }
