@@ -5,6 +5,7 @@ import vieiro.app_versions.models
 import vieiro.books.models
 import vieiro.content.models
 import vieiro.diary.models
+import vieiro.editor.imports.models
 import vieiro.events.models
 import vieiro.feedback.models
 import vieiro.importers.tracks.models

@@ -6,6 +6,7 @@ from vieiro.app_versions import router as app_versions
 from vieiro.books import router as books
 from vieiro.content import router as content
 from vieiro.diary import router as diary
+from vieiro.editor import router as editor
 from vieiro.events import router as events
 from vieiro.feedback import router as feedback
 from vieiro.live import router as live
@@ -28,4 +29,5 @@ ROUTERS = [
     feedback.router,
     app_versions.router,
     media.router,
+    editor.router,
 ]

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from dev.api.demo.accounts import seed_accounts
 from dev.api.demo.resources import seed_resources
+from dev.api.demo.submissions import seed_submissions
 from vieiro.services import Services
 
 DemoSeeder = Callable[[Session, Services], None]
@@ -15,4 +16,5 @@ DemoSeeder = Callable[[Session, Services], None]
 DEMO_SEEDERS: list[DemoSeeder] = [
     seed_resources,
     seed_accounts,
+    seed_submissions,
 ]

@@ -10,7 +10,29 @@ from vieiro.app import create_api
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 
 PUBLIC_OPERATIONS = {
-@@PUBLIC@@
+    "GET /health",
+    "POST /auth/login",
+    "POST /auth/register",
+    "POST /auth/verify",
+    "POST /auth/forgot-password",
+    "POST /auth/reset-password",
+    "POST /auth/refresh",
+    "POST /auth/logout",
+    "GET /content/version",
+    "GET /content/package",
+    "GET /content/routes",
+    "GET /content/routes/{routeId}",
+    "GET /content/stages/{stageId}/resources",
+    "GET /content/resources",
+    "GET /content/resources/{resourceId}",
+    "GET /content/events",
+    "GET /events",
+    "GET /offers",
+    "GET /weather",
+    "POST /survey",
+    "POST /feedback",
+    "GET /app-version",
+    "GET /media/content/{name}",
 }
 
 

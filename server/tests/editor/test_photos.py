@@ -10,7 +10,8 @@ pytestmark = pytest.mark.usefixtures("published_guide")
 
 def upload_gallery(editor_client, *colors):
     return [
-        upload_photo(editor_client, build_jpeg(color)).json() | {"credit": color} for color in colors
+        upload_photo(editor_client, build_jpeg(color)).json() | {"credit": color}
+        for color in colors
     ]
 
 

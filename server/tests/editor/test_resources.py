@@ -30,7 +30,12 @@ def test_saving_the_source_value_removes_the_correction(editor_client):
 
 
 def test_blank_inputs_are_no_correction_of_unstated_values(editor_client):
-    blank_values = {"address": " ", "phones": [], "reportedClosed": False, "description": {"de": ""}}
+    blank_values = {
+        "address": " ",
+        "phones": [],
+        "reportedClosed": False,
+        "description": {"de": ""},
+    }
     assert update_cafe(editor_client, changes=blank_values).status_code == 200
     assert search_ids(editor_client, subset="corrected") == []
 
@@ -43,7 +48,11 @@ def test_a_stale_revision_changes_nothing(editor_client):
     update_cafe(editor_client, changes={"town": "Brea"})
     response = update_cafe(editor_client, revision=1, changes={"town": "Cea"}, isHidden=True)
     draft = editor_client.get(CAFE_PATH).json()
-    assert (response.status_code, draft["fields"]["town"], draft["status"]) == (409, "Brea", "visible")
+    assert (response.status_code, draft["fields"]["town"], draft["status"]) == (
+        409,
+        "Brea",
+        "visible",
+    )
 
 
 @pytest.mark.parametrize(

@@ -23,9 +23,7 @@ class PageQuery(ApiModel):
     page_size: int = Field(default=25, ge=1, le=100)
 
 
-def fetch_page(
-    session: Session, query: Select[RowT], page: PageQuery
-) -> tuple[list[RowT], int]:
+def fetch_page(session: Session, query: Select[RowT], page: PageQuery) -> tuple[list[RowT], int]:
     """Returns the rows of one page and the row count of the whole query."""
     total_count = session.scalar(select(func.count()).select_from(query.order_by(None).subquery()))
     rows = session.scalars(query.offset(page.page_index * page.page_size).limit(page.page_size))

@@ -32,7 +32,11 @@ def build_overview(session: Session, now: dt.datetime) -> EditorOverview:
             routes=sum(bool(item.missing_languages) for item in routes),
             stages=sum(bool(item.missing_languages) for item in stages),
             resources=len(list_untranslated_resource_ids(session)),
-            events=sum(bool(item.missing_languages) for item in build_event_drafts(session, events)),
-            offers=sum(bool(item.missing_languages) for item in build_offer_drafts(session, offers)),
+            events=sum(
+                bool(item.missing_languages) for item in build_event_drafts(session, events)
+            ),
+            offers=sum(
+                bool(item.missing_languages) for item in build_offer_drafts(session, offers)
+            ),
         ),
     )

@@ -4,7 +4,13 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, ConfigDict, Field
 
 from vieiro.content import vocabulary
-from vieiro.content.fields import NO_NULL_CHARACTER, LocalizedProse, PlaceName, ShortText, drop_blank_translations
+from vieiro.content.fields import (
+    NO_NULL_CHARACTER,
+    LocalizedProse,
+    PlaceName,
+    ShortText,
+    drop_blank_translations,
+)
 from vieiro.content.schemas import ScheduleRule, Season, Source
 from vieiro.editor.parameters import PageQuery, Revision
 from vieiro.editor.photos.schemas import Gallery, GalleryPhoto
