@@ -10,14 +10,13 @@ from vieiro.dependencies import ServicesDependency, SessionDependency
 from vieiro.diary import queries
 from vieiro.diary.images import normalize_photo
 from vieiro.diary.schemas import (
-    MAX_COUNTER,
     DiaryChanges,
     DiaryEntry,
     DiaryEntryInput,
     DiaryPhoto,
-    WriteCondition,
 )
 from vieiro.diary.service import DiaryWriter
+from vieiro.write_conditions import MAX_COUNTER, WriteCondition
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 PHOTO_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}

@@ -6,29 +6,16 @@ from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 
 from vieiro.content.fields import NO_NULL_CHARACTER, ShortText
 from vieiro.schemas import ApiModel, Latitude, Longitude
+from vieiro.write_conditions import WriteCondition
 
 MAX_TEXT_LENGTH = 5000
 MAX_PHOTO_COUNT = 10
-MAX_COUNTER = 2**31 - 1
 
-Counter = Annotated[int, Field(ge=0, le=MAX_COUNTER)]
 EntryText = Annotated[str, StringConstraints(max_length=MAX_TEXT_LENGTH, pattern=NO_NULL_CHARACTER)]
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=dt.datetime(1970, 1, 1, tzinfo=dt.UTC), lt=dt.datetime(3000, 1, 1, tzinfo=dt.UTC)),
 ]
-
-
-class WriteCondition(ApiModel):
-    """Detects conflicts between devices. Without baseRevision the last write wins."""
-
-    base_revision: Counter | None = Field(
-        default=None, description="The revision that the change was made to; 0 for a new entry."
-    )
-    device_id: UUID | None = None
-    device_revision: Counter | None = Field(
-        default=None, description="Increases with each edit of the entry on that device."
-    )
 
 
 class DiaryEntryInput(WriteCondition):

@@ -19,37 +19,20 @@ from vieiro.diary.queries import (
     get_next_change_number,
     reject_deleted_entry,
 )
-from vieiro.diary.schemas import MAX_PHOTO_COUNT, DiaryEntryInput, WriteCondition
+from vieiro.diary.schemas import MAX_PHOTO_COUNT, DiaryEntryInput
 from vieiro.errors import ConflictError, ContentTooLargeError, InvalidInputError
 from vieiro.media.tasks import enqueue_media_deletion
 from vieiro.services import Services
+from vieiro.write_conditions import (
+    WriteCondition,
+    check_base_revision,
+    is_already_applied,
+    is_same_device,
+)
 
 MAX_ENTRY_COUNT = 20_000
 MAX_STORAGE_BYTES = 5 * 1024**3
 CONTENT_FIELDS = ("text", "lat", "lng", "stage_id", "stage_name")
-
-
-def is_same_device(entry: DiaryEntryRow, condition: WriteCondition) -> bool:
-    return condition.device_id is not None and entry.device_id == str(condition.device_id)
-
-
-def is_already_applied(entry: DiaryEntryRow, condition: WriteCondition) -> bool:
-    """True for a repeated request, and for one that a later edit of its device has overtaken."""
-    return (
-        is_same_device(entry, condition)
-        and condition.device_revision is not None
-        and condition.device_revision <= (entry.device_revision or 0)
-    )
-
-
-def check_base_revision(entry: DiaryEntryRow, condition: WriteCondition) -> None:
-    # A device that lost the response to its own write has a stale base, but no conflict.
-    if condition.base_revision in (None, entry.revision) or is_same_device(entry, condition):
-        return
-    raise ConflictError(
-        f"Diary entry {entry.id} is at revision={entry.revision}, "
-        f"not baseRevision={condition.base_revision}"
-    )
 
 
 def has_same_content(entry: DiaryEntryRow, fields: DiaryEntryInput) -> bool:

@@ -94,7 +94,7 @@ class PersonalRoute(ApiModel):
     id: str
     user_id: str
     name: str = ""
-    stage_ids: list[str] = []
+    stage_ids: list[str] = Field(default=[])
     custom_geometry: str | None = None
     custom_profile: LineProfile | None = None
     plan: DayPlan | None = None
