@@ -15,16 +15,6 @@ export function listWalkStages(
   return stageIds.flatMap((stageId) => stages.find((stage) => stage.id === stageId) ?? []);
 }
 
-export function sumLengthKm(stages: Stage[]): number {
-  return stages.reduce((totalKm, stage) => totalKm + stage.km, 0);
-}
-
-/** Returns null if the ascent of any stage is unknown. */
-export function sumAscentM(stages: Stage[]): number | null {
-  if (stages.some((stage) => stage.ascentM == null)) return null;
-  return stages.reduce((totalM, stage) => totalM + (stage.ascentM ?? 0), 0);
-}
-
 /** "Santiago de Compostela" is "Santiago" on the signs, and wherever space is short. */
 export function shortenTownName(name: string): string {
   return name.replace(' de Compostela', '');

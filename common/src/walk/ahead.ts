@@ -7,6 +7,8 @@ import { getServiceKind, listVillageServices, SERVICE_KINDS, type ServiceKind } 
 
 /** What lies this little behind the pilgrim is still at hand. */
 export const LOOK_BACK_KM = 0.1;
+/** A service farther from the line than this is not on the way. */
+export const MAX_WAYSIDE_DETOUR_M = 500;
 
 export interface VillageAhead {
   village: PathVillage;
@@ -53,4 +55,17 @@ export function listVillagesAhead(
       const arrivalMs = estimateArrivalMs(departure, km);
       return { village, distanceKm: km - departure.km, arrivalMs, services, kinds };
     });
+}
+
+/** Returns the services ahead that lie beside the path and belong to no village. */
+export function listWaysideServices(
+  departure: Departure,
+  villages: PathVillage[],
+  items: PathResource[],
+): Arrival[] {
+  const villageServices = new Set(groupByVillage(villages, items).flatMap(listVillageServices));
+  return listItemsAhead(items, departure.km)
+    .filter((item) => item.offsetM <= MAX_WAYSIDE_DETOUR_M && !villageServices.has(item))
+    .filter(({ resource }) => getServiceKind(resource) !== null)
+    .map((item) => estimateArrival(departure, item));
 }

@@ -1,12 +1,15 @@
 /** Other beds, for a pilgrim who finds a lodging full or closed. */
 import type { Resource } from '../api/types';
-import { LOOK_BACK_KM } from './ahead';
+import { computeDistanceM } from '../geo/coordinates';
+import { listItemsAhead, LOOK_BACK_KM } from './ahead';
 import { listNearestArrivals, type Arrival, type Departure } from './arrival';
 import { containsKm, type KmRange, type WalkPath } from './path';
-import { placeResources } from './placement';
+import { placeResources, type PathResource } from './placement';
 import { getServiceKind } from './services';
 
 const NEXT_BED_COUNT = 3;
+/** Lodgings this close along the path are reached directly, without returning to it. */
+const SAME_NEIGHBOURHOOD_M = 500;
 /** Resources at this much of each end of a boat leg are in the port. */
 const PORT_LENGTH_KM = 1;
 
@@ -26,22 +29,36 @@ function findFootRange(path: WalkPath, km: number): KmRange {
   return range;
 }
 
-/** Leaves out `origin`, the lodging that the pilgrim stands at, and beds known to be closed. */
+/** Makes the detour to `bed` start at `origin`, which may itself be off the path. */
+function addOriginDetour(bed: PathResource, origin: PathResource): PathResource {
+  const alongPathM = Math.abs(bed.km - origin.km) * 1000;
+  const offsetM =
+    alongPathM < SAME_NEIGHBOURHOOD_M
+      ? Math.max(0, computeDistanceM(bed.resource, origin.resource) - alongPathM)
+      : bed.offsetM + origin.offsetM;
+  return { ...bed, offsetM };
+}
+
+/** Leaves from `lodging` and omits beds known to be closed. Null if it is not near the path. */
 export function findNextBeds(
-  departure: Departure,
+  conditions: Omit<Departure, 'km'>,
+  lodging: Resource,
   resources: Resource[],
-  origin?: Pick<Resource, 'id'>,
-): NextBeds {
+): NextBeds | null {
+  const { path } = conditions;
+  const [origin] = placeResources(path, [lodging]);
+  if (!origin) return null;
   const beds = resources.filter(
-    (resource) => getServiceKind(resource) === 'bed' && resource.id !== origin?.id,
+    (resource) => getServiceKind(resource) === 'bed' && resource.id !== lodging.id,
   );
-  const footRange = findFootRange(departure.path, departure.km);
-  const items = placeResources(departure.path, beds).filter(({ km }) => containsKm(footRange, km));
-  const boundaryKm = departure.km - LOOK_BACK_KM;
-  const itemsAhead = items.filter(({ km }) => km >= boundaryKm);
-  const itemsBehind = items.filter(({ km }) => km < boundaryKm);
+  const footRange = findFootRange(path, origin.km);
+  const items = placeResources(path, beds)
+    .filter(({ km }) => containsKm(footRange, km))
+    .map((bed) => addOriginDetour(bed, origin));
+  const departure = { ...conditions, km: origin.km };
+  const itemsBehind = items.filter(({ km }) => km < origin.km - LOOK_BACK_KM);
   return {
-    ahead: listNearestArrivals(departure, itemsAhead, NEXT_BED_COUNT),
+    ahead: listNearestArrivals(departure, listItemsAhead(items, origin.km), NEXT_BED_COUNT),
     behind: listNearestArrivals(departure, itemsBehind, 1)[0] ?? null,
   };
 }

@@ -3,7 +3,7 @@ import { getTimes } from 'suncalc';
 
 import { getResourceStatus } from '../schedule/status';
 import { fromMadridTime, toMadridTime } from '../time/madrid';
-import { listItemsAhead } from './ahead';
+import { listItemsAhead, MAX_WAYSIDE_DETOUR_M } from './ahead';
 import { estimateArrival, estimateArrivalMs, isKnownClosed } from './arrival';
 import type { Arrival, Departure } from './arrival';
 import { getDestination, hasBoatAhead, type WalkDay } from './days';
@@ -13,8 +13,6 @@ import { getServiceKind, listVillageServices } from './services';
 
 /** About two hours of walking. */
 const MIN_WARNED_GAP_KM = 8;
-/** Food or water farther from the line than this does not shorten a gap. */
-const MAX_SUPPLY_DETOUR_M = 500;
 const NOON_MINUTE = 12 * 60;
 /** Hostels take pilgrims in at this time of day, so the interval that holds it ends at the door. */
 const ADMISSION_MINUTE = 16 * 60;
@@ -42,11 +40,11 @@ function findLongestGap(range: KmRange, items: PathResource[]): KmRange {
 /** A place to eat has water too, so the water gap is never the longer one. */
 function listGapWarnings(departure: Departure, day: WalkDay, items: PathResource[]): DayWarning[] {
   const boatEndsKm = day.legs.filter(({ stage }) => stage.mode === 'boat').map((leg) => leg.endKm);
-  const range = { startKm: Math.max(departure.km, ...boatEndsKm), endKm: day.endKm };
+  const range = { startKm: Math.max(departure.km, day.startKm, ...boatEndsKm), endKm: day.endKm };
   const supplies = listItemsAhead(items, range.startKm)
     .filter(({ resource, offsetM }) => {
       const kind = getServiceKind(resource);
-      return (kind === 'food' || kind === 'water') && offsetM <= MAX_SUPPLY_DETOUR_M;
+      return (kind === 'food' || kind === 'water') && offsetM <= MAX_WAYSIDE_DETOUR_M;
     })
     .map((item) => estimateArrival(departure, item))
     .filter((arrival) => !isKnownClosed(arrival));

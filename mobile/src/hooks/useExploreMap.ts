@@ -31,7 +31,7 @@ export function useAllRouteLayers(): Pick<RouteMapLayers, 'lines' | 'towns'> {
   return useMemo(() => {
     const layers = (routes ?? []).map(({ id, color }) => {
       const routeStages = stages?.filter(({ routeId }) => routeId === id) ?? [];
-      return buildRouteMapLayers(routeStages, routeStages, adaptColor(color, scheme));
+      return buildRouteMapLayers(routeStages, adaptColor(color, scheme));
     });
     layers.reverse();
     const towns = layers.flatMap((layer) => layer.towns);

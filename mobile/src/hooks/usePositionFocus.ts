@@ -1,6 +1,7 @@
 import { computeDistanceM, type Coordinate } from '@vieiro/common/geo/coordinates';
 import { useMemo, useState } from 'react';
-import { usePosition, type PositionState } from './usePosition';
+import { useCurrentPosition } from './useCurrentPosition';
+import type { PositionState } from './usePosition';
 
 /** Farther than this from what the map shows, the camera frames both. */
 const NEARBY_DISTANCE_M = 5000;
@@ -35,7 +36,7 @@ function listFocusPoints({ defaultPoints, target }: FocusRequest): Coordinate[] 
 
 /** "Show my position" for a map that frames `defaultPoints` until then. */
 export function usePositionFocus(defaultPoints: Coordinate[]): PositionFocus {
-  const position = usePosition();
+  const position = useCurrentPosition();
   const [lastRequest, setLastRequest] = useState<FocusRequest | null>(null);
   const request = lastRequest?.defaultPoints === defaultPoints ? lastRequest : null;
   if (request && !request.target && position.fix) {

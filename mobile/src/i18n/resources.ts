@@ -7,7 +7,9 @@ import feedback from './feedback';
 import guide from './guide';
 import map from './map';
 import more from './more';
+import plan from './plan';
 import resource from './resource';
+import walk from './walk';
 
 /** Translations by namespace, then by language. English defines the keys. */
 export const NAMESPACES = {
@@ -20,7 +22,9 @@ export const NAMESPACES = {
   guide,
   map,
   more,
+  plan,
   resource,
+  walk,
 };
 
 type Namespaces = typeof NAMESPACES;

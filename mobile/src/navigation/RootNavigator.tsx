@@ -8,7 +8,7 @@ import { FeedbackScreen } from '../screens/more/FeedbackScreen';
 import { SurveyScreen } from '../screens/more/SurveyScreen';
 import { ContentDownloadScreen } from '../screens/onboarding/ContentDownloadScreen';
 import { LanguagePickerScreen } from '../screens/onboarding/LanguagePickerScreen';
-import { FullScreenMapScreen } from '../screens/routes/FullScreenMapScreen';
+import { PlanEditorScreen } from '../screens/routes/PlanEditorScreen';
 import { useTheme, type Theme } from '../styles/theme';
 import type { RootParams } from './screenParams';
 import { TabNavigator } from './TabNavigator';
@@ -46,7 +46,7 @@ export function RootNavigator(): ReactNode {
         {hasLanguage && isOnboarded && <Stack.Screen name="Tabs" component={TabNavigator} />}
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
           <Stack.Screen name="Emergency" component={EmergencyScreen} />
-          <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
+          <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
           <Stack.Screen name="Survey" component={SurveyScreen} />
         </Stack.Group>

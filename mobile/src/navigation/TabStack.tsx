@@ -9,9 +9,13 @@ import { LanguageSettingsScreen } from '../screens/more/LanguageSettingsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ThemeSettingsScreen } from '../screens/more/ThemeSettingsScreen';
 import { UnitSettingsScreen } from '../screens/more/UnitSettingsScreen';
+import { FullScreenMapScreen } from '../screens/routes/FullScreenMapScreen';
+import { NextBedsScreen } from '../screens/routes/NextBedsScreen';
+import { PersonalRouteScreen } from '../screens/routes/PersonalRouteScreen';
 import { RouteListScreen } from '../screens/routes/RouteListScreen';
 import { RouteOverviewScreen } from '../screens/routes/RouteOverviewScreen';
 import { StageScreen } from '../screens/routes/StageScreen';
+import { WalkDayScreen } from '../screens/routes/WalkDayScreen';
 import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import type { StackParams } from './screenParams';
 import { useStackOptions } from './useStackOptions';
@@ -23,7 +27,11 @@ export function TabStack({ initialScreen }: { initialScreen: keyof StackParams }
     <Stack.Navigator initialRouteName={initialScreen} screenOptions={useStackOptions()}>
       <Stack.Screen name="RouteList" component={RouteListScreen} />
       <Stack.Screen name="RouteOverview" component={RouteOverviewScreen} />
+      <Stack.Screen name="PersonalRoute" component={PersonalRouteScreen} />
       <Stack.Screen name="Stage" component={StageScreen} />
+      <Stack.Screen name="WalkDay" component={WalkDayScreen} />
+      <Stack.Screen name="FullScreenMap" component={FullScreenMapScreen} />
+      <Stack.Screen name="NextBeds" component={NextBedsScreen} />
 
       <Stack.Screen name="Explore" component={ExploreScreen} />
       <Stack.Screen name="Resource" component={ResourceScreen} />

@@ -1,11 +1,18 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { WalkSource } from '../store/walkSlice';
 
 /** Screens inside the tabs. Every tab's stack can push any of them, so Back stays in that tab. */
 export type StackParams = {
   RouteList: undefined;
-  RouteOverview: { routeId: string };
+  RouteOverview: { routeId: string; variantId?: string | null; isReversed?: boolean };
+  PersonalRoute: { personalRouteId: string };
   /** `variantId` selects the walk that gives the stage its number and neighbours. */
   Stage: { routeId: string; stageId: string; variantId?: string | null };
+  WalkDay: { source: WalkSource; dayIndex: number };
+  /** With `dayIndex`, the map frames that day and shows its resources. */
+  FullScreenMap: { source: WalkSource; dayIndex?: number };
+  NextBeds: { resourceId: string };
 
   Explore: undefined;
   Resource: { resourceId: string };
@@ -27,11 +34,11 @@ export type ModalParams = {
   Emergency: undefined;
   Feedback: { resourceId?: string; resourceName?: string } | undefined;
   Survey: undefined;
-  FullScreenMap: { routeId: string; stageId?: string; variantId?: string | null };
+  PlanEditor: { source: WalkSource };
 };
 
 export type TabParams = {
-  RoutesTab: undefined;
+  RoutesTab: NavigatorScreenParams<StackParams> | undefined;
   ExploreTab: undefined;
   DiaryTab: undefined;
   WeatherTab: undefined;
@@ -41,7 +48,7 @@ export type TabParams = {
 export type RootParams = ModalParams & {
   LanguagePicker: undefined;
   ContentDownload: undefined;
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 
 type ScreenParams = StackParams & TabParams & RootParams;

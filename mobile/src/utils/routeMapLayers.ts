@@ -1,45 +1,73 @@
-import type { Stage } from '@vieiro/common/api/types';
+import type { Route, Stage, Village } from '@vieiro/common/api/types';
 import { decodeGeometry } from '@vieiro/common/geo/coordinates';
 import { shortenTownName } from '@vieiro/common/routes/routeStages';
+import { adaptColor, PALETTES, type ColorScheme } from '@vieiro/common/tokens';
+import type { WalkDay } from '@vieiro/common/walk/days';
+import { buildLegTrack, isSameVillage, KM_TOLERANCE, type Leg } from '@vieiro/common/walk/path';
 import type { MapLine, MapProps, MapTown } from '../native/mapProps';
 
 export type RouteMapLayers = Required<Pick<MapProps, 'focusPoints' | 'lines' | 'towns'>>;
 
-function buildLine(stage: Stage, color: string, isMuted: boolean): MapLine {
-  return {
-    id: stage.id,
-    points: decodeGeometry(stage.geometry),
-    color,
-    isDashed: stage.mode === 'boat' || stage.trackQuality === 'approximate',
-    isMuted,
-  };
+/** Returns the colour of the stage's route, or the accent colour for a custom line. */
+function getStageColor(routes: Route[], stage: Stage | undefined, scheme: ColorScheme): string {
+  const route = routes.find(({ id }) => id === stage?.routeId);
+  return route ? adaptColor(route.color, scheme) : PALETTES[scheme].accent;
 }
 
-/** A town where two stages meet is listed once. */
-function listTowns(stages: Stage[], color: string): MapTown[] {
+export function getDayColor(routes: Route[], day: WalkDay, scheme: ColorScheme): string {
+  return getStageColor(routes, day.legs[0]?.stage, scheme);
+}
+
+function buildLine(stage: Stage, color: string, points = decodeGeometry(stage.geometry)): MapLine {
+  const isDashed = stage.mode === 'boat' || stage.trackQuality === 'approximate';
+  return { id: stage.id, points, color, isDashed };
+}
+
+/** A village that several sections share is listed once, with a ring if one of them ends there. */
+function listTowns(sections: { villages: Village[]; color: string }[]): MapTown[] {
   const towns = new Map<string, MapTown>();
-  for (const { id, villages } of stages) {
+  for (const { villages, color } of sections) {
     villages.forEach(({ name, lat, lng }, index) => {
-      const isStageEnd = index === 0 || index === villages.length - 1;
-      const ringColor = isStageEnd ? color : undefined;
-      const town = { name: shortenTownName(name), lat, lng, ringColor };
-      towns.set(isStageEnd ? name : `${id}/${index}`, town);
+      const isEnd = index === 0 || index === villages.length - 1;
+      const town = { name: shortenTownName(name), lat, lng, ringColor: isEnd ? color : undefined };
+      towns.set(isEnd ? name : `${name}/${lat}`, town);
     });
   }
-  return [...towns.values()];
+  const endTowns = [...towns.values()].filter((town) => town.ringColor);
+  return [...towns.values()].filter(
+    (town) => town.ringColor || !endTowns.some((endTown) => isSameVillage(endTown, town)),
+  );
 }
 
-/** Draws and frames `focusStages`, with the rest of `allStages` as muted context. */
-export function buildRouteMapLayers(
-  allStages: Stage[],
-  focusStages: Stage[],
-  color: string,
+/** Draws all of `stages` alike. */
+export function buildRouteMapLayers(stages: Stage[], color: string): RouteMapLayers {
+  const lines = stages.map((stage) => buildLine(stage, color));
+  const towns = listTowns(stages.map(({ villages }) => ({ villages, color })));
+  return { focusPoints: lines.flatMap((line) => line.points), lines, towns };
+}
+
+function coversStage({ stage, startKm, endKm }: Leg): boolean {
+  return stage.trackKm - (endKm - startKm) < KM_TOLERANCE;
+}
+
+/** Draws and frames `days`, with the rest of the routes' stages as muted context. */
+export function buildDayMapLayers(
+  { routes, routeStages }: { routes: Route[]; routeStages: Stage[] },
+  days: WalkDay[],
+  scheme: ColorScheme,
 ): RouteMapLayers {
-  const contextStages = allStages.filter((stage) => !focusStages.includes(stage));
-  const focusLines = focusStages.map((stage) => buildLine(stage, color, false));
+  const getColor = (stage: Stage) => getStageColor(routes, stage, scheme);
+  const legs = days.flatMap((day) => day.legs);
+  const focusLines = legs.map((leg, index) => ({
+    ...buildLine(leg.stage, getColor(leg.stage), buildLegTrack(leg)),
+    id: `leg-${index}`,
+  }));
+  const contextLines = routeStages
+    .filter((stage) => !legs.some((leg) => leg.stage === stage && coversStage(leg)))
+    .map((stage) => ({ ...buildLine(stage, getColor(stage)), isMuted: true }));
   return {
     focusPoints: focusLines.flatMap((line) => line.points),
-    lines: [...contextStages.map((stage) => buildLine(stage, color, true)), ...focusLines],
-    towns: listTowns(focusStages, color),
+    lines: [...contextLines, ...focusLines],
+    towns: listTowns(days.map((day) => ({ ...day, color: getDayColor(routes, day, scheme) }))),
   };
 }

@@ -40,7 +40,7 @@ function ResourceMap({ resource, name, resourceStage }: ResourceLocationProps): 
     const radiusDegrees = (offsetM + MAP_MARGIN_M) / METRES_PER_DEGREE;
     const { route, stages } = resourceStage?.routeWithStages ?? {};
     return {
-      ...(route && stages && buildRouteMapLayers(stages, stages, adaptColor(route.color, scheme))),
+      ...(route && stages && buildRouteMapLayers(stages, adaptColor(route.color, scheme))),
       pins: [buildResourcePin(resource, name)],
       focusPoints: [-radiusDegrees, radiusDegrees].map((offset) => ({
         lat: resource.lat + offset,

@@ -1,20 +1,19 @@
-import { decodeGeometry } from '@vieiro/common/geo/coordinates';
-import { adaptColor, SPACING } from '@vieiro/common/tokens';
+import { SPACING } from '@vieiro/common/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { GaliciaSketch } from '../map/GaliciaSketch';
+import { GaliciaSketch, type SketchLine } from '../map/GaliciaSketch';
 
 interface RouteListItemProps {
   name: string;
   detail: string;
   summary: string;
-  /** Encoded polyline. */
-  geometry: string;
-  color: string;
+  /** Keep the array referentially stable. */
+  lines: SketchLine[];
   onPress: () => void;
 }
 
@@ -22,31 +21,29 @@ export function RouteListItem({
   name,
   detail,
   summary,
-  geometry,
-  color,
+  lines,
   onPress,
 }: RouteListItemProps): ReactNode {
-  const { colors, scheme } = useTheme();
-  const lines = useMemo(
-    () => [{ points: decodeGeometry(geometry), color: adaptColor(color, scheme) }],
-    [color, geometry, scheme],
-  );
+  const { colors } = useTheme();
+  const isStacked = useHasLargeText();
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, !isStacked && styles.row]}>
       <GaliciaSketch lines={lines} size={80} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isStacked && styles.fill]}>
         <AppText variant="heading">{name}</AppText>
         <AppText variant="secondary" color="textMuted">
           {detail}
         </AppText>
         <AppText variant="secondaryStrong">{summary}</AppText>
       </View>
-      <ChevronRight size={20} color={colors.textMuted} />
+      {!isStacked && <ChevronRight size={20} color={colors.textMuted} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  texts: { flex: 1, gap: 2 },
+  card: { gap: SPACING.md, padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { gap: 2 },
+  fill: { flex: 1 },
 });

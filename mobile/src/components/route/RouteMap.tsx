@@ -1,41 +1,41 @@
-import type { Stage } from '@vieiro/common/api/types';
-import type { RouteWithStages } from '@vieiro/common/routes/routeStages';
-import { adaptColor, SPACING } from '@vieiro/common/tokens';
+import { SPACING } from '@vieiro/common/tokens';
+import type { WalkDay } from '@vieiro/common/walk/days';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePositionFocus } from '../../hooks/usePositionFocus';
+import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import type { MapInsets, MapProps } from '../../native/mapProps';
 import { useTheme } from '../../styles/theme';
-import { buildRouteMapLayers } from '../../utils/routeMapLayers';
+import { buildDayMapLayers } from '../../utils/routeMapLayers';
 import { IconButton } from '../common/IconButton';
 import { LocationNotice } from '../common/LocationNotice';
 import { GuideMap } from '../map/GuideMap';
 
 interface RouteMapProps extends Pick<MapProps, 'pins' | 'selectedPinId' | 'onPressPin' | 'marker'> {
-  routeWithStages: RouteWithStages;
-  /** The stages to frame; keep the array referentially stable. */
-  focusStages: Stage[];
+  walk: LoadedWalk;
+  /** The day to frame, instead of the whole walk. */
+  day?: WalkDay;
   name: string;
   insets: MapInsets;
   onExpand?: () => void;
 }
 
 export function RouteMap({
-  routeWithStages: { route, stages },
-  focusStages,
+  walk,
+  day,
   name,
   insets,
   onExpand,
   ...mapProps
 }: RouteMapProps): ReactNode {
   const { t } = useTranslation('guide');
-  const color = adaptColor(route.color, useTheme().scheme);
+  const { scheme } = useTheme();
   const layers = useMemo(
-    () => buildRouteMapLayers(stages, focusStages, color),
-    [color, focusStages, stages],
+    () => buildDayMapLayers(walk, day ? [day] : walk.days, scheme),
+    [day, scheme, walk],
   );
   const { position, focusPoints, isRequested, showPosition } = usePositionFocus(layers.focusPoints);
   return (

@@ -1,29 +1,41 @@
-import type { Stage } from '@vieiro/common/api/types';
+import type { WalkDay } from '@vieiro/common/walk/days';
+import { estimateDurationMin } from '@vieiro/common/walk/effort';
+import type { WalkPath } from '@vieiro/common/walk/path';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
+import { selectPaceKmh } from '../../store/walkSlice';
 import { FigureRow, type Figure } from '../common/FigureRow';
 
 /** A figure that is not the official one is labelled as measured or estimated. */
-export function StageFigures({ stage }: { stage: Stage }): ReactNode {
+export function StageFigures({ path, day }: { path: WalkPath; day: WalkDay }): ReactNode {
   const { t } = useTranslation('guide');
   const { formatDistance, formatDuration, formatElevation } = useFormat();
+  const paceKmh = useAppSelector(selectPaceKmh);
   const figures: Figure[] = [
     {
-      value: formatDistance(stage.km),
-      label: t(`figures.${stage.kmSource === 'official' ? 'distance' : stage.kmSource}`),
+      value: formatDistance(day.km),
+      label: t(`figures.${day.kmSource === 'official' ? 'distance' : day.kmSource}`),
     },
   ];
-  if (stage.durationMin != null) {
-    figures.push({
-      value: formatDuration(stage.durationMin),
-      label: t(stage.durationSource === 'official' ? 'figures.walking' : 'figures.estimated'),
-    });
+  if (day.mode === 'boat') return <FigureRow figures={figures} />;
+
+  const { stage, climb } = day;
+  if (day.isAsPublished && stage?.durationSource === 'official' && stage.durationMin != null) {
+    figures.push({ value: formatDuration(stage.durationMin), label: t('figures.walking') });
+  } else {
+    const durationMin = estimateDurationMin(
+      path,
+      { fromKm: day.startKm, toKm: day.endKm },
+      paceKmh,
+    );
+    figures.push({ value: formatDuration(durationMin), label: t('figures.atYourPace') });
   }
-  if (stage.mode === 'foot' && stage.ascentM != null && stage.descentM != null) {
+  if (climb) {
     figures.push(
-      { value: `↑\u00a0${formatElevation(stage.ascentM)}`, label: t('figures.climb') },
-      { value: `↓\u00a0${formatElevation(stage.descentM)}`, label: t('figures.descent') },
+      { value: `↑\u00a0${formatElevation(climb.ascentM)}`, label: t('figures.climb') },
+      { value: `↓\u00a0${formatElevation(climb.descentM)}`, label: t('figures.descent') },
     );
   }
   return <FigureRow figures={figures} />;

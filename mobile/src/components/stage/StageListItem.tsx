@@ -1,69 +1,100 @@
-import type { Stage } from '@vieiro/common/api/types';
-import { adaptColor, RADIUS, SPACING } from '@vieiro/common/tokens';
+import { RADIUS, SPACING } from '@vieiro/common/tokens';
+import type { WalkDay } from '@vieiro/common/walk/days';
+import { estimateDurationMin } from '@vieiro/common/walk/effort';
+import type { WalkPath } from '@vieiro/common/walk/path';
 import Sailboat from 'lucide-react-native/icons/sailboat';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormatFromTo } from '../../hooks/useFormatFromTo';
-import { defineStyles, useTheme } from '../../styles/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { selectPaceKmh } from '../../store/walkSlice';
+import { defineStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { ElevationProfile } from './ElevationProfile';
 
 interface StageListItemProps {
-  stage: Stage;
-  stageNumber: number;
-  /** The route's colour in the light scheme. */
+  path: WalkPath;
+  day: WalkDay;
+  dayNumber: number;
+  /** Already adapted to the colour scheme. */
   color: string;
+  /** Replaces the sparkline. */
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function StageListItem({
-  stage,
-  stageNumber,
-  color,
-  onPress,
-}: StageListItemProps): ReactNode {
+function useDayFacts(path: WalkPath, day: WalkDay): string {
   const { t } = useTranslation('guide');
-  const { formatDistance, formatElevation } = useFormat();
-  const formatFromTo = useFormatFromTo();
-  const styles = useStyles();
-  const lineColor = adaptColor(color, useTheme().scheme);
-  const isBoat = stage.mode === 'boat';
+  const { formatDistance, formatElevation, formatDuration } = useFormat();
+  const paceKmh = useAppSelector(selectPaceKmh);
+  const range = { fromKm: day.startKm, toKm: day.endKm };
+  const isOnFoot = day.mode === 'foot';
+  const boatLeg = day.legs.find(({ stage }) => stage.mode === 'boat');
+  const boatText = boatLeg && formatDistance(boatLeg.endKm - boatLeg.startKm);
   const facts = [
-    formatDistance(stage.km),
-    isBoat && t('byBoat'),
-    !isBoat && stage.ascentM != null && `↑\u00a0${formatElevation(stage.ascentM)}`,
-    stage.difficulty && t(`difficulty.${stage.difficulty}`),
+    formatDistance(day.km),
+    boatText && (isOnFoot ? t('partByBoat', { distance: boatText }) : t('byBoat')),
+    isOnFoot && day.climb && `↑\u00a0${formatElevation(day.climb.ascentM)}`,
+    isOnFoot && day.date && formatDuration(estimateDurationMin(path, range, paceKmh)),
+    day.isAsPublished && day.stage?.difficulty && t(`difficulty.${day.stage.difficulty}`),
   ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** A stage or a plan's day. `children` follow its figures. */
+export function StageListItem({
+  path,
+  day,
+  dayNumber,
+  color,
+  trailing,
+  onPress,
+  children,
+}: PropsWithChildren<StageListItemProps>): ReactNode {
+  const { formatDateWithWeekday } = useFormat();
+  const name = useFormatFromTo()(day);
+  const facts = useDayFacts(path, day);
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const sparkline = (
+    <View aria-hidden style={styles.sparkline}>
+      {day.mode === 'boat' ? (
+        <Sailboat size={24} color={color} style={styles.boat} />
+      ) : (
+        <ElevationProfile
+          elevationsM={day.elevationsM}
+          lengthKm={day.km}
+          color={color}
+          height={28}
+          accessibilityLabel={name}
+        />
+      )}
+    </View>
+  );
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={[styles.number, { backgroundColor: lineColor }]}>
+      <View style={[styles.number, { backgroundColor: color }]}>
         <AppText variant="secondaryStrong" color="onAccent" maxFontSizeMultiplier={1.2}>
-          {stageNumber}
+          {dayNumber}
         </AppText>
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{formatFromTo(stage)}</AppText>
-        <AppText variant="secondary" color="textMuted">
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-      <View aria-hidden style={styles.sparkline}>
-        {isBoat ? (
-          <Sailboat size={24} color={lineColor} style={styles.boat} />
-        ) : (
-          <ElevationProfile
-            elevationsM={stage.elevationsM}
-            lengthKm={stage.trackKm}
-            color={lineColor}
-            height={28}
-            showAxis={false}
-            accessibilityLabel={formatFromTo(stage)}
-          />
+        {day.date && (
+          <AppText variant="label" color="textMuted">
+            {formatDateWithWeekday(day.date)}
+          </AppText>
         )}
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="secondary" color="textMuted">
+          {facts}
+        </AppText>
+        {children}
       </View>
+      {!hasLargeText && (trailing ?? sparkline)}
     </Touchable>
   );
 }

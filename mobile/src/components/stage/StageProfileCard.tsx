@@ -1,39 +1,81 @@
-import type { Stage } from '@vieiro/common/api/types';
-import { adaptColor, SPACING } from '@vieiro/common/tokens';
+import { sampleElevation } from '@vieiro/common/geo/elevationProfile';
+import { shortenTownName } from '@vieiro/common/routes/routeStages';
+import { SPACING } from '@vieiro/common/tokens';
+import type { WalkDay } from '@vieiro/common/walk/days';
+import { findNearestVillage } from '@vieiro/common/walk/path';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ElevationProfile } from './ElevationProfile';
 
-export function StageProfileCard({ stage, color }: { stage: Stage; color: string }): ReactNode {
+/** Every km counts from the start of the day. */
+interface StageProfileCardProps {
+  day: WalkDay;
+  color: string;
+  positionKm: number | null;
+  selectedKm: number | null;
+  onSelectKm: (km: number | null) => void;
+}
+
+export function StageProfileCard({ day, ...profileProps }: StageProfileCardProps): ReactNode {
   const { t } = useTranslation('guide');
-  const { formatElevation } = useFormat();
-  const { scheme } = useTheme();
-  const { elevationsM, maxElevationM } = stage;
-  if (stage.mode === 'boat' || elevationsM.length === 0) return null;
+  const { formatDistance, formatElevation } = useFormat();
+  const { elevationsM, stage } = day;
+  const { positionKm, selectedKm } = profileProps;
+  if (day.mode === 'boat' || elevationsM.length === 0) return null;
+
+  const lengthKm = day.endKm - day.startKm;
+  const formatElevationAt = (km: number) =>
+    formatElevation(sampleElevation(elevationsM, km / lengthKm) ?? 0);
+  const highestM = (day.isAsPublished ? stage?.maxElevationM : null) ?? Math.max(...elevationsM);
+  const village = findNearestVillage(day.villages, day.startKm + (selectedKm ?? 0));
+  const captions =
+    selectedKm === null
+      ? [
+          t('stage.highestPoint', { elevation: formatElevation(highestM) }),
+          positionKm !== null && t('stage.youAreAt', { elevation: formatElevationAt(positionKm) }),
+        ]
+      : [
+          `${formatDistance(selectedKm)} · ${formatElevationAt(selectedKm)}`,
+          village && t('stage.near', { name: shortenTownName(village.name) }),
+        ];
   return (
     <Card style={styles.card}>
-      {maxElevationM != null && (
-        <AppText variant="secondary" color="textMuted">
-          {t('stage.highestPoint', { elevation: formatElevation(maxElevationM) })}
-        </AppText>
-      )}
+      <View style={styles.captions}>
+        {captions.filter(Boolean).map((caption, index) => (
+          <AppText
+            key={index}
+            variant="secondary"
+            color={selectedKm === null ? 'textMuted' : 'text'}
+          >
+            {caption}
+          </AppText>
+        ))}
+      </View>
       <ElevationProfile
+        {...profileProps}
         showAxis
+        height={76}
         elevationsM={elevationsM}
-        lengthKm={stage.trackKm}
-        color={adaptColor(color, scheme)}
+        lengthKm={lengthKm}
         accessibilityLabel={t('stage.profileLabel', {
-          start: formatElevation(elevationsM[0] ?? 0),
-          end: formatElevation(elevationsM[elevationsM.length - 1] ?? 0),
+          start: formatElevationAt(0),
+          end: formatElevationAt(lengthKm),
         })}
       />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.xs, padding: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.md },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

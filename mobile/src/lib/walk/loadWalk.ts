@@ -1,7 +1,8 @@
 import type { Route, Stage } from '@vieiro/common/api/types';
+import type { RouteChoice } from '@vieiro/common/plan/dayPlan';
 import { buildPersonalWalk, listSourceRoutes } from '@vieiro/common/plan/personalRoute';
 import type { PersonalRoute, PersonalWalk } from '@vieiro/common/plan/personalRoute';
-import { listWalkStages } from '@vieiro/common/routes/routeStages';
+import { listWalkStages, type RouteWithStages } from '@vieiro/common/routes/routeStages';
 import { buildStageWalk } from '@vieiro/common/walk/days';
 import type { Database } from '../../native/services';
 import { getPersonalRoute } from '../../offline/personalRoutes';
@@ -18,6 +19,25 @@ export interface LoadedWalk extends PersonalWalk {
   routeStages: Stage[];
   /** Null for an official route. */
   personalRoute: PersonalRoute | null;
+}
+
+/** Returns null if the route has no stages. */
+export function buildOfficialWalk(
+  routeWithStages: RouteWithStages,
+  choice: RouteChoice,
+): LoadedWalk | null {
+  const walkStages = listWalkStages(routeWithStages, choice.variantId);
+  if (walkStages.length === 0) return null;
+  return {
+    ...buildStageWalk(walkStages, choice.isReversed),
+    source: choice,
+    routes: [routeWithStages.route],
+    routeStages: routeWithStages.stages,
+    personalRoute: null,
+    stops: [],
+    lostStopNames: [],
+    lostStageCount: 0,
+  };
 }
 
 async function loadStages(
@@ -47,17 +67,6 @@ export async function loadWalk(
   await sectionLoader.ensureSection('routes');
   const route = await getRoute(database, source.routeId);
   if (!route) return null;
-  const routeStages = await loadStages(database, sectionLoader, [route]);
-  const walkStages = listWalkStages({ route, stages: routeStages }, source.variantId);
-  if (walkStages.length === 0) return null;
-  return {
-    ...buildStageWalk(walkStages, source.isReversed),
-    source,
-    routes: [route],
-    routeStages,
-    personalRoute: null,
-    stops: [],
-    lostStopNames: [],
-    lostStageCount: 0,
-  };
+  const stages = await loadStages(database, sectionLoader, [route]);
+  return buildOfficialWalk({ route, stages }, source);
 }

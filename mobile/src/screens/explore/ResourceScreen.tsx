@@ -18,6 +18,7 @@ import { ResourceHero } from '../../components/resource/ResourceHero';
 import { ResourceHours } from '../../components/resource/ResourceHours';
 import { ResourceLocation } from '../../components/resource/ResourceLocation';
 import { ResourceNotices } from '../../components/resource/ResourceNotices';
+import { NextBedsRow } from '../../components/walk/NextBedsRow';
 import { useFavourite } from '../../hooks/useFavourites';
 import { useResourceLinks } from '../../hooks/useResourceLinks';
 import { useResourceName } from '../../hooks/useResourceName';
@@ -52,6 +53,7 @@ function ResourcePage({ resource }: { resource: Resource }): ReactNode {
       <ResourceFigures resource={resource} />
       <ResourceActions resource={resource} links={links} />
       <ResourceNotices resource={resource} />
+      <NextBedsRow resource={resource} />
       <ResourceDescription resource={resource} resourceStage={resourceStage} />
       <ResourceFacilities resource={resource} />
       <ResourceHours resource={resource} />

@@ -1,71 +1,67 @@
-import { listWalkStages } from '@vieiro/common/routes/routeStages';
+import type { RouteChoice } from '@vieiro/common/plan/dayPlan';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { ButtonRow } from '../../components/common/ButtonRow';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
-import { HeroScreen } from '../../components/common/HeroScreen';
 import { TextSection } from '../../components/common/TextSection';
 import { ApproximateLineNotice } from '../../components/route/ApproximateLineNotice';
+import { DirectionPicker } from '../../components/route/DirectionPicker';
 import { RouteFigures } from '../../components/route/RouteFigures';
-import { RouteMap } from '../../components/route/RouteMap';
 import { VariantPicker } from '../../components/route/VariantPicker';
-import { StageListItem } from '../../components/stage/StageListItem';
-import { useLocalizeText } from '../../hooks/useLanguage';
+import { WalkPage } from '../../components/route/WalkPage';
+import { StageList } from '../../components/stage/StageList';
+import { StartWalkButton } from '../../components/walk/StartWalkButton';
 import { useRouteWithStages } from '../../hooks/useRoutes';
+import { buildOfficialWalk } from '../../lib/walk/loadWalk';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 export function RouteOverviewScreen({
   navigation,
   route: { params },
 }: ScreenProps<'RouteOverview'>): ReactNode {
-  const { routeId } = params;
-  const { t } = useTranslation('guide');
-  const localizeText = useLocalizeText();
-  const [variantId, setVariantId] = useState<string | null>(null);
-  const routeQuery = useRouteWithStages(routeId);
+  const { t } = useTranslation(['guide', 'plan']);
+  const [choice, setChoice] = useState<RouteChoice>({
+    variantId: null,
+    isReversed: false,
+    ...params,
+  });
+  const routeQuery = useRouteWithStages(params.routeId);
   const routeWithStages = routeQuery.data;
-  const walkStages = useMemo(
-    () => (routeWithStages ? listWalkStages(routeWithStages, variantId) : []),
-    [routeWithStages, variantId],
+  const walk = useMemo(
+    () => routeWithStages && buildOfficialWalk(routeWithStages, choice),
+    [choice, routeWithStages],
   );
-  if (!routeWithStages) return <FallbackScreen query={routeQuery} />;
+  if (!routeWithStages || !walk) return <FallbackScreen query={routeQuery} />;
 
   const { route } = routeWithStages;
-  const name = localizeText(route.name);
   return (
-    <HeroScreen
-      title={name}
-      heroHeightRatio={0.43}
-      renderHero={(insets) => (
-        <RouteMap
-          routeWithStages={routeWithStages}
-          focusStages={walkStages}
-          name={name}
-          insets={insets}
-          onExpand={() => navigation.navigate('FullScreenMap', { routeId, variantId })}
+    <WalkPage walk={walk}>
+      <RouteFigures days={walk.days} />
+      <VariantPicker
+        route={route}
+        variantId={choice.variantId}
+        onChange={(variantId) => setChoice({ ...choice, variantId })}
+      />
+      {route.reversible && (
+        <DirectionPicker
+          days={walk.days}
+          isReversed={choice.isReversed}
+          onChange={(isReversed) => setChoice({ ...choice, isReversed })}
         />
       )}
-    >
-      <AppText role="heading" variant="title">
-        {name}
-      </AppText>
-      <RouteFigures stages={walkStages} />
-      <VariantPicker route={route} variantId={variantId} onChange={setVariantId} />
-      <ApproximateLineNotice stages={walkStages} />
-      <View>
-        {walkStages.map((stage, index) => (
-          <StageListItem
-            key={stage.id}
-            stage={stage}
-            stageNumber={index + 1}
-            color={route.color}
-            onPress={() => navigation.navigate('Stage', { routeId, stageId: stage.id, variantId })}
-          />
-        ))}
-      </View>
+      <ButtonRow>
+        <StartWalkButton walk={walk} />
+        <Button
+          variant="secondary"
+          label={t('plan:title')}
+          onPress={() => navigation.navigate('PlanEditor', { source: choice })}
+        />
+      </ButtonRow>
+      <ApproximateLineNotice days={walk.days} />
+      <StageList walk={walk} />
       <TextSection title={t('route.about')} text={route.description} />
       <TextSection title={t('route.notes')} text={route.notes} />
-    </HeroScreen>
+    </WalkPage>
   );
 }

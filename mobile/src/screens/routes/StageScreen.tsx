@@ -1,63 +1,42 @@
-import { listWalkStages } from '@vieiro/common/routes/routeStages';
+import type { RouteChoice } from '@vieiro/common/plan/dayPlan';
+import { listWalkStages, type RouteWithStages } from '@vieiro/common/routes/routeStages';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
-import { HeroScreen } from '../../components/common/HeroScreen';
-import { TextSection } from '../../components/common/TextSection';
-import { ApproximateLineNotice } from '../../components/route/ApproximateLineNotice';
-import { RouteMap } from '../../components/route/RouteMap';
-import { StageFigures } from '../../components/stage/StageFigures';
-import { StageProfileCard } from '../../components/stage/StageProfileCard';
-import { useFormatFromTo } from '../../hooks/useFormatFromTo';
-import { useLocalizeText } from '../../hooks/useLanguage';
+import { DayPage } from '../../components/stage/DayPage';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useRouteWithStages } from '../../hooks/useRoutes';
-import type { ScreenProps } from '../../navigation/screenParams';
+import { buildOfficialWalk } from '../../lib/walk/loadWalk';
+import type { ScreenProps, StackParams } from '../../navigation/screenParams';
+import { selectActiveWalk, type WalkSource } from '../../store/walkSlice';
 
-export function StageScreen({ navigation, route: { params } }: ScreenProps<'Stage'>): ReactNode {
-  const { t } = useTranslation('guide');
-  const localizeText = useLocalizeText();
-  const formatFromTo = useFormatFromTo();
+/** A stage of the active walk opens in that walk's variant and direction. */
+function selectChoice(
+  routeWithStages: RouteWithStages,
+  { routeId, stageId, variantId }: StackParams['Stage'],
+  activeSource: WalkSource | undefined,
+): RouteChoice {
+  const isOnActiveWalk =
+    activeSource &&
+    'routeId' in activeSource &&
+    activeSource.routeId === routeId &&
+    listWalkStages(routeWithStages, activeSource.variantId).some(({ id }) => id === stageId);
+  if (isOnActiveWalk) return activeSource;
+  const stage = routeWithStages.stages.find(({ id }) => id === stageId);
+  return { routeId, variantId: variantId ?? stage?.variantId ?? null, isReversed: false };
+}
+
+/** Opens an official stage by its id. */
+export function StageScreen({ route: { params } }: ScreenProps<'Stage'>): ReactNode {
+  const activeSource = useAppSelector((state) => selectActiveWalk(state)?.source);
   const routeQuery = useRouteWithStages(params.routeId);
   const routeWithStages = routeQuery.data;
-  const stage = routeWithStages?.stages.find(({ id }) => id === params.stageId);
-  const focusStages = useMemo(() => (stage ? [stage] : []), [stage]);
-  if (!routeWithStages || !stage) return <FallbackScreen query={routeQuery} />;
-
-  const { route } = routeWithStages;
-  const walkStages = listWalkStages(routeWithStages, params.variantId ?? stage.variantId);
-  const stagePosition = t('stage.position', {
-    order: walkStages.indexOf(stage) + 1,
-    total: walkStages.length,
-  });
-  const name = formatFromTo(stage);
-  return (
-    <HeroScreen
-      title={name}
-      heroHeightRatio={0.36}
-      renderHero={(insets) => (
-        <RouteMap
-          routeWithStages={routeWithStages}
-          focusStages={focusStages}
-          name={name}
-          insets={insets}
-          onExpand={() => navigation.navigate('FullScreenMap', params)}
-        />
-      )}
-    >
-      <View>
-        <AppText variant="label" color="textMuted">
-          {localizeText(route.name)} · {stagePosition}
-        </AppText>
-        <AppText role="heading" variant="title">
-          {name}
-        </AppText>
-      </View>
-      <StageFigures stage={stage} />
-      <StageProfileCard stage={stage} color={route.color} />
-      <ApproximateLineNotice stages={focusStages} />
-      <TextSection title={t('route.about')} text={stage.description} />
-    </HeroScreen>
+  const walk = useMemo(
+    () =>
+      routeWithStages &&
+      buildOfficialWalk(routeWithStages, selectChoice(routeWithStages, params, activeSource)),
+    [activeSource, params, routeWithStages],
   );
+  const day = walk?.days.find(({ stage }) => stage?.id === params.stageId);
+  if (!walk || !day) return <FallbackScreen query={routeQuery} />;
+  return <DayPage key={params.stageId} walk={walk} day={day} />;
 }

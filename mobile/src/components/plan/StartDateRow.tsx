@@ -1,0 +1,34 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import type { PlanDraft } from '../../hooks/usePlanDraft';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+import { Calendar } from './Calendar';
+
+export function StartDateRow({ draft }: { draft: PlanDraft }): ReactNode {
+  const { t } = useTranslation('plan');
+  const { formatDateWithYear } = useFormat();
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <ListRow
+        Icon={CalendarDays}
+        title={t('startDate')}
+        detail={formatDateWithYear(draft.startDate)}
+        onPress={() => setIsPicking(true)}
+      />
+      <Sheet title={t('startDate')} isVisible={isPicking} onClose={() => setIsPicking(false)}>
+        <Calendar
+          value={draft.startDate}
+          minDate={draft.today}
+          onChange={(date) => {
+            draft.setStartDate(date);
+            setIsPicking(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

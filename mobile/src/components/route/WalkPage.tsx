@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useWalkName } from '../../hooks/useWalkName';
+import type { LoadedWalk } from '../../lib/walk/loadWalk';
+import { AppText } from '../common/AppText';
+import { HeroScreen } from '../common/HeroScreen';
+import { RouteMap } from './RouteMap';
+
+/** The page of an official or a personal route: its map and name, then `children`. */
+export function WalkPage({ walk, children }: PropsWithChildren<{ walk: LoadedWalk }>): ReactNode {
+  const navigation = useNavigation();
+  const name = useWalkName()(walk);
+  return (
+    <HeroScreen
+      title={name}
+      heroHeightRatio={0.43}
+      renderHero={(insets) => (
+        <RouteMap
+          walk={walk}
+          name={name}
+          insets={insets}
+          onExpand={() => navigation.navigate('FullScreenMap', { source: walk.source })}
+        />
+      )}
+    >
+      <AppText role="heading" variant="title">
+        {name}
+      </AppText>
+      {children}
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,105 @@
+import { shortenTownName } from '@vieiro/common/routes/routeStages';
+import { SPACING } from '@vieiro/common/tokens';
+import { LOOK_BACK_KM } from '@vieiro/common/walk/ahead';
+import { estimateArrivalMs, type Departure } from '@vieiro/common/walk/arrival';
+import type { WalkDay } from '@vieiro/common/walk/days';
+import { groupByVillage, type PathResource } from '@vieiro/common/walk/placement';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText } from '../common/AppText';
+import { EmptyState } from '../common/EmptyState';
+import { ResourceListItem } from '../resource/ResourceListItem';
+import { ExpandableList } from './ExpandableList';
+import { filterByTab, type ResourceTab } from './resourceTabs';
+
+/** A shorter detour is not worth a mention. */
+const MIN_SHOWN_DETOUR_M = 150;
+
+interface VillageResourceListProps {
+  tab: ResourceTab;
+  day: WalkDay;
+  items: PathResource[];
+  /** Given while the pilgrim walks this day: what lies ahead then has its status on arrival. */
+  departure: Departure | null;
+  timeMs: number;
+}
+
+/** Official hostels first, then what is beside the path, each in walking order. */
+function getListRank({ resource, offsetM }: PathResource): number {
+  if (resource.official) return 0;
+  return offsetM < MIN_SHOWN_DETOUR_M ? 1 : 2;
+}
+
+export const VillageResourceList = memo(function VillageResourceList({
+  tab,
+  day,
+  items,
+  departure,
+  timeMs,
+}: VillageResourceListProps): ReactNode {
+  const { t } = useTranslation('walk');
+  const { formatDistance, formatProximity, formatTime } = useFormat();
+  const groups = useMemo(() => {
+    const tabItems = filterByTab(items, tab).sort(
+      (first, second) => getListRank(first) - getListRank(second),
+    );
+    return groupByVillage(day.villages, tabItems).filter((group) => group.items.length > 0);
+  }, [day, items, tab]);
+  if (groups.length === 0) {
+    return <EmptyState Icon={Signpost} title={t('noneKnown')} text={t(`empty.${tab}`)} />;
+  }
+
+  const findArrivalMs = (km: number, offsetM = 0) =>
+    departure && km >= departure.km - LOOK_BACK_KM
+      ? estimateArrivalMs(departure, km, offsetM / 1000)
+      : null;
+  const formatDetour = (offsetM: number) =>
+    offsetM < MIN_SHOWN_DETOUR_M ? undefined : `+\u00a0${formatProximity(offsetM)}`;
+  return (
+    <>
+      <AppText variant="secondary" color="textMuted">
+        {t(departure ? 'list.legendOnArrival' : 'list.legendNow')}
+      </AppText>
+      {groups.map(({ village, items: villageItems }) => {
+        const arrivalMs = findArrivalMs(village.km);
+        return (
+          <View key={`${tab}/${village.km}`}>
+            <View style={styles.header}>
+              <AppText role="heading" variant="heading">
+                {shortenTownName(village.name)}
+              </AppText>
+              <AppText variant="secondary" color="textMuted">
+                {t('list.fromStart', { distance: formatDistance(village.km - day.startKm) })}
+                {arrivalMs !== null && ` · ${t('about', { time: formatTime(arrivalMs) })}`}
+              </AppText>
+            </View>
+            <ExpandableList
+              items={villageItems}
+              renderItem={({ resource, km, offsetM }) => (
+                <ResourceListItem
+                  key={`${resource.id}/${km}`}
+                  resource={resource}
+                  timeMs={findArrivalMs(km, offsetM) ?? timeMs}
+                  trailingText={formatDetour(offsetM)}
+                />
+              )}
+            />
+          </View>
+        );
+      })}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

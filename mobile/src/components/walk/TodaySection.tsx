@@ -1,0 +1,87 @@
+import { toMadridTime } from '@vieiro/common/time/madrid';
+import { SPACING } from '@vieiro/common/tokens';
+import { findNextService } from '@vieiro/common/walk/ahead';
+import { TOWN_AFTER_KM } from '@vieiro/common/walk/position';
+import { listDayWarnings } from '@vieiro/common/walk/warnings';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useWalk } from '../../hooks/useWalk';
+import { useDayResources, useDeparture } from '../../hooks/useWalkDay';
+import { useWalkProgress } from '../../hooks/useWalkProgress';
+import type { LoadedWalk } from '../../lib/walk/loadWalk';
+import { endWalk, selectActiveWalk } from '../../store/walkSlice';
+import { AppText } from '../common/AppText';
+import { Notice } from '../common/Notice';
+import { DayWarnings } from './DayWarnings';
+import { OffRouteNotice } from './OffRouteNotice';
+import { TodayCard } from './TodayCard';
+import { VillageCheckIn } from './VillageCheckIn';
+import { WalkSettingsButton } from './WalkSettingsButton';
+
+function ActiveDay({ walk }: { walk: LoadedWalk }): ReactNode {
+  const { t } = useTranslation('walk');
+  const { location, isFarAway, timeMs } = useWalkProgress(walk);
+  const day = walk.days[location?.dayIndex ?? 0]!;
+  const km = Math.min(location?.km ?? day.startKm, day.endKm);
+  const hasArrived = location?.hasArrived ?? false;
+  const isUpcoming =
+    day.date !== null && day.date > toMadridTime(timeMs).date && km < day.startKm + TOWN_AFTER_KM;
+  const departure = useDeparture(walk.path, km, timeMs);
+  const { items } = useDayResources(walk.path, day);
+  const { nextFood, warnings } = useMemo(() => {
+    if (!items || hasArrived || isUpcoming) return { nextFood: null, warnings: [] };
+    const dayWarnings = listDayWarnings(departure, day, items);
+    return {
+      nextFood: findNextService(departure, items, 'food'),
+      warnings: dayWarnings.filter(({ kind }) => kind !== 'noConfirmedFood'),
+    };
+  }, [day, departure, hasArrived, isUpcoming, items]);
+
+  return (
+    <View style={styles.section}>
+      <TodayCard {...{ walk, day, departure, hasArrived, isUpcoming, nextFood }} />
+      <OffRouteNotice cue={location?.offRouteCue} />
+      {isFarAway ? (
+        <AppText variant="secondary" color="textMuted">
+          {t('today.farAway')}
+        </AppText>
+      ) : (
+        <DayWarnings day={day} warnings={warnings} />
+      )}
+      <View style={styles.actions}>
+        {location && !location.isLive && <VillageCheckIn walk={walk} location={location} />}
+        <WalkSettingsButton walk={walk} />
+      </View>
+    </View>
+  );
+}
+
+/** The active walk's day. Renders nothing without an active walk. */
+export function TodaySection(): ReactNode {
+  const { t } = useTranslation('walk');
+  const dispatch = useAppDispatch();
+  const source = useAppSelector((state) => selectActiveWalk(state)?.source ?? null);
+  const walk = useWalk(source).data;
+  if (!source || walk === undefined) return null;
+  if (walk && walk.days.length > 0) return <ActiveDay walk={walk} />;
+  return (
+    <Notice
+      text={t('today.removed')}
+      action={{ label: t('settings.end'), onPress: () => dispatch(endWalk()) }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+  },
+});
