@@ -28,14 +28,17 @@ const DAYS_PER_YEAR = 366;
 /** Returns the intervals that start `dayOffset` days after the day that was asked about. */
 type IntervalLookup = (dayOffset: number) => TimeInterval[] | null;
 
+function findInterval(intervals: TimeInterval[] | null, minute: number): TimeInterval | undefined {
+  return intervals?.find(({ startMin, endMin }) => startMin <= minute && minute < endMin);
+}
+
 /** `minute` and the result count from the start of day 0. Null when no interval holds `minute`. */
 function findIntervalEnd(getIntervals: IntervalLookup, minute: number): number | null {
   const currentDayOffset = Math.floor(minute / MINUTES_PER_DAY);
   for (let dayOffset = currentDayOffset; dayOffset >= currentDayOffset - 1; dayOffset--) {
     const dayStart = dayOffset * MINUTES_PER_DAY;
-    for (const { startMin, endMin } of getIntervals(dayOffset) ?? []) {
-      if (dayStart + startMin <= minute && minute < dayStart + endMin) return dayStart + endMin;
-    }
+    const interval = findInterval(getIntervals(dayOffset), minute - dayStart);
+    if (interval) return dayStart + interval.endMin;
   }
   return null;
 }
@@ -114,9 +117,13 @@ export function createOpenPredicate(
   publicHolidays: IsoDate[],
 ): (availability: Availability) => boolean {
   const { date, minuteOfDay } = toMadridTime(timeMs);
-  const dayNumber = toDayNumber(date);
-  return (availability) => {
-    const getIntervals = createIntervalLookup(availability, dayNumber, publicHolidays);
-    return !availability.reportedClosed && findIntervalEnd(getIntervals, minuteOfDay) !== null;
-  };
+  const today = getCalendarDay(toDayNumber(date));
+  const yesterday = getCalendarDay(toDayNumber(date) - 1);
+  return (availability) =>
+    !availability.reportedClosed &&
+    (findInterval(getDayIntervals(availability, today, publicHolidays), minuteOfDay) ??
+      findInterval(
+        getDayIntervals(availability, yesterday, publicHolidays),
+        minuteOfDay + MINUTES_PER_DAY,
+      )) !== undefined;
 }

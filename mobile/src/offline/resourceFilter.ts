@@ -3,6 +3,7 @@ import type { Availability } from '@vieiro/common/schedule/openingHours';
 import { createOpenPredicate } from '@vieiro/common/schedule/status';
 import type { SqlExecutor, SqlValue } from '../native/services';
 import { getContentList } from './contentLists';
+import { selectJsonRow } from './jsonRows';
 
 /** One word of a search: it matches by the search text, or by naming the resource's category. */
 export interface SearchTerm {
@@ -39,28 +40,34 @@ function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[]): Sql
   };
 }
 
-/** instr has no wildcards, so every character of the prefix is a literal. */
+/** GLOB's wildcards are bracketed, so every character of the prefix is a literal. */
 function matchSearchTerm({ prefix, categories }: SearchTerm): SqlCondition {
   return joinConditions('OR', [
-    { sql: 'instr(search_text, ?)', params: [prefix] },
+    { sql: 'search_text GLOB ?', params: [`*${prefix.replace(/[*?[]/g, '[$&]')}*`] },
     matchAny('category', categories),
   ]);
 }
 
 function matchStages(stageIds: string[]): SqlCondition {
-  const { sql, params } = matchAny('stage_id', stageIds);
-  return { sql: `id IN (SELECT resource_id FROM placements WHERE ${sql})`, params };
+  const { sql, params } = matchAny('stage.value', stageIds);
+  return {
+    sql: `stage_set_id IN (SELECT stage_sets.id FROM stage_sets, json_each(data) AS stage WHERE ${sql})`,
+    params,
+  };
 }
 
 async function matchOpen(database: SqlExecutor, timeMs: number): Promise<SqlCondition> {
   const isOpen = createOpenPredicate(timeMs, await getContentList(database, 'publicHolidays'));
-  const rows = await database.execute<{ id: number; data: string }>(
-    'SELECT id, data FROM availabilities',
+  // One row crosses from SQLite far faster than hundreds.
+  const entries = await selectJsonRow<[id: number, availability: Availability][]>(
+    database,
+    `SELECT concat('[', group_concat(concat('[', id, ',', data, ']')), ']') AS data
+      FROM availabilities`,
   );
-  const openRows = rows.filter(({ data }) => isOpen(JSON.parse(data) as Availability));
+  const openEntries = (entries ?? []).filter(([, availability]) => isOpen(availability));
   return matchAny(
     'availability_id',
-    openRows.map(({ id }) => id),
+    openEntries.map(([id]) => id),
   );
 }
 

@@ -44,7 +44,7 @@ function listNearestIds(
   );
 }
 
-/** Reads stage by stage in index order, and stops as soon as the page is full. */
+/** Reads stage by stage until the page is full. At one km mark, hostels and named places lead. */
 async function listIdsAlongRoute(
   database: SqlExecutor,
   { sql, params }: SqlCondition,
@@ -55,8 +55,8 @@ async function listIdsAlongRoute(
   for (const stageId of stageIds) {
     const stageResourceIds = await selectIds(
       database,
-      `SELECT id FROM placements CROSS JOIN resource_index ON id = resource_id
-        WHERE stage_id = ? AND ${sql} ORDER BY km LIMIT ?`,
+      `SELECT id FROM placements CROSS JOIN resource_index ON key = resource_key
+        WHERE stage_id = ? AND ${sql} ORDER BY km, type <> 'hostel', name = '' LIMIT ?`,
       [stageId, ...params, limit],
     );
     stageResourceIds.forEach((id) => ids.add(id));
@@ -71,6 +71,36 @@ async function listIdsAlongRoute(
   return [...ids, ...otherIds];
 }
 
+/** One scan gives the number of matches and the stages that have any. */
+async function summarizeMatches(
+  database: SqlExecutor,
+  { sql, params }: SqlCondition,
+): Promise<{ totalCount: number; matchedStageIds: string[] }> {
+  const [row] = await database.execute<{ totalCount: number; stageIdsJson: string }>(
+    `SELECT totalCount, (
+        SELECT json_group_array(DISTINCT stage.value) FROM json_each(set_ids) AS set_id
+          JOIN stage_sets ON stage_sets.id = set_id.value, json_each(data) AS stage
+      ) AS stageIdsJson
+      FROM (
+        SELECT count(*) AS totalCount, json_group_array(DISTINCT stage_set_id) AS set_ids
+          FROM resource_index WHERE ${sql}
+      )`,
+    params,
+  );
+  return {
+    totalCount: row!.totalCount,
+    matchedStageIds: JSON.parse(row!.stageIdsJson) as string[],
+  };
+}
+
+async function countMatches(database: SqlExecutor, { sql, params }: SqlCondition): Promise<number> {
+  const [row] = await database.execute<{ totalCount: number }>(
+    `SELECT count(*) AS totalCount FROM resource_index WHERE ${sql}`,
+    params,
+  );
+  return row!.totalCount;
+}
+
 /** Returns the first `limit` resources that match `filter`, and the number of all matches. */
 export async function searchResources(
   database: SqlExecutor,
@@ -79,17 +109,19 @@ export async function searchResources(
   limit: number,
 ): Promise<ResourcePage> {
   const condition = await buildCondition(database, filter);
-  const [countRow] = await database.execute<{ totalCount: number }>(
-    `SELECT count(*) AS totalCount FROM resource_index WHERE ${condition.sql}`,
-    condition.params,
-  );
-  const totalCount = countRow?.totalCount ?? 0;
-  if (totalCount === 0) return { resources: [], totalCount };
-  const pageSize = Math.min(limit, totalCount);
-  const ids =
-    order.kind === 'distance'
-      ? await listNearestIds(database, condition, order.origin, pageSize)
-      : await listIdsAlongRoute(database, condition, order.stageIds, pageSize);
+  if (order.kind === 'distance') {
+    const totalCount = await countMatches(database, condition);
+    const ids = await listNearestIds(
+      database,
+      condition,
+      order.origin,
+      Math.min(limit, totalCount),
+    );
+    return { resources: await listResourcesById(database, ids), totalCount };
+  }
+  const { totalCount, matchedStageIds } = await summarizeMatches(database, condition);
+  const stageIds = order.stageIds.filter((stageId) => matchedStageIds.includes(stageId));
+  const ids = await listIdsAlongRoute(database, condition, stageIds, Math.min(limit, totalCount));
   return { resources: await listResourcesById(database, ids), totalCount };
 }
 

@@ -12,7 +12,13 @@ export interface PlacedResource {
   placement: Placement;
 }
 
-export const RESOURCE_TABLES = ['resources', 'resource_index', 'placements', 'availabilities'];
+export const RESOURCE_TABLES = [
+  'resources',
+  'resource_index',
+  'placements',
+  'availabilities',
+  'stage_sets',
+];
 
 /** Null for a resource that is never known to be open. */
 function serializeAvailability({ schedule, season, reportedClosed }: Resource): string | null {
@@ -26,14 +32,19 @@ function buildRouteOrder({ placements: [placement], town }: Resource): string {
   return placement.stageId.replace(/\d+$/, '') + String(distanceM).padStart(7, '0');
 }
 
-function buildIndexRow(resource: Resource, availability: string | null): SqlValue[] {
+function serializeStageSet({ placements }: Resource): string {
+  return JSON.stringify(placements.map(({ stageId }) => stageId));
+}
+
+function buildIndexRow(resource: Resource): SqlValue[] {
   const { id, type, category, official, lat, lng, name } = resource;
   return [
+    serializeAvailability(resource),
+    serializeStageSet(resource),
     id,
     type,
     category,
     Number(official),
-    availability,
     ...toUnitVector(resource),
     buildResourceSearchText(resource),
     buildRouteOrder(resource),
@@ -43,28 +54,35 @@ function buildIndexRow(resource: Resource, availability: string | null): SqlValu
   ];
 }
 
+function buildDistinctInsert(table: string, values: (string | null)[]): SqlBatchStatement {
+  return {
+    sql: `INSERT OR IGNORE INTO ${table} (data) VALUES (?)`,
+    paramRows: [...new Set(values)].flatMap((data) => (data ? [[data]] : [])),
+  };
+}
+
+/** Online sections of one version overlap, so a row that exists is the same row. */
 export function buildResourceInserts(resources: Resource[]): SqlBatchStatement[] {
-  const availabilities = resources.map(serializeAvailability);
   return [
     {
-      sql: 'INSERT OR REPLACE INTO resources (id, data) VALUES (?, ?)',
+      sql: 'INSERT OR IGNORE INTO resources (id, data) VALUES (?, ?)',
       paramRows: resources.map((resource) => [resource.id, JSON.stringify(resource)]),
     },
+    buildDistinctInsert('availabilities', resources.map(serializeAvailability)),
+    buildDistinctInsert('stage_sets', resources.map(serializeStageSet)),
     {
-      sql: 'INSERT OR IGNORE INTO availabilities (data) VALUES (?)',
-      paramRows: [...new Set(availabilities)].flatMap((data) => (data ? [[data]] : [])),
+      sql: `INSERT OR IGNORE INTO resource_index (
+          availability_id, stage_set_id,
+          id, type, category, is_official, x, y, z, search_text, route_order, lat, lng, name
+        ) VALUES (
+          (SELECT id FROM availabilities WHERE data = ?), (SELECT id FROM stage_sets WHERE data = ?),
+          ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?
+        )`,
+      paramRows: resources.map(buildIndexRow),
     },
     {
-      sql: `INSERT OR REPLACE INTO resource_index
-        (id, type, category, is_official, availability_id, x, y, z,
-          search_text, route_order, lat, lng, name)
-        VALUES (?, ?, ?, ?, (SELECT id FROM availabilities WHERE data = ?), ?, ?, ?, ?, ?, ?, ?, ?)`,
-      paramRows: resources.map((resource, index) =>
-        buildIndexRow(resource, availabilities[index] ?? null),
-      ),
-    },
-    {
-      sql: 'INSERT OR REPLACE INTO placements (stage_id, km, resource_id) VALUES (?, ?, ?)',
+      sql: `INSERT OR IGNORE INTO placements (stage_id, km, resource_key)
+        SELECT ?, ?, key FROM resource_index WHERE id = ?`,
       paramRows: resources.flatMap(({ id, placements }) =>
         placements.map(({ stageId, distanceAlongRouteKm }) => [stageId, distanceAlongRouteKm, id]),
       ),
@@ -95,7 +113,7 @@ export async function listStageResources(
 ): Promise<PlacedResource[]> {
   const resources = await selectJsonRows<Resource>(
     database,
-    `SELECT data FROM placements JOIN resources ON resources.id = resource_id
+    `SELECT data FROM placements JOIN resource_index ON key = resource_key JOIN resources USING (id)
       WHERE stage_id = ? ORDER BY km`,
     [stageId],
   );

@@ -12,8 +12,8 @@ export function listResourcesNearStages(
   return selectJsonRows(
     database,
     `SELECT data FROM resource_index JOIN resources USING (id)
-      WHERE id IN (
-        SELECT resource_id FROM placements WHERE stage_id IN (SELECT value FROM json_each(?))
+      WHERE key IN (
+        SELECT resource_key FROM placements WHERE stage_id IN (SELECT value FROM json_each(?))
       ) AND (? IS NULL OR type IN (SELECT value FROM json_each(?)))`,
     [JSON.stringify(stageIds), typesJson, typesJson],
   );

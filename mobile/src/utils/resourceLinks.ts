@@ -13,7 +13,7 @@ export function listPhones({
 
 /** `phone` is E.164 or a short number. The country code stays, for pilgrims with a foreign SIM. */
 export function formatPhone(phone: string): string {
-  return phone.replace(SPANISH_PHONE, '+34\u00A0$1\u00A0$2\u00A0$3');
+  return phone.replace(SPANISH_PHONE, '+34 $1 $2 $3');
 }
 
 export function buildCallUrl(phone: string): string {

@@ -37,6 +37,7 @@ export function Chip({
       <AppText
         variant={isSelected ? 'secondaryStrong' : 'secondary'}
         color={isSelected ? 'onAccent' : 'text'}
+        maxFontSizeMultiplier={1.5}
       >
         {label}
       </AppText>

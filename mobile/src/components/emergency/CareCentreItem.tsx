@@ -26,13 +26,13 @@ export function CareCentreItem({
   const { t } = useTranslation(['emergency', 'resource']);
   const { formatProximity } = useFormat();
   const name = useResourceName()(resource);
-  const { type, category, phone, town } = resource;
+  const { category, phone, town } = resource;
   const isOutOfHours = hasOutOfHoursCare(resource);
   const place = distanceM === null ? town : formatProximity(distanceM);
   return (
     <PlaceRow
       Icon={CATEGORY_ICONS[category]}
-      color={TYPE_STYLES[type].color}
+      color={TYPE_STYLES.emergency.color}
       title={name}
       onPress={onPress}
       accessory={

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { GALICIA_CORNERS } from '@vieiro/common/geo/outline';
 import { SPACING } from '@vieiro/common/tokens';
+import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,9 @@ import type { ExploreResults } from '../../hooks/useExplore';
 import { useAllRouteLayers, useResourcePoints } from '../../hooks/useExploreMap';
 import { usePositionFocus } from '../../hooks/usePositionFocus';
 import type { MapInsets, MapPin } from '../../native/mapProps';
+import { FLOATING_SHADOW } from '../../styles/theme';
 import { getListingRowId, type ExploreRow } from '../../utils/explore/rows';
+import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { LocationNotice } from '../common/LocationNotice';
 import { GuideMap } from '../map/GuideMap';
@@ -18,14 +21,13 @@ import { PinPreview } from './PinPreview';
 
 const NEAREST_FRAMED_COUNT = 8;
 const MAP_INSETS: MapInsets = { top: 0, bottom: 0, cornerButtonCount: 1 };
-/** The height of the row that holds the floating buttons. */
-const BUTTON_ROW_HEIGHT = 76;
 
 interface ExploreMapProps {
   results: ExploreResults;
   origin: Coordinate | null;
   /** The camera frames the results again when this changes, and stays put otherwise. */
   resetKey: string;
+  onShowList: () => void;
 }
 
 function listFramedPoints(
@@ -40,7 +42,7 @@ function listFramedPoints(
   return points.map(({ lat, lng }) => ({ lat, lng }));
 }
 
-export function ExploreMap({ results, origin, resetKey }: ExploreMapProps): ReactNode {
+export function ExploreMap({ results, origin, resetKey, onShowList }: ExploreMapProps): ReactNode {
   const { t } = useTranslation(['explore', 'resource', 'guide']);
   const { filter, listings, rows, query } = results;
   const layers = useAllRouteLayers();
@@ -59,14 +61,15 @@ export function ExploreMap({ results, origin, resetKey }: ExploreMapProps): Reac
     [listings, points, t],
   );
 
+  const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
   const [frame, setFrame] = useState({ resetKey: '', points: GALICIA_CORNERS });
   const isSettled = !query.isFetching && !pointsQuery.isFetching;
   if (frame.resetKey !== resetKey && isSettled && rows && pins.length > 0) {
     setFrame({ resetKey, points: listFramedPoints(pins, rows, origin) });
+    setSelectedPinId(null);
   }
   const { position, focusPoints, isRequested, showPosition } = usePositionFocus(frame.points);
 
-  const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
   const selectedPin = useMemo(
     () => pins.find(({ id }) => id === selectedPinId),
     [pins, selectedPinId],
@@ -90,32 +93,48 @@ export function ExploreMap({ results, origin, resetKey }: ExploreMapProps): Reac
         onPressBackground={() => selectPin(null)}
         accessibilityLabel={t('mapLabel')}
       />
-      <View style={styles.cards}>
+      <View style={styles.controls}>
         {isRequested && <LocationNotice position={position} />}
-        {selectedPin && (
-          <PinPreview pin={selectedPin} listings={listings} position={position.fix} />
+        {selectedPin ? (
+          <PinPreview
+            pin={selectedPin}
+            listings={listings}
+            position={position.fix}
+            onClose={() => selectPin(null)}
+          />
+        ) : (
+          <View style={styles.buttons}>
+            <Button
+              Icon={List}
+              label={t('showList')}
+              onPress={onShowList}
+              style={styles.listButton}
+            />
+            <IconButton
+              variant="floating"
+              Icon={LocateFixed}
+              label={t('guide:map.showPosition')}
+              onPress={showPosition}
+              style={styles.positionButton}
+            />
+          </View>
         )}
       </View>
-      <IconButton
-        variant="floating"
-        Icon={LocateFixed}
-        label={t('guide:map.showPosition')}
-        onPress={showPosition}
-        style={styles.positionButton}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  cards: {
+  controls: {
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    bottom: BUTTON_ROW_HEIGHT,
+    bottom: SPACING.lg,
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  positionButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg + 2 },
+  buttons: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  listButton: { boxShadow: FLOATING_SHADOW },
+  positionButton: { position: 'absolute', right: 0 },
 });

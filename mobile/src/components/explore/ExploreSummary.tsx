@@ -32,7 +32,13 @@ export function ExploreSummary({
   return (
     <View>
       <View style={styles.row}>
-        <AppText testID="result-count" aria-live="polite" variant="secondary" color="textMuted">
+        <AppText
+          testID="result-count"
+          aria-live="polite"
+          variant="secondary"
+          color="textMuted"
+          maxFontSizeMultiplier={1.5}
+        >
           {countText}
         </AppText>
         {isAvailable && (

@@ -39,7 +39,7 @@ export const SymbolLayer = memo(function SymbolLayer(props: SymbolLayerProps) {
         aria-label={getSymbolLabel(symbol)}
         aria-hidden={!isOnScreen}
         tabIndex={isOnScreen ? 0 : -1}
-        accessibilityState={{ selected: isSelected }}
+        aria-expanded={symbol.kind === 'pin' ? isSelected : undefined}
         onPress={handlePress}
         style={({ pressed }) => [styles.target, origin, pressed && styles.pressed]}
       >

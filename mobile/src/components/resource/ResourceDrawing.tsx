@@ -106,7 +106,7 @@ export function ResourceDrawing({ type }: { type: ResourceType }): ReactNode {
   return (
     <View aria-hidden style={[styles.fill, { backgroundColor: colors.accentSoft }]}>
       <Svg width="100%" height="100%" viewBox="0 0 390 270" preserveAspectRatio="xMidYMax slice">
-        <Circle cx={96} cy={146} r={22} fill={colors.highlight} />
+        <Circle cx={108} cy={122} r={19} fill={colors.highlight} />
         <Path
           d="M0 170Q60 132 130 160T270 140T390 150V270H0Z"
           fill={colors.accent}

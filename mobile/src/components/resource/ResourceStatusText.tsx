@@ -7,8 +7,8 @@ import { usePublicHolidays } from '../../hooks/useResources';
 import { describeStatus } from '../../utils/describeStatus';
 import { AppText } from '../common/AppText';
 
-/** Places without a door, for which "hours not known" would say nothing. */
-const OPEN_AIR_CATEGORIES: ResourceCategory[] = [
+/** For open-air places and urgent care, "hours not known" would only put a pilgrim off. */
+const CATEGORIES_WITHOUT_HOURS: ResourceCategory[] = [
   'bridge',
   'monument',
   'viewpoint',
@@ -17,6 +17,9 @@ const OPEN_AIR_CATEGORIES: ResourceCategory[] = [
   'water',
   'rest_area',
   'bus',
+  'cash_machine',
+  'out_of_hours',
+  'emergency_department',
 ];
 
 interface ResourceStatusTextProps {
@@ -28,11 +31,12 @@ export function ResourceStatusText({ resource, timeMs }: ResourceStatusTextProps
   const { t } = useTranslation('resource');
   const format = useFormat();
   const status = getResourceStatus(resource, timeMs, usePublicHolidays());
-  if (status.kind === 'unknown' && OPEN_AIR_CATEGORIES.includes(resource.category)) return null;
+  if (status.kind === 'unknown' && CATEGORIES_WITHOUT_HOURS.includes(resource.category))
+    return null;
   const isHostel = resource.type === 'hostel';
   const { text, color } = describeStatus(status, { isHostel, t, format });
   return (
-    <AppText variant="secondaryStrong" color={color}>
+    <AppText variant={status.kind === 'unknown' ? 'secondary' : 'secondaryStrong'} color={color}>
       {text}
     </AppText>
   );

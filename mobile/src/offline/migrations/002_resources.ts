@@ -3,11 +3,12 @@ export default [
   // Explore scans this narrow table and reads the JSON of one page only.
   // x, y and z are the position's unit vector.
   `CREATE TABLE resource_index (
-    id TEXT PRIMARY KEY,
+    key INTEGER PRIMARY KEY,
     type TEXT NOT NULL,
     category TEXT NOT NULL,
     is_official INTEGER NOT NULL,
     availability_id INTEGER,
+    stage_set_id INTEGER NOT NULL,
     x REAL NOT NULL,
     y REAL NOT NULL,
     z REAL NOT NULL,
@@ -15,15 +16,18 @@ export default [
     route_order TEXT NOT NULL,
     lat REAL NOT NULL,
     lng REAL NOT NULL,
-    name TEXT NOT NULL
-  ) STRICT, WITHOUT ROWID`,
+    name TEXT NOT NULL,
+    id TEXT NOT NULL UNIQUE
+  ) STRICT`,
   // Many resources share a schedule, so "open now" evaluates each distinct one once.
   `CREATE TABLE availabilities (id INTEGER PRIMARY KEY, data TEXT NOT NULL UNIQUE) STRICT`,
+  // Likewise for the lists of stages that pass a resource, which "my route" tests.
+  `CREATE TABLE stage_sets (id INTEGER PRIMARY KEY, data TEXT NOT NULL UNIQUE) STRICT`,
   `CREATE TABLE placements (
     stage_id TEXT NOT NULL,
     km REAL NOT NULL,
-    resource_id TEXT NOT NULL,
-    PRIMARY KEY (stage_id, km, resource_id)
+    resource_key INTEGER NOT NULL,
+    PRIMARY KEY (stage_id, km, resource_key)
   ) STRICT, WITHOUT ROWID`,
   // User data: a favourite outlives a content version that lacks its resource.
   `CREATE TABLE favourites (resource_id TEXT PRIMARY KEY) STRICT`,

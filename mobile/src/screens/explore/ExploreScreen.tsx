@@ -1,5 +1,4 @@
 import { SPACING } from '@vieiro/common/tokens';
-import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,16 +68,21 @@ export function ExploreScreen(): ReactNode {
       {rows && isMapShown && (
         <>
           <View style={styles.gutter}>{summary}</View>
-          <ExploreMap results={results} origin={nearMe.origin} resetKey={resetKey} />
+          <ExploreMap
+            results={results}
+            origin={nearMe.origin}
+            resetKey={resetKey}
+            onShowList={() => setIsMapShown(false)}
+          />
         </>
       )}
-      {rows && (isMapShown || totalCount > 0) && (
+      {!isMapShown && totalCount > 0 && rows && (
         <Button
           variant="floating"
-          Icon={isMapShown ? List : MapIcon}
-          label={t(isMapShown ? 'showList' : 'showMap')}
-          onPress={() => setIsMapShown(!isMapShown)}
-          style={styles.viewButton}
+          Icon={MapIcon}
+          label={t('showMap')}
+          onPress={() => setIsMapShown(true)}
+          style={styles.mapButton}
         />
       )}
     </Screen>
@@ -91,5 +95,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   gutter: { paddingHorizontal: SPACING.lg },
   fallback: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  viewButton: { alignSelf: 'center' },
+  mapButton: { alignSelf: 'center' },
 });

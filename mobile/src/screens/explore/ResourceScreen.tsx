@@ -2,6 +2,7 @@ import type { Resource } from '@vieiro/common/api/types';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import { IconButton } from '../../components/common/IconButton';
@@ -26,16 +27,19 @@ import { useResource } from '../../hooks/useResources';
 import { useResourceStage } from '../../hooks/useResourceStage';
 import type { ScreenProps } from '../../navigation/screenParams';
 
+const MAX_HERO_HEIGHT = 260;
+
 function ResourcePage({ resource }: { resource: Resource }): ReactNode {
   const { t } = useTranslation(['resource', 'common']);
   const name = useResourceName()(resource);
   const resourceStage = useResourceStage(resource);
+  const windowHeight = useWindowDimensions().height;
   const links = useResourceLinks();
   const { isFavourite, hasFailed, toggleFavourite } = useFavourite(resource.id);
   return (
     <HeroScreen
       title={name}
-      heroHeightRatio={0.3}
+      heroHeightRatio={Math.min(0.34, MAX_HERO_HEIGHT / windowHeight)}
       renderHero={() => <ResourceHero resource={resource} name={name} />}
       actions={
         <IconButton

@@ -29,7 +29,9 @@ function CreditRow({
     <View style={styles.row}>
       <View accessible style={styles.texts}>
         <AppText variant="secondaryStrong">{name}</AppText>
-        <AppText variant="secondary">{credit}</AppText>
+        <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
+          {credit}
+        </AppText>
         {terms ? (
           <AppText variant="caption" color="textMuted">
             {terms}
