@@ -105,4 +105,4 @@ notes:
 
 
     O troço a pé fica muito aquém dos 100 km e, ao que consta, o barco não conta. Antes de partir,
-    consulte o Gabinete do Peregrino, que decide sobre a Compostela.
+    consulte a Oficina do Peregrino, que decide sobre a Compostela.

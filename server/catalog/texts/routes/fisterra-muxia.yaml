@@ -104,4 +104,4 @@ notes:
 
 
     Cada vila emite o seu certificado. A Compostela destina-se a quem termina em Santiago: consulte
-    o Gabinete do Peregrino antes de fazer este caminho ao contrário.
+    a Oficina do Peregrino antes de fazer este caminho ao contrário.

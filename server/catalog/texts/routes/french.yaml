@@ -97,5 +97,5 @@ notes:
     Em Triacastela, escolha entre os altos de San Xil e o vale de Samos, mais longo.
 
 
-    Sarria é o início habitual dos últimos 100 km. Junte dois carimbos por dia; é o Gabinete do
+    Sarria é o início habitual dos últimos 100 km. Junte dois carimbos por dia; é a Oficina do
     Peregrino que decide quem recebe a Compostela.

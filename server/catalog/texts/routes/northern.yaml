@@ -106,4 +106,4 @@ notes:
 
 
     Baamonde fica mesmo no limite dos últimos 100 km; Vilalba deixa margem. Junte dois carimbos por
-    dia; é o Gabinete do Peregrino que decide quem recebe a Compostela.
+    dia; é a Oficina do Peregrino que decide quem recebe a Compostela.

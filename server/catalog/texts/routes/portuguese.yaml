@@ -101,4 +101,4 @@ notes:
 
 
     Tui é o início habitual dos últimos 100 km; O Porriño fica mesmo no limite. Junte dois carimbos
-    por dia; é o Gabinete do Peregrino que decide quem recebe a Compostela.
+    por dia; é a Oficina do Peregrino que decide quem recebe a Compostela.

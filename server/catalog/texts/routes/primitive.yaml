@@ -85,4 +85,4 @@ notes:
 
 
     Lugo é o início habitual dos últimos 100 km, sem qualquer margem. Junte dois carimbos por dia; é
-    o Gabinete do Peregrino que decide quem recebe a Compostela.
+    a Oficina do Peregrino que decide quem recebe a Compostela.

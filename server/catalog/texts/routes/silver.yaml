@@ -112,5 +112,5 @@ notes:
     regressa a Laza. Verín–Xinzo não tem traçado levantado: siga a sinalização, não a linha do mapa.
 
 
-    Ourense é o início habitual dos últimos 100 km. Junte dois carimbos por dia; é o Gabinete do
+    Ourense é o início habitual dos últimos 100 km. Junte dois carimbos por dia; é a Oficina do
     Peregrino que decide quem recebe a Compostela.

@@ -105,4 +105,4 @@ notes:
 
 
     Chantada fica pouco além dos últimos 100 km; Monforte deixa margem. Junte dois carimbos por dia;
-    é o Gabinete do Peregrino que decide quem recebe a Compostela.
+    é a Oficina do Peregrino que decide quem recebe a Compostela.

@@ -93,25 +93,25 @@ horreos-de-olveiroa:
 igrexa-de-santa-maria-da-xunqueira:
   gl: >-
     A igrexa parroquial de Cee reconstruíuse tras o saqueo francés de 1809 e conserva a capela maior
-    do gótico tardío.
+    gótica.
   es: >-
     La parroquial de Cee se reconstruyó tras el saqueo francés de 1809 y conserva la capilla mayor
-    del gótico tardío.
+    gótica.
   en: >-
-    Cee’s parish church was rebuilt after French troops sacked the town in 1809, and keeps its late
+    Cee’s parish church was rebuilt after French troops sacked the town in 1809, and keeps its
     Gothic chancel.
   de: >-
     Die Pfarrkirche von Cee wurde nach der französischen Plünderung von 1809 erneuert und bewahrt
-    ihren spätgotischen Chor.
+    ihren gotischen Chor.
   fr: >-
     L’église de Cee, rebâtie après le sac de la ville par les Français en 1809, garde son chœur
-    gothique tardif.
+    gothique.
   it: >-
     La parrocchiale di Cee, ricostruita dopo il saccheggio francese del 1809, conserva il
-    presbiterio tardogotico.
+    presbiterio gotico.
   pt: >-
     A igreja paroquial de Cee foi reconstruída após o saque francês de 1809 e conserva a capela-mor
-    do gótico final.
+    gótica.
 
 conxunto-historico-de-corcubion:
   gl: >-

@@ -2,14 +2,14 @@ description:
   gl: >-
     Comézase na provincia de León, entre os picoutos vermellos que a minaría romana do ouro deixou
     nas Médulas. Tras unha curta subida, unha longa pista forestal baixa a Puente de Domingo Flórez,
-    e a ponte do Sil métete en Galicia por Quereño. Un camiño sobre o río e o tren segue por Pumares
-    e a deserta Nogueiras, con pouca sombra e vistas ás louseiras. Sobradelo, coa súa alta ponte de
-    pedra, é o sitio para xantar. Atención aos camións das canteiras na estrada de Éntoma; despois
-    crúzanse viñas ata O Barco.
+    e a ponte do Sil dá entrada a Galicia por Quereño. Un camiño sobre o río e o tren segue por
+    Pumares e a deserta Nogueiras, con pouca sombra e vistas ás louseiras. Sobradelo, coa súa alta
+    ponte de pedra, é o sitio para xantar. Atención aos camións das canteiras na estrada de Éntoma;
+    despois crúzanse viñas ata O Barco.
   es: >-
     Se empieza en la provincia de León, entre los picachos rojos que la minería romana del oro dejó
     en Las Médulas. Tras una corta subida, una larga pista forestal baja a Puente de Domingo Flórez,
-    y el puente del Sil te mete en Galicia por Quereño. Un camino sobre el río y el tren sigue por
+    y el puente del Sil da entrada a Galicia por Quereño. Un camino sobre el río y el tren sigue por
     Pumares y la desierta Nogueiras, con poca sombra y vistas a las pizarreras. Sobradelo, con su
     alto puente de piedra, es el sitio para comer. Atención a los camiones de las canteras en la
     carretera de Éntoma; después se cruzan viñedos hasta O Barco.
