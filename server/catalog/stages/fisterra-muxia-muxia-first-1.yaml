@@ -14,7 +14,7 @@ villages:
   - { name: A Pelexa, km: 16.1, lat: 43.0424, lng: -9.14855, elevation_m: 141, municipality_id: '15052' }
   - { name: Quintáns, km: 21.3, lat: 43.08401, lng: -9.15195, elevation_m: 84, municipality_id: '15052' }
   - { name: Vista Alegre, km: 23.1, lat: 43.08668, lng: -9.16826, elevation_m: 86, municipality_id: '15052' }
-  - { name: Os Muños, km: 26.8, lat: 43.08352, lng: -9.189, elevation_m: 35, municipality_id: '15052' }
+  - { name: Os Muíños, km: 26.8, lat: 43.08352, lng: -9.189, elevation_m: 35, municipality_id: '15052' }
   - { name: Moraime, km: 27.9, lat: 43.08536, lng: -9.19954, elevation_m: 59, municipality_id: '15052' }
   - { name: Muxía, km: 32.4, lat: 43.11215, lng: -9.21931, elevation_m: 15, municipality_id: '15052', aliases: [Mugía] }
 waypoints:
