@@ -1,4 +1,6 @@
 import { useContentRefresh } from './hooks/useContentRefresh';
+import { useDeletionResumption } from './hooks/useDataDeletion';
+import { useDiarySync } from './hooks/useDiary';
 import { useForegroundTracking } from './hooks/useForegroundTracking';
 import { useOutboxDelivery } from './hooks/useOutbox';
 import { useLiveHint } from './hooks/useRemoteSync';
@@ -8,5 +10,7 @@ export function BackgroundTasks(): null {
   useForegroundTracking();
   useLiveHint('content', useContentRefresh());
   useOutboxDelivery();
+  useDiarySync();
+  useDeletionResumption();
   return null;
 }

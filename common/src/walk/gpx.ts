@@ -1,17 +1,17 @@
 import type { Coordinate } from '../geo/coordinates';
 import { getElevationAtKm } from '../geo/stageTrack';
+import { escapeXml } from '../text/escapeXml';
 import type { WalkDay } from './days';
 import { buildLegTrack, toStageKm, type Leg } from './path';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
-const XML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 /** Code points outside XML 1.0's Char production, line breaks and tabs included. */
 const INVALID_XML_CHARACTERS = /[^\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
 function formatName(name: string): string {
   const text = name.replace(INVALID_XML_CHARACTERS, ' ');
-  return `<name>${text.replace(/[&<>]/g, (character) => XML_ENTITIES[character]!)}</name>`;
+  return `<name>${escapeXml(text)}</name>`;
 }
 
 function formatPoint(tag: string, { lat, lng }: Coordinate, content: string): string {

@@ -5,6 +5,10 @@ import { resolveRequestUrl } from '../phone/offlineTraffic';
 /** Stands in for the phone's image cache, which serves a loaded image without a connection. */
 const cachedUris = new Set<string>();
 
+export async function clearImageCaches(): Promise<void> {
+  cachedUris.clear();
+}
+
 export function ImageView({ uri, resizeMode = 'cover', ...imageProps }: ImageViewProps) {
   return (
     <Image

@@ -2,7 +2,7 @@ import type { Services } from '../../../mobile/src/native/services';
 import { getSafeAreaMetrics } from '../phone/safeArea';
 import { appendLogEntry, getSimulatedTimeMs, switches } from '../sharedState';
 import { API_URL, PORTAL_URL } from '../urls';
-import { ImageView } from './ImageView';
+import { clearImageCaches, ImageView } from './ImageView';
 import { notifications } from './notifications';
 import {
   openPersistentDatabase,
@@ -31,6 +31,7 @@ export async function createPreviewServices(): Promise<Services> {
     network,
     photoPicker,
     ImageView,
+    clearImageCaches,
     notifications,
     OnlineMap: null,
     device: { platform, appVersion, preferredLanguageTags: [deviceLanguageTag] },

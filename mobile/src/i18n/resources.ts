@@ -1,6 +1,8 @@
+import account from './account';
 import common from './common';
 import content from './content';
 import credits from './credits';
+import diary from './diary';
 import emergency from './emergency';
 import explore from './explore';
 import feedback from './feedback';
@@ -13,9 +15,11 @@ import walk from './walk';
 
 /** Translations by namespace, then by language. English defines the keys. */
 export const NAMESPACES = {
+  account,
   common,
   content,
   credits,
+  diary,
   emergency,
   explore,
   feedback,

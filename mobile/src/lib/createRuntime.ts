@@ -2,16 +2,18 @@ import { QueryClient } from '@tanstack/react-query';
 import { selectLanguage } from '@vieiro/common/languages';
 import type { AxiosInstance } from 'axios';
 import type { i18n as I18n } from 'i18next';
-import { persistStore } from 'redux-persist';
 import { createI18n } from '../i18n/createI18n';
 import type { Services } from '../native/services';
 import { migrateDatabase } from '../offline/migrateDatabase';
-import { createAppStore, type AppStore } from '../store/createAppStore';
+import { createAppStore, startPersistence, type AppStore } from '../store/createAppStore';
 import { setNetworkState } from '../store/deviceSlice';
 import { createAuth, type Auth } from './account/createAuth';
+import { createDataDeletion, type DataDeletion } from './account/createDataDeletion';
 import { createApiClient } from './apiClient';
 import { createContentUpdater, type ContentUpdater } from './content/contentUpdater';
 import { createSectionLoader, type SectionLoader } from './content/sectionLoader';
+import { createDiarySync, type DiarySync } from './diary/createDiarySync';
+import { removeLeftoverFiles } from './diary/removeLeftoverFiles';
 import { createLiveUpdates, type LiveUpdates } from './live/liveUpdates';
 
 /** The long-lived objects of one app process. */
@@ -26,6 +28,8 @@ export interface Runtime {
   contentUpdater: ContentUpdater;
   sectionLoader: SectionLoader;
   liveUpdates: LiveUpdates;
+  diarySync: DiarySync;
+  dataDeletion: DataDeletion;
   /** Migrates the database and restores the settings. Screens render once it has resolved. */
   start(): Promise<void>;
 }
@@ -47,11 +51,20 @@ function createQueryClient(): QueryClient {
 
 export function createRuntime(services: Services): Runtime {
   const store = createAppStore(services.settingsStorage);
-  const rehydration = new Promise<void>((resolve) => persistStore(store, null, resolve));
+  const { persistor, rehydration } = startPersistence(store);
   const i18n = createI18n(selectLanguage(services.device.preferredLanguageTags));
   const api = createApiClient(services.apiUrl, services.httpAdapter);
   const auth = createAuth(services, store);
   const queryClient = createQueryClient();
+  const diarySync = createDiarySync({ services, queryClient }, auth);
+  const dataDeletion = createDataDeletion({
+    services,
+    store,
+    persistor,
+    queryClient,
+    auth,
+    diarySync,
+  });
 
   services.network.subscribe((state) => store.dispatch(setNetworkState(state)));
   store.subscribe(() => {
@@ -69,9 +82,14 @@ export function createRuntime(services: Services): Runtime {
     contentUpdater: createContentUpdater({ services, api, store, queryClient }),
     sectionLoader: createSectionLoader(services.database, api, queryClient),
     liveUpdates: createLiveUpdates(services),
+    diarySync,
+    dataDeletion,
     async start() {
       await Promise.all([migrateDatabase(services.database), rehydration]);
       await auth.restoreSession();
+      // A failure of either must not keep the guide from opening; the next start repeats it.
+      await dataDeletion.finishDeviceStep().catch(() => undefined);
+      await removeLeftoverFiles(services).catch(() => undefined);
     },
   };
 }

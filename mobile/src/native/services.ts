@@ -169,6 +169,8 @@ export interface Services {
   network: NetworkService;
   photoPicker: PhotoPicker;
   ImageView: ComponentType<ImageViewProps>;
+  /** Removes the copies of photos that the picker, the resizer and the image view keep. */
+  clearImageCaches(): Promise<void>;
   notifications: NotificationService;
   /** Null when the build has no Google Maps key. */
   OnlineMap: ComponentType<MapProps> | null;

@@ -3,6 +3,9 @@ import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppStore';
+import { PasswordChangeScreen } from '../screens/account/PasswordChangeScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { DiaryEditorScreen } from '../screens/diary/DiaryEditorScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { FeedbackScreen } from '../screens/more/FeedbackScreen';
 import { SurveyScreen } from '../screens/more/SurveyScreen';
@@ -49,6 +52,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
           <Stack.Screen name="Survey" component={SurveyScreen} />
+          <Stack.Screen name="DiaryEditor" component={DiaryEditorScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

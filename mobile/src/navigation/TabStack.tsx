@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { AccountDetailsScreen } from '../screens/account/AccountDetailsScreen';
+import { DataDeletionScreen } from '../screens/account/DataDeletionScreen';
+import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
 import { DiaryListScreen } from '../screens/diary/DiaryListScreen';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { ResourceScreen } from '../screens/explore/ResourceScreen';
@@ -37,10 +40,13 @@ export function TabStack({ initialScreen }: { initialScreen: keyof StackParams }
       <Stack.Screen name="Resource" component={ResourceScreen} />
 
       <Stack.Screen name="DiaryList" component={DiaryListScreen} />
+      <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
 
       <Stack.Screen name="Weather" component={WeatherScreen} />
 
       <Stack.Screen name="More" component={MoreScreen} />
+      <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />
+      <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
       <Stack.Screen name="LanguageSettings" component={LanguageSettingsScreen} />
       <Stack.Screen name="ThemeSettings" component={ThemeSettingsScreen} />
       <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />

@@ -18,10 +18,13 @@ export type StackParams = {
   Resource: { resourceId: string };
 
   DiaryList: undefined;
+  DiaryEntry: { entryId: string };
 
   Weather: undefined;
 
   More: undefined;
+  AccountDetails: undefined;
+  DataDeletion: undefined;
   LanguageSettings: undefined;
   ThemeSettings: undefined;
   UnitSettings: undefined;
@@ -34,6 +37,10 @@ export type ModalParams = {
   Emergency: undefined;
   Feedback: { resourceId?: string; resourceName?: string } | undefined;
   Survey: undefined;
+  /** Without `entryId`, writes a new entry. */
+  DiaryEditor: { entryId?: string } | undefined;
+  SignIn: undefined;
+  PasswordChange: undefined;
   PlanEditor: { source: WalkSource };
 };
 

@@ -16,7 +16,7 @@ export interface InstalledPackage {
 }
 
 /** The tables that a new version replaces. No table of user data belongs here. */
-const CONTENT_TABLES = [
+export const CONTENT_TABLES = [
   'installed_package',
   'content_sections',
   'content_lists',

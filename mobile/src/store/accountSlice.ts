@@ -5,20 +5,28 @@ interface AccountState {
   /** Stays set when the session expires, so that the account's data remains readable. */
   current: Account | null;
   isSessionExpired: boolean;
+  /** The session ended because the account no longer exists on the server. */
+  isAccountDeleted: boolean;
 }
 
-const initialState: AccountState = { current: null, isSessionExpired: false };
+const initialState: AccountState = {
+  current: null,
+  isSessionExpired: false,
+  isAccountDeleted: false,
+};
 
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    setAccount(state, action: PayloadAction<Account | null>) {
-      state.current = action.payload;
-      state.isSessionExpired = false;
-    },
-    expireSession(state) {
-      state.isSessionExpired = state.current !== null;
+    setAccount: (_, action: PayloadAction<Account | null>) => ({
+      ...initialState,
+      current: action.payload,
+    }),
+    expireSession(state, action: PayloadAction<{ isAccountDeleted: boolean } | undefined>) {
+      if (!state.current) return;
+      state.isSessionExpired = true;
+      state.isAccountDeleted ||= action.payload?.isAccountDeleted ?? false;
     },
   },
   selectors: {
@@ -26,8 +34,10 @@ export const accountSlice = createSlice({
     selectAccount: (state) => state.current,
     /** The account as which requests can be sent. */
     selectSignedInAccount: (state) => (state.isSessionExpired ? null : state.current),
+    selectIsAccountDeleted: (state) => state.isAccountDeleted,
   },
 });
 
 export const { setAccount, expireSession } = accountSlice.actions;
-export const { selectAccount, selectSignedInAccount } = accountSlice.selectors;
+export const { selectAccount, selectSignedInAccount, selectIsAccountDeleted } =
+  accountSlice.selectors;

@@ -1,5 +1,18 @@
-import { combineSlices, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, PURGE, REHYDRATE } from 'redux-persist';
+import {
+  combineSlices,
+  configureStore,
+  createAction,
+  type EnhancedStore,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {
+  PERSIST,
+  persistReducer,
+  persistStore,
+  PURGE,
+  REHYDRATE,
+  type Persistor,
+} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import type { KeyValueStorage } from '../native/services';
 import { accountSlice } from './accountSlice';
@@ -8,7 +21,7 @@ import { deviceSlice } from './deviceSlice';
 import { settingsSlice } from './settingsSlice';
 import { walkSlice } from './walkSlice';
 
-const rootReducer = combineSlices(
+const combinedReducer = combineSlices(
   accountSlice,
   contentUpdateSlice,
   deviceSlice,
@@ -16,10 +29,27 @@ const rootReducer = combineSlices(
   walkSlice,
 );
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof combinedReducer>;
 export type AppStore = EnhancedStore<RootState>;
 
 const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'settings', 'walk'];
+
+/** Returns every slice to its initial state, except what describes the device and the guide. */
+export const resetUserState = createAction('resetUserState');
+
+function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (!state || !resetUserState.match(action)) return combinedReducer(state, action);
+  const { contentUpdate, device, settings } = state;
+  const { lang, isOnboarded } = settings;
+  return combinedReducer(
+    {
+      contentUpdate,
+      device: { ...device, lastFix: null },
+      settings: { ...settingsSlice.getInitialState(), lang, isOnboarded },
+    },
+    action,
+  );
+}
 
 export function createAppStore(storage: KeyValueStorage): AppStore {
   const persistConfig = {
@@ -36,4 +66,17 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, PURGE, REHYDRATE] } }),
   });
+}
+
+export function startPersistence(store: AppStore): {
+  persistor: Persistor;
+  rehydration: Promise<void>;
+} {
+  const persistor = persistStore(store);
+  const rehydration = new Promise<void>((resolve) => {
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) resolve();
+    });
+  });
+  return { persistor, rehydration };
 }

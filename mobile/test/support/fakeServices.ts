@@ -61,6 +61,7 @@ export async function createFakeDevice(overrides: Partial<Services> = {}) {
     },
     ImageView: ({ uri, accessibilityLabel }) =>
       createElement(Image, { source: { uri }, accessibilityLabel }),
+    clearImageCaches: jest.fn(async () => undefined),
     notifications: { display: jest.fn(), subscribeToPress: () => () => undefined },
     OnlineMap: null,
     device: { platform: 'android', appVersion: '1.0.0', preferredLanguageTags: ['en-GB'] },

@@ -69,7 +69,7 @@ class DiaryWriter:
         entry = self._lock_entry(entry_id)
         if entry is None:
             entry = self._build_entry(entry_id, no_content)
-        elif entry.is_deleted:
+        elif entry.is_deleted or is_already_applied(entry, condition):
             return
         else:
             check_base_revision(entry, condition)

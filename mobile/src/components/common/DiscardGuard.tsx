@@ -3,8 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  onDiscard?: () => void;
+}
+
 /** Asks before its screen closes with unsaved input, by button, gesture or Android's Back. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+export function DiscardGuard({ hasChanges, onDiscard }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -19,6 +24,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
       onClose={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard?.();
         if (blockedAction) navigation.dispatch(blockedAction);
       }}
     />

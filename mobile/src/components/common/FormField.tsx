@@ -5,12 +5,14 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { defineStyles, useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 
-interface FormFieldProps<Values extends FieldValues> extends TextInputProps {
+export interface FormFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
   name: FieldPath<Values>;
   label: string;
   /** Shown under the input, such as a rule or a character count. */
   hint?: string;
+  /** An icon button inside the input's end. */
+  trailing?: ReactNode;
 }
 
 /** A labelled react-hook-form text input. The field's error message must be translated already. */
@@ -19,6 +21,7 @@ export function FormField<Values extends FieldValues>({
   name,
   label,
   hint,
+  trailing,
   style,
   ...inputProps
 }: FormFieldProps<Values>): ReactNode {
@@ -31,23 +34,27 @@ export function FormField<Values extends FieldValues>({
   return (
     <View style={styles.field}>
       <AppText variant="secondaryStrong">{label}</AppText>
-      <TextInput
-        ref={ref}
-        aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={2}
-        {...inputProps}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          error && styles.invalid,
-          style,
-        ]}
-      />
+      <View>
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            trailing !== undefined && styles.beforeTrailing,
+            error && styles.invalid,
+            style,
+          ]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
       {error?.message && (
         <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
           {error.message}
@@ -76,5 +83,7 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.border,
   },
   multiline: { minHeight: 140, textAlignVertical: 'top' },
+  beforeTrailing: { paddingRight: 48 },
+  trailing: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
   invalid: { borderColor: colors.danger },
 }));

@@ -42,7 +42,7 @@ export function createAuth(services: Services, store: AppStore): Auth {
     createApi: () => createApiClient(services.apiUrl, services.httpAdapter),
     tokenStore,
     getTimeMs: () => services.clock.getTimeMs(),
-    onSessionEnded: () => store.dispatch(expireSession()),
+    onSessionEnded: ({ isAccountDeleted }) => store.dispatch(expireSession({ isAccountDeleted })),
   });
 
   return {

@@ -13,6 +13,7 @@ import { FastImageView } from './FastImageView';
 import { createFileStore } from './fileAccess';
 import { createLocationService } from './geolocation';
 import { GoogleMap } from './GoogleMap';
+import { clearImageCaches } from './imageCaches';
 import { pickPhotos, takePhoto } from './imagePicker';
 import { resizePhoto } from './imageResizer';
 import { secureStorage } from './keychain';
@@ -47,6 +48,7 @@ export function createNativeServices(): Services {
     network: createNetworkService(),
     photoPicker: { takePhoto, pickPhotos, resizePhoto },
     ImageView: FastImageView,
+    clearImageCaches,
     notifications: createNotificationService(),
     OnlineMap: hasGoogleMapsKey(platform) ? GoogleMap : null,
     device: {

@@ -2,6 +2,7 @@ import content from './001_content';
 import resources from './002_resources';
 import outbox from './003_outbox';
 import personalRoutes from './004_personal_routes';
+import diary from './005_diary';
 
 /** Migration N is at index N - 1 and is a list of single statements. Never edit a released one. */
-export const MIGRATIONS: string[][] = [content, resources, outbox, personalRoutes];
+export const MIGRATIONS: string[][] = [content, resources, outbox, personalRoutes, diary];

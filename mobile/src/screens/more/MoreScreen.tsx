@@ -10,6 +10,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountRow, DataDeletionRow } from '../../components/account/AccountRows';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
@@ -27,6 +28,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
   const installedPackage = useInstalledPackage();
   return (
     <Screen kind="tab" title={t('common:tabs.more')}>
+      <AccountRow />
       <ListGroup title={t('groups.preferences')}>
         <ListRow
           Icon={Languages}
@@ -84,6 +86,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
           onPress={() => navigation.navigate('Feedback')}
         />
       </ListGroup>
+      <DataDeletionRow />
     </Screen>
   );
 }

@@ -1,0 +1,55 @@
+import type { Stage } from '@vieiro/common/api/types';
+import type { Coordinate } from '@vieiro/common/geo/coordinates';
+import { MINUTE_MS } from '@vieiro/common/time/madrid';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useFindStageAtPosition } from './useActiveWalk';
+import { useCurrentTime } from './useCurrentTime';
+import { usePosition, type PositionState } from './usePosition';
+
+const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
+
+interface EntryPositionOptions {
+  /** Whether the stage is looked up as soon as there is a fix. */
+  needsStage: boolean;
+  onStageFound: (stage: Stage) => void;
+  onPositionFound: (position: Coordinate) => void;
+}
+
+export interface EntryPosition {
+  isRequested: boolean;
+  setRequested: (isRequested: boolean) => void;
+  /** Its fix is null while the last one is too old for an entry. */
+  state: PositionState;
+}
+
+/** Gives an entry its stage by itself, and its position only on request. */
+export function useEntryPosition(options: EntryPositionOptions): EntryPosition {
+  const [isRequested, setIsRequested] = useState(false);
+  const [hasSearchedStage, setHasSearchedStage] = useState(false);
+  const needsStage = options.needsStage && !hasSearchedStage;
+  const position = usePosition(isRequested || needsStage);
+  const timeMs = useCurrentTime();
+  const findStageAtPosition = useFindStageAtPosition();
+  const isFresh = position.fix !== null && timeMs - position.fix.timestampMs < MAX_FIX_AGE_MS;
+  const fix = isFresh ? position.fix : null;
+
+  const applyFix = useEffectEvent(async ({ lat, lng }: Coordinate) => {
+    if (isRequested) options.onPositionFound({ lat, lng });
+    const stage = await findStageAtPosition({ lat, lng }).catch(() => null);
+    if (stage) options.onStageFound(stage);
+    if (isRequested) setIsRequested(false);
+    setHasSearchedStage(true);
+  });
+  useEffect(() => {
+    if (fix) void applyFix(fix);
+  }, [fix, isRequested]);
+
+  return {
+    isRequested,
+    setRequested(nextIsRequested) {
+      setIsRequested(nextIsRequested);
+      if (nextIsRequested) void position.permission.request();
+    },
+    state: { ...position, fix },
+  };
+}

@@ -1,0 +1,37 @@
+import { listEntriesByState } from '../../offline/diaryEntries';
+import { listPhotosToDownload } from '../../offline/diaryPhotos';
+import { createMutex } from '../../utils/createMutex';
+import type { Auth } from '../account/createAuth';
+import type { DiaryContext } from './context';
+import { createDiaryApi } from './diaryApi';
+import { downloadPhoto, pullChanges, type SyncContext } from './pull';
+import { pushPendingEntries } from './push';
+
+export interface DiarySync {
+  /** Uploads, then downloads. Resolves to false while an entry still waits for an attempt. */
+  syncAccount(userId: string): Promise<boolean>;
+  waitUntilIdle(): Promise<void>;
+}
+
+async function runSync(context: SyncContext): Promise<boolean> {
+  const { database } = context.services;
+  await pushPendingEntries(context);
+  await pullChanges(context);
+  for (const photo of await listPhotosToDownload(database, context.userId)) {
+    await downloadPhoto(context, photo);
+    // A long restore must not hold back an entry that is saved meanwhile.
+    await pushPendingEntries(context);
+  }
+  return (await listEntriesByState(database, context.userId, 'pending')).length === 0;
+}
+
+export function createDiarySync(context: DiaryContext, auth: Auth): DiarySync {
+  const runExclusive = createMutex();
+  return {
+    syncAccount(userId) {
+      const api = createDiaryApi(auth.createAccountApi(userId), context.services);
+      return runExclusive(() => runSync({ ...context, userId, api }));
+    },
+    waitUntilIdle: () => runExclusive(async () => undefined),
+  };
+}

@@ -1,0 +1,37 @@
+import { v4 as generateUuid } from 'uuid';
+import type { SqlExecutor } from '../native/services';
+
+export async function getDeviceId(database: SqlExecutor): Promise<string | undefined> {
+  const [row] = await database.execute<{ id: string }>('SELECT id FROM diary_device');
+  return row?.id;
+}
+
+/** Returns the number of edits made on this device. */
+export async function getDeviceRevision(database: SqlExecutor): Promise<number> {
+  const [row] = await database.execute<{ revision: number }>('SELECT revision FROM diary_device');
+  return row?.revision ?? 0;
+}
+
+/** Returns the number of a new edit. The first edit also gives the device its id. */
+export async function incrementDeviceRevision(transaction: SqlExecutor): Promise<number> {
+  const revision = (await getDeviceRevision(transaction)) + 1;
+  if (revision > 1) await transaction.execute('UPDATE diary_device SET revision = ?', [revision]);
+  else await transaction.execute('INSERT INTO diary_device VALUES (?, 1)', [generateUuid()]);
+  return revision;
+}
+
+export async function getCursor(database: SqlExecutor, userId: string): Promise<number> {
+  const [row] = await database.execute<{ cursor: number }>(
+    'SELECT cursor FROM diary_cursors WHERE user_id = ?',
+    [userId],
+  );
+  return row?.cursor ?? 0;
+}
+
+export async function setCursor(
+  database: SqlExecutor,
+  userId: string,
+  cursor: number,
+): Promise<void> {
+  await database.execute('INSERT OR REPLACE INTO diary_cursors VALUES (?, ?)', [userId, cursor]);
+}
