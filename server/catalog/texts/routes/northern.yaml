@@ -38,8 +38,9 @@ notes:
     que o seu total conta dúas veces eses quilómetros.
 
 
-    Baamonde queda xusto no límite dos últimos 100 km; Vilalba deixa marxe. Sela dúas veces ao día;
-    a Oficina do Peregrino decide quen recibe a Compostela.
+    Baamonde queda xusto no límite dos últimos 100 km, e cos atallos sinalizados que veñen despois
+    non se chega; Vilalba deixa marxe. Sela dúas veces ao día; a Oficina do Peregrino decide quen
+    recibe a Compostela.
   es: >-
     La mejor época va de finales de primavera a principios de otoño; cuenta siempre con lluvia y
     barro. Donde menos servicios hay es entre Miraz y Sobrado, etapa que muchos parten en dos.
@@ -49,8 +50,9 @@ notes:
     por lo que su total cuenta dos veces esos kilómetros.
 
 
-    Baamonde queda justo en el límite de los últimos 100 km; Vilalba deja margen. Sella dos veces al
-    día; la Oficina del Peregrino decide quién recibe la Compostela.
+    Baamonde queda justo en el límite de los últimos 100 km, y con los atajos señalizados que vienen
+    después no se llega; Vilalba deja margen. Sella dos veces al día; la Oficina del Peregrino
+    decide quién recibe la Compostela.
   en: >-
     Late spring to early autumn is best; expect rain and mud at any time. Services are thinnest
     between Miraz and Sobrado, a stage that many walkers split.
@@ -60,8 +62,9 @@ notes:
     so its total counts those kilometres twice.
 
 
-    Baamonde is right at the limit for the last 100 km; Vilalba leaves a margin. Collect two stamps
-    a day; the Pilgrim Office decides who receives the Compostela.
+    Baamonde is right at the limit for the last 100 km, and the marked short cuts after it bring you
+    under; Vilalba leaves a margin. Collect two stamps a day; the Pilgrim Office decides who
+    receives the Compostela.
   de: >-
     Am besten gehst du vom späten Frühling bis zum Frühherbst; mit Regen und Schlamm musst du immer
     rechnen. Am dünnsten ist die Versorgung zwischen Miraz und Sobrado; viele teilen diese Etappe.
@@ -71,8 +74,9 @@ notes:
     2, ihre Gesamtlänge zählt diese Kilometer daher doppelt.
 
 
-    Für die letzten 100 km reicht Baamonde nur ganz knapp; Vilalba lässt Reserve. Sammle zwei
-    Stempel pro Tag; über die Compostela entscheidet das Pilgerbüro.
+    Für die letzten 100 km reicht Baamonde nur ganz knapp, mit den markierten Abkürzungen danach
+    nicht mehr; Vilalba lässt Reserve. Sammle zwei Stempel pro Tag; über die Compostela entscheidet
+    das Pilgerbüro.
   fr: >-
     La meilleure période va de la fin du printemps au début de l’automne ; pluie et boue sont
     toujours possibles. Les services sont rares entre Miraz et Sobrado, une étape que beaucoup
@@ -83,8 +87,9 @@ notes:
     total compte donc deux fois ces kilomètres.
 
 
-    Baamonde est juste à la limite des 100 derniers kilomètres ; Vilalba laisse une marge.
-    Recueillez deux tampons par jour ; seul le Bureau des pèlerins décide de délivrer la Compostela.
+    Baamonde est juste à la limite des 100 derniers kilomètres, et les raccourcis balisés qui
+    suivent font passer en dessous ; Vilalba laisse une marge. Recueillez deux tampons par jour ;
+    seul le Bureau des pèlerins décide de délivrer la Compostela.
   it: >-
     Il periodo migliore va dalla tarda primavera all’inizio dell’autunno; metti sempre in conto
     pioggia e fango. I servizi scarseggiano tra Miraz e Sobrado, tappa che molti dividono in due.
@@ -94,8 +99,9 @@ notes:
     8,8, perciò il suo totale conta due volte quei chilometri.
 
 
-    Baamonde è proprio al limite degli ultimi 100 km; Vilalba lascia margine. Raccogli due timbri al
-    giorno; sul rilascio della Compostela decide l’Ufficio del Pellegrino.
+    Baamonde è proprio al limite degli ultimi 100 km, e con le scorciatoie segnalate successive non
+    ci si arriva; Vilalba lascia margine. Raccogli due timbri al giorno; sul rilascio della
+    Compostela decide l’Ufficio del Pellegrino.
   pt: >-
     A melhor época vai do fim da primavera ao início do outono; conte sempre com chuva e lama. Os
     serviços escasseiam entre Miraz e Sobrado, etapa que muitos dividem em duas.
@@ -105,5 +111,6 @@ notes:
     que o seu total conta esses quilómetros duas vezes.
 
 
-    Baamonde fica mesmo no limite dos últimos 100 km; Vilalba deixa margem. Junte dois carimbos por
-    dia; é a Oficina do Peregrino que decide quem recebe a Compostela.
+    Baamonde fica mesmo no limite dos últimos 100 km, e com os atalhos sinalizados seguintes não se
+    chega lá; Vilalba deixa margem. Junte dois carimbos por dia; é a Oficina do Peregrino que decide
+    quem recebe a Compostela.
