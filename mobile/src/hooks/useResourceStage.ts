@@ -8,7 +8,7 @@ import { useRoutes } from './useRoutes';
 /** Null while it loads, and for a resource that no route passes. */
 export function useResourceStage(resource: Resource): ResourceStage | null {
   const routes = useRoutes().data ?? [];
-  const walkPlacement = selectPlacement(resource, routes, useActiveWalk());
+  const walkPlacement = selectPlacement(resource, routes, useActiveWalk()?.stageIds ?? null);
   const route = routes.find(({ id }) => id === walkPlacement?.routeId);
   const { data } = useContentQuery({
     key: ['resourceStage', walkPlacement],

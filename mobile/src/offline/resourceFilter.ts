@@ -28,22 +28,22 @@ export interface SqlCondition {
   params: SqlValue[];
 }
 
-function matchAny(column: string, values: SqlValue[]): SqlCondition {
+export function matchAny(column: string, values: SqlValue[]): SqlCondition {
   if (values.length === 0) return { sql: 'FALSE', params: [] };
   return { sql: `${column} IN (SELECT value FROM json_each(?))`, params: [JSON.stringify(values)] };
 }
 
-function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[]): SqlCondition {
+export function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[]): SqlCondition {
   return {
     sql: `(${conditions.map(({ sql }) => sql).join(` ${operator} `)})`,
     params: conditions.flatMap(({ params }) => params),
   };
 }
 
-/** GLOB's wildcards are bracketed, so every character of the prefix is a literal. */
+/** instr has no wildcards, so every character of the prefix is a literal. */
 function matchSearchTerm({ prefix, categories }: SearchTerm): SqlCondition {
   return joinConditions('OR', [
-    { sql: 'search_text GLOB ?', params: [`*${prefix.replace(/[*?[]/g, '[$&]')}*`] },
+    { sql: 'instr(search_text, ?)', params: [prefix] },
     matchAny('category', categories),
   ]);
 }

@@ -1,7 +1,14 @@
 import type { Resource, ResourceCategory, ResourceType } from '@vieiro/common/api/types';
 import { toUnitVector, type Coordinate } from '@vieiro/common/geo/coordinates';
 import type { SqlExecutor } from '../native/services';
-import { buildCondition, type ResourceFilter, type SqlCondition } from './resourceFilter';
+import { selectJsonRow } from './jsonRows';
+import {
+  buildCondition,
+  joinConditions,
+  matchAny,
+  type ResourceFilter,
+  type SqlCondition,
+} from './resourceFilter';
 import { listResourcesById } from './resources';
 
 export type ResourceOrder =
@@ -71,26 +78,30 @@ async function listIdsAlongRoute(
   return [...ids, ...otherIds];
 }
 
-/** One scan gives the number of matches and the stages that have any. */
+interface MatchSummary {
+  totalCount: number;
+  /** The stage sets and the stages that have a match; later queries skip all others. */
+  stageSetIds: number[];
+  stageIds: string[];
+}
+
 async function summarizeMatches(
   database: SqlExecutor,
   { sql, params }: SqlCondition,
-): Promise<{ totalCount: number; matchedStageIds: string[] }> {
-  const [row] = await database.execute<{ totalCount: number; stageIdsJson: string }>(
-    `SELECT totalCount, (
+): Promise<MatchSummary> {
+  const summary = await selectJsonRow<MatchSummary>(
+    database,
+    `SELECT json_object('totalCount', total_count, 'stageSetIds', json(set_ids), 'stageIds', json((
         SELECT json_group_array(DISTINCT stage.value) FROM json_each(set_ids) AS set_id
-          JOIN stage_sets ON stage_sets.id = set_id.value, json_each(data) AS stage
-      ) AS stageIdsJson
+          JOIN stage_sets ON stage_sets.id = set_id.value, json_each(stage_sets.data) AS stage
+      ))) AS data
       FROM (
-        SELECT count(*) AS totalCount, json_group_array(DISTINCT stage_set_id) AS set_ids
+        SELECT count(*) AS total_count, json_group_array(DISTINCT stage_set_id) AS set_ids
           FROM resource_index WHERE ${sql}
       )`,
     params,
   );
-  return {
-    totalCount: row!.totalCount,
-    matchedStageIds: JSON.parse(row!.stageIdsJson) as string[],
-  };
+  return summary!;
 }
 
 async function countMatches(database: SqlExecutor, { sql, params }: SqlCondition): Promise<number> {
@@ -119,9 +130,13 @@ export async function searchResources(
     );
     return { resources: await listResourcesById(database, ids), totalCount };
   }
-  const { totalCount, matchedStageIds } = await summarizeMatches(database, condition);
-  const stageIds = order.stageIds.filter((stageId) => matchedStageIds.includes(stageId));
-  const ids = await listIdsAlongRoute(database, condition, stageIds, Math.min(limit, totalCount));
+  const { totalCount, stageSetIds, stageIds } = await summarizeMatches(database, condition);
+  const ids = await listIdsAlongRoute(
+    database,
+    joinConditions('AND', [matchAny('stage_set_id', stageSetIds), condition]),
+    order.stageIds.filter((stageId) => stageIds.includes(stageId)),
+    Math.min(limit, totalCount),
+  );
   return { resources: await listResourcesById(database, ids), totalCount };
 }
 

@@ -5,12 +5,9 @@ import type { Placement } from '../offline/resources';
 /** Offsets within one step count as equal, so that the order of the routes decides. */
 const OFFSET_STEP_M = 300;
 
-export interface Walk {
+export interface WalkPlacement {
   routeId: string;
   variantId: string | null;
-}
-
-export interface WalkPlacement extends Walk {
   placement: Placement;
 }
 
@@ -24,34 +21,30 @@ export interface ResourceStage extends WalkPlacement {
   destinationName: string;
 }
 
-export function listWalkStageIds(route: Route, variantId: string | null): string[] {
-  return (route.variants.find((variant) => variant.id === variantId) ?? route).stageIds;
+/** Returns every way to reach a placement: main lines first, each in walking order. */
+function listCandidates(placements: Placement[], routes: Route[]): WalkPlacement[] {
+  const walks = [
+    ...routes.map(({ id, stageIds }) => ({ routeId: id, variantId: null, stageIds })),
+    ...routes.flatMap((route) =>
+      route.variants.map(({ id, stageIds }) => ({ routeId: route.id, variantId: id, stageIds })),
+    ),
+  ];
+  return walks.flatMap(({ stageIds, ...walk }) =>
+    stageIds.flatMap((stageId) => {
+      const placement = placements.find((candidate) => candidate.stageId === stageId);
+      return placement ? [{ ...walk, placement }] : [];
+    }),
+  );
 }
 
 /** Prefers the pilgrim's own walk, then the nearest track, then main lines and earlier stages. */
 export function selectPlacement(
   { placements }: Pick<Resource, 'placements'>,
   routes: Route[],
-  activeWalk: Walk | null,
+  walkStageIds: string[] | null,
 ): WalkPlacement | null {
-  const listCandidates = (route: Route, variantId: string | null): WalkPlacement[] =>
-    listWalkStageIds(route, variantId).flatMap((stageId) => {
-      const placement = placements.find((candidate) => candidate.stageId === stageId);
-      return placement ? [{ routeId: route.id, variantId, placement }] : [];
-    });
-  const activeRoute = routes.find((route) => route.id === activeWalk?.routeId);
-  const activeCandidates = activeRoute
-    ? listCandidates(activeRoute, activeWalk?.variantId ?? null)
-    : [];
-  const candidates =
-    activeCandidates.length > 0
-      ? activeCandidates
-      : [
-          ...routes.flatMap((route) => listCandidates(route, null)),
-          ...routes.flatMap((route) =>
-            route.variants.flatMap(({ id }) => listCandidates(route, id)),
-          ),
-        ];
+  const ownPlacements = placements.filter(({ stageId }) => walkStageIds?.includes(stageId));
+  const candidates = listCandidates(ownPlacements.length > 0 ? ownPlacements : placements, routes);
   const offsetSteps = candidates.map(({ placement }) =>
     Math.floor(placement.distanceFromTrackM / OFFSET_STEP_M),
   );
