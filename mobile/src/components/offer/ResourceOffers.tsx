@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { useActiveOffers } from '../../hooks/useOffers';
+import { OfferCard } from './OfferCard';
+
+export function ResourceOffers({ resourceId }: { resourceId: string }): ReactNode {
+  return useActiveOffers()
+    .offers.filter((offer) => offer.resourceId === resourceId)
+    .map((offer) => <OfferCard key={offer.id} offer={offer} />);
+}

@@ -1,0 +1,17 @@
+import { addDays, toMadridTime } from '@vieiro/common/time/madrid';
+import { getDestination, type WalkDay } from '@vieiro/common/walk/days';
+import type { ReactNode } from 'react';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useWeather } from '../../hooks/useWeather';
+import { WarningNotice } from './WarningNotice';
+
+/** The gravest official warning at the day's destination that starts by tomorrow. */
+export function TodayWeatherWarning({ day }: { day: WalkDay }): ReactNode {
+  const town = getDestination(day)?.name;
+  const { forecast } = useWeather(town ? { town } : null);
+  const tomorrow = addDays(toMadridTime(useCurrentTime()).date, 1);
+  const warning = forecast?.warnings?.find(
+    ({ startsAt }) => toMadridTime(Date.parse(startsAt)).date <= tomorrow,
+  );
+  return warning ? <WarningNotice warning={warning} town={town} /> : null;
+}

@@ -1,0 +1,55 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { GuideEvent } from '@vieiro/common/api/types';
+import { toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EVENTS_QUERY_KEY, listEvents, syncEvents } from '../lib/events/eventSync';
+import { getEventDates } from '../utils/eventDates';
+import { useContentQuery } from './useContentQuery';
+import { useCurrentTime } from './useCurrentTime';
+import { useFormat } from './useFormat';
+import { useRemoteSync } from './useRemoteSync';
+import { useRuntime } from './useRuntime';
+
+export function useEventSync(): void {
+  const runtime = useRuntime();
+  const sync = useCallback(() => syncEvents(runtime), [runtime]);
+  useRemoteSync('events', sync);
+}
+
+/** The events that have not ended, by start. */
+export function useUpcomingEvents(): { events: GuideEvent[]; query: UseQueryResult<unknown> } {
+  const timeMs = useCurrentTime();
+  const query = useContentQuery({ key: [EVENTS_QUERY_KEY], sections: ['events'], read: listEvents });
+  const events = useMemo(
+    () => query.data?.filter(({ endsAt }) => Date.parse(endsAt) >= timeMs) ?? [],
+    [query.data, timeMs],
+  );
+  return { events, query };
+}
+
+/** Returns a function that says when an event is, and that its date is unconfirmed if so. */
+export function useFormatEventDate(): (event: GuideEvent) => string {
+  const { t } = useTranslation('listings');
+  const format = useFormat();
+  const currentYear = toMadridTime(useCurrentTime()).date.slice(0, 4);
+  return useCallback(
+    (event) => {
+      const { first, last } = getEventDates(event);
+      const formatDay = (date: IsoDate) => {
+        if (!date.startsWith(currentYear)) return format.formatDateWithYear(date);
+        return first === last ? format.formatDateWithWeekday(date) : format.formatDate(date);
+      };
+      const formatTime = (time: string) => format.formatTime(Date.parse(time));
+      const [start, end] = event.allDay
+        ? [formatDay(first), formatDay(last)]
+        : [
+            `${formatDay(first)}, ${formatTime(event.startsAt)}`,
+            `${first === last ? '' : `${formatDay(last)}, `}${formatTime(event.endsAt)}`,
+          ];
+      const dates = start === end ? start : `${start} – ${end}`;
+      return event.dateConfirmed ? dates : `${dates} · ${t('events.unconfirmed')}`;
+    },
+    [currentYear, format, t],
+  );
+}

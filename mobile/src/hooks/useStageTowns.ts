@@ -1,0 +1,27 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Route } from '@vieiro/common/api/types';
+import { listWalkStages } from '@vieiro/common/routes/routeStages';
+import { listStages } from '../offline/stages';
+import { useContentQuery } from './useContentQuery';
+
+export interface RouteTowns {
+  route: Route;
+  /** Where its stages start and end: the main line in order, then the variants. */
+  towns: string[];
+}
+
+export function useStageTowns(routes: Route[]): UseQueryResult<RouteTowns[]> {
+  return useContentQuery({
+    key: ['stageTowns', routes.map(({ id }) => id)],
+    sections: routes.map(({ id }) => `routes/${id}` as const),
+    read: async (database) => {
+      const stages = await listStages(database);
+      return routes.map((route) => {
+        const names = [null, ...route.variants.map(({ id }) => id)]
+          .flatMap((variantId) => listWalkStages({ route, stages }, variantId))
+          .flatMap(({ fromName, toName }) => [fromName, toName]);
+        return { route, towns: [...new Set(names)] };
+      });
+    },
+  });
+}

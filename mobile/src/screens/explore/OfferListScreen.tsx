@@ -1,0 +1,42 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { ListingList } from '../../components/explore/ListingList';
+import { useOfferListings } from '../../hooks/useLiveListings';
+import { useActiveOffers } from '../../hooks/useOffers';
+import type { ScreenProps } from '../../navigation/screenParams';
+
+export function OfferListScreen({ navigation }: ScreenProps<'Offers'>): ReactNode {
+  const { t } = useTranslation('listings');
+  const { offers, query } = useActiveOffers();
+  const listings = useOfferListings(offers);
+  const alertsAction = {
+    Icon: Bell,
+    label: t('alerts.title'),
+    onPress: () => navigation.navigate('NotificationSettings'),
+  };
+  return (
+    <Screen
+      title={t('offers.title')}
+      isScrollable={false}
+      actions={listings.length > 0 && <IconButton {...alertsAction} />}
+    >
+      <ListingList
+        listings={listings}
+        query={query}
+        emptyState={
+          <EmptyState
+            Icon={Tag}
+            title={t('offers.empty')}
+            text={t('offers.emptyText')}
+            action={alertsAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}
