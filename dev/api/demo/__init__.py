@@ -5,6 +5,7 @@ from collections.abc import Callable
 from sqlalchemy.orm import Session
 
 from dev.api.demo.accounts import seed_accounts
+from dev.api.demo.listings import seed_event, seed_offers
 from dev.api.demo.resources import seed_resources
 from dev.api.demo.submissions import seed_submissions
 from vieiro.services import Services
@@ -15,6 +16,8 @@ DemoSeeder = Callable[[Session, Services], None]
 # idempotent.
 DEMO_SEEDERS: list[DemoSeeder] = [
     seed_resources,
+    seed_offers,
+    seed_event,
     seed_accounts,
     seed_submissions,
 ]

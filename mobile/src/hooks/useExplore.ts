@@ -18,10 +18,10 @@ import { useActiveWalk } from './useActiveWalk';
 import { useContentQuery } from './useContentQuery';
 import { useCurrentTime } from './useCurrentTime';
 import { useFavouriteIds } from './useFavourites';
+import { useLiveListings } from './useLiveListings';
 
 const FIRST_PAGE_SIZE = 30;
 const NO_CATEGORIES: CategoryEntry[] = [];
-const NO_LISTINGS: ExploreListing[] = [];
 
 export interface ExploreResults {
   query: UseQueryResult<unknown>;
@@ -86,7 +86,7 @@ export function useExploreResults(
     },
   });
 
-  const allListings = NO_LISTINGS;
+  const allListings = useLiveListings();
   const listings = useMemo(
     () => filterListings(allListings, selection, walkStageIds),
     [allListings, selection, walkStageIds],

@@ -21,7 +21,9 @@ export function useOfferSync(): void {
   const runtime = useRuntime();
   const sync = useCallback(async () => {
     await syncOffers(runtime);
-    await runtime.queryClient.invalidateQueries({ queryKey: [CONTENT_QUERY_KEY, OFFERS_QUERY_KEY] });
+    await runtime.queryClient.invalidateQueries({
+      queryKey: [CONTENT_QUERY_KEY, OFFERS_QUERY_KEY],
+    });
   }, [runtime]);
   useRemoteSync('offers', sync);
 }

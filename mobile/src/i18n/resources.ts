@@ -7,11 +7,13 @@ import emergency from './emergency';
 import explore from './explore';
 import feedback from './feedback';
 import guide from './guide';
+import listings from './listings';
 import map from './map';
 import more from './more';
 import plan from './plan';
 import resource from './resource';
 import walk from './walk';
+import weather from './weather';
 
 /** Translations by namespace, then by language. English defines the keys. */
 export const NAMESPACES = {
@@ -24,11 +26,13 @@ export const NAMESPACES = {
   explore,
   feedback,
   guide,
+  listings,
   map,
   more,
   plan,
   resource,
   walk,
+  weather,
 };
 
 type Namespaces = typeof NAMESPACES;

@@ -15,6 +15,7 @@ import { createSectionLoader, type SectionLoader } from './content/sectionLoader
 import { createDiarySync, type DiarySync } from './diary/createDiarySync';
 import { removeLeftoverFiles } from './diary/removeLeftoverFiles';
 import { createLiveUpdates, type LiveUpdates } from './live/liveUpdates';
+import { createApiWeatherSource, type WeatherSource } from './weather/weatherSource';
 
 /** The long-lived objects of one app process. */
 export interface Runtime {
@@ -28,6 +29,7 @@ export interface Runtime {
   contentUpdater: ContentUpdater;
   sectionLoader: SectionLoader;
   liveUpdates: LiveUpdates;
+  weatherSource: WeatherSource;
   diarySync: DiarySync;
   dataDeletion: DataDeletion;
   /** Migrates the database and restores the settings. Screens render once it has resolved. */
@@ -82,6 +84,7 @@ export function createRuntime(services: Services): Runtime {
     contentUpdater: createContentUpdater({ services, api, store, queryClient }),
     sectionLoader: createSectionLoader(services.database, api, queryClient),
     liveUpdates: createLiveUpdates(services),
+    weatherSource: createApiWeatherSource(api),
     diarySync,
     dataDeletion,
     async start() {

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
+import { useOfferAlertNavigation } from '../hooks/useOffers';
 import { defineStyles, useTheme } from '../styles/theme';
 import type { TabParams } from './screenParams';
 import { TabStack } from './TabStack';
@@ -31,6 +32,7 @@ export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useOfferAlertNavigation();
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -4,12 +4,18 @@ import { AccountDetailsScreen } from '../screens/account/AccountDetailsScreen';
 import { DataDeletionScreen } from '../screens/account/DataDeletionScreen';
 import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
 import { DiaryListScreen } from '../screens/diary/DiaryListScreen';
+import { EventListScreen } from '../screens/explore/EventListScreen';
+import { EventScreen } from '../screens/explore/EventScreen';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
+import { OfferListScreen } from '../screens/explore/OfferListScreen';
+import { OfferScreen } from '../screens/explore/OfferScreen';
 import { ResourceScreen } from '../screens/explore/ResourceScreen';
 import { ContentUpdateScreen } from '../screens/more/ContentUpdateScreen';
 import { CreditsScreen } from '../screens/more/CreditsScreen';
 import { LanguageSettingsScreen } from '../screens/more/LanguageSettingsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { NotificationSettingsScreen } from '../screens/more/NotificationSettingsScreen';
+import { PrivacyScreen } from '../screens/more/PrivacyScreen';
 import { ThemeSettingsScreen } from '../screens/more/ThemeSettingsScreen';
 import { UnitSettingsScreen } from '../screens/more/UnitSettingsScreen';
 import { FullScreenMapScreen } from '../screens/routes/FullScreenMapScreen';
@@ -38,6 +44,10 @@ export function TabStack({ initialScreen }: { initialScreen: keyof StackParams }
 
       <Stack.Screen name="Explore" component={ExploreScreen} />
       <Stack.Screen name="Resource" component={ResourceScreen} />
+      <Stack.Screen name="Events" component={EventListScreen} />
+      <Stack.Screen name="Event" component={EventScreen} />
+      <Stack.Screen name="Offers" component={OfferListScreen} />
+      <Stack.Screen name="Offer" component={OfferScreen} />
 
       <Stack.Screen name="DiaryList" component={DiaryListScreen} />
       <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
@@ -51,6 +61,8 @@ export function TabStack({ initialScreen }: { initialScreen: keyof StackParams }
       <Stack.Screen name="ThemeSettings" component={ThemeSettingsScreen} />
       <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
       <Stack.Screen name="ContentUpdate" component={ContentUpdateScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
     </Stack.Navigator>
   );

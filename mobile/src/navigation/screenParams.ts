@@ -16,6 +16,10 @@ export type StackParams = {
 
   Explore: undefined;
   Resource: { resourceId: string };
+  Events: undefined;
+  Event: { eventId: string };
+  Offers: undefined;
+  Offer: { offerId: string };
 
   DiaryList: undefined;
   DiaryEntry: { entryId: string };
@@ -29,6 +33,8 @@ export type StackParams = {
   ThemeSettings: undefined;
   UnitSettings: undefined;
   ContentUpdate: undefined;
+  NotificationSettings: undefined;
+  Privacy: undefined;
   Credits: undefined;
 };
 

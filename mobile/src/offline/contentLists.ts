@@ -2,8 +2,14 @@ import type { ContentPackage } from '@vieiro/common/api/types';
 import type { SqlBatchStatement, SqlExecutor } from '../native/services';
 import { selectJsonRow } from './jsonRows';
 
-/** Short lists of the package that are always read whole. They belong to the `routes` section. */
-const LIST_NAMES = ['sources', 'municipalities', 'emergencyNumbers', 'publicHolidays'] as const;
+/** Short lists of the package that are always read whole. */
+const LIST_NAMES = [
+  'sources',
+  'municipalities',
+  'emergencyNumbers',
+  'publicHolidays',
+  'events',
+] as const;
 
 type ContentListName = (typeof LIST_NAMES)[number];
 

@@ -13,6 +13,8 @@ export interface Settings {
   isOnboarded: boolean;
   offersAlerts: boolean;
   lastVersionSeen: string | null;
+  /** The towns last chosen on the Weather screen, newest first. */
+  weatherTowns: string[];
 }
 
 const initialState: Settings = {
@@ -22,6 +24,7 @@ const initialState: Settings = {
   isOnboarded: false,
   offersAlerts: false,
   lastVersionSeen: null,
+  weatherTowns: [],
 };
 
 export const settingsSlice = createSlice({

@@ -11,8 +11,9 @@ interface ChipProps {
   Icon?: LucideIcon;
   /** The icon's colour while the chip is not selected. */
   iconColor?: string;
-  isSelected: boolean;
-  role?: 'checkbox' | 'radio';
+  /** Omitted for a chip whose role is button. */
+  isSelected?: boolean;
+  role?: 'checkbox' | 'radio' | 'button';
   onPress: () => void;
 }
 

@@ -3,10 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const MAX_FONT_SCALE = 1.8;
 
 interface ListRowProps extends TouchableProps {
   title: string;
@@ -26,13 +29,19 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  // Large text needs the icon's width, and a cap, to keep a long word on one line.
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable {...touchableProps} style={styles.row}>
-      {Icon && <IconTile Icon={Icon} size={36} color={isDanger ? colors.danger : colors.accent} />}
+      {Icon && !hasLargeText && (
+        <IconTile Icon={Icon} size={36} color={isDanger ? colors.danger : colors.accent} />
+      )}
       <View style={styles.texts}>
-        <AppText color={isDanger ? 'danger' : 'text'}>{title}</AppText>
+        <AppText color={isDanger ? 'danger' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </AppText>
         {detail ? (
-          <AppText variant="secondary" color="textMuted">
+          <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {detail}
           </AppText>
         ) : null}

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import type { ExploreRow } from '../../utils/explore/rows';
-import { AppText } from '../common/AppText';
-import { PlaceRow } from '../resource/PlaceRow';
 import { ResourceListItem } from '../resource/ResourceListItem';
-import { TYPE_STYLES } from '../resource/resourceStyle';
+import { ListingRow } from './ListingRow';
 
 interface ExploreRowItemProps {
   row: ExploreRow;
@@ -25,19 +23,6 @@ export function ExploreRowItem({ row, timeMs, hasDivider }: ExploreRowItemProps)
       />
     );
   }
-  const { type, title, detail, dateText, onPress } = row.listing;
-  return (
-    <PlaceRow
-      {...TYPE_STYLES[type]}
-      title={title}
-      detail={detail}
-      trailingText={distanceM === null ? undefined : formatProximity(distanceM)}
-      hasDivider={hasDivider}
-      onPress={onPress}
-    >
-      <AppText variant="secondaryStrong" color="accent">
-        {dateText}
-      </AppText>
-    </PlaceRow>
-  );
+  const trailingText = distanceM === null ? undefined : formatProximity(distanceM);
+  return <ListingRow listing={row.listing} trailingText={trailingText} hasDivider={hasDivider} />;
 }

@@ -13,6 +13,7 @@ import { getDayColor } from '../../utils/routeMapLayers';
 import { HeroScreen } from '../common/HeroScreen';
 import { QueryFallback } from '../common/QueryFallback';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { StageEvents } from '../event/StageEvents';
 import { ApproximateLineNotice } from '../route/ApproximateLineNotice';
 import { RouteMap } from '../route/RouteMap';
 import { AheadPanel } from '../walk/AheadPanel';
@@ -102,6 +103,7 @@ export function DayPage({ walk, day }: { walk: LoadedWalk; day: WalkDay }): Reac
         onChange={setTab}
       />
       {renderTab()}
+      <StageEvents day={day} />
       <ApproximateLineNotice days={[day]} />
       <DayNeighbours walk={walk} dayIndex={dayIndex} />
     </HeroScreen>

@@ -14,6 +14,7 @@ import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { endWalk, selectActiveWalk } from '../../store/walkSlice';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
+import { TodayWeatherWarning } from '../weather/TodayWeatherWarning';
 import { DayWarnings } from './DayWarnings';
 import { OffRouteNotice } from './OffRouteNotice';
 import { TodayCard } from './TodayCard';
@@ -43,6 +44,7 @@ function ActiveDay({ walk }: { walk: LoadedWalk }): ReactNode {
     <View style={styles.section}>
       <TodayCard {...{ walk, day, departure, hasArrived, isUpcoming, nextFood }} />
       <OffRouteNotice cue={location?.offRouteCue} />
+      <TodayWeatherWarning day={day} />
       {isFarAway ? (
         <AppText variant="secondary" color="textMuted">
           {t('today.farAway')}

@@ -57,7 +57,13 @@ export function CurrentWeatherCard({ forecast }: { forecast: Forecast }): ReactN
       </View>
       <View style={[styles.row, styles.figures]}>
         {figures.map(({ Icon, label, value }) => (
-          <View key={label} accessible role="img" aria-label={`${label}: ${value}`} style={styles.figure}>
+          <View
+            key={label}
+            accessible
+            role="img"
+            aria-label={`${label}: ${value}`}
+            style={styles.figure}
+          >
             <Icon size={17} color={colors.onHero} />
             <AppText variant="secondary" color="onHero" maxFontSizeMultiplier={1.6}>
               {value}

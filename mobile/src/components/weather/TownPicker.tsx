@@ -17,7 +17,11 @@ interface TownChoice {
   onSelect: (town: string) => void;
 }
 
-function RouteTownList({ routes, selectedTown, onSelect }: TownChoice & { routes: Route[] }): ReactNode {
+function RouteTownList({
+  routes,
+  selectedTown,
+  onSelect,
+}: TownChoice & { routes: Route[] }): ReactNode {
   const localizeText = useLocalizeText();
   const townsQuery = useStageTowns(routes);
   if (!townsQuery.data) return <QueryFallback query={townsQuery} />;

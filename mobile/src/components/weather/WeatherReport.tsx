@@ -49,7 +49,9 @@ export function WeatherReport(props: WeatherReportProps): ReactNode {
     <>
       <AgeNotice {...props} />
       <CurrentWeatherCard forecast={forecast} />
-      {forecast.warnings?.map((warning, index) => <WarningNotice key={index} warning={warning} />)}
+      {forecast.warnings?.map((warning, index) => (
+        <WarningNotice key={index} warning={warning} />
+      ))}
       {!forecast.warnings && (
         <Notice title={t('warning.unavailable')} text={t('warning.unavailableText')} />
       )}

@@ -50,7 +50,9 @@ export function EventListScreen(): ReactNode {
   const [kind, setKind] = useState<GuideEvent['kind'] | null>(null);
   const range = dateOptions.find(({ id }) => id === dateId)?.range;
   const listings = useEventListings(
-    events.filter((event) => (!kind || event.kind === kind) && (!range || isEventInRange(event, range))),
+    events.filter(
+      (event) => (!kind || event.kind === kind) && (!range || isEventInRange(event, range)),
+    ),
   );
 
   function clearFilters(): void {
@@ -93,7 +95,9 @@ export function EventListScreen(): ReactNode {
           <EmptyState
             Icon={PartyPopper}
             title={t(events.length > 0 ? 'events.noMatch' : 'events.empty')}
-            action={events.length > 0 ? { label: t('events.all'), onPress: clearFilters } : undefined}
+            action={
+              events.length > 0 ? { label: t('events.all'), onPress: clearFilters } : undefined
+            }
           />
         }
       />

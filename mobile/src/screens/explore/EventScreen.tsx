@@ -106,7 +106,11 @@ export function EventScreen({ navigation, route: { params } }: ScreenProps<'Even
       </View>
       {!dateConfirmed && <Notice Icon={CalendarClock} text={t('events.unconfirmedText')} />}
       {description ? <AppText selectable>{description}</AppText> : null}
-      <Button Icon={Navigation} label={t('directions')} onPress={() => links.openDirections(event)} />
+      <Button
+        Icon={Navigation}
+        label={t('directions')}
+        onPress={() => links.openDirections(event)}
+      />
       {resourceId && (
         <Button
           variant="secondary"

@@ -13,6 +13,7 @@ import { ExploreFilters } from '../../components/explore/ExploreFilters';
 import { ExploreList } from '../../components/explore/ExploreList';
 import { ExploreMap } from '../../components/explore/ExploreMap';
 import { ExploreSummary } from '../../components/explore/ExploreSummary';
+import { ListingLinks } from '../../components/explore/ListingLinks';
 import { useExploreResults } from '../../hooks/useExplore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNearMe } from '../../hooks/useNearMe';
@@ -33,7 +34,12 @@ export function ExploreScreen(): ReactNode {
     count: totalCount,
     total: formatNumber(totalCount),
   });
-  const summary = <ExploreSummary countText={countText} nearMe={nearMe} />;
+  const summary = (
+    <>
+      <ExploreSummary countText={countText} nearMe={nearMe} />
+      {!isMapShown && <ListingLinks types={selection.types} />}
+    </>
+  );
 
   return (
     <Screen kind="tab" title={t('common:tabs.explore')} isScrollable={false}>

@@ -7,6 +7,7 @@ import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
+import { ResourceOffers } from '../../components/offer/ResourceOffers';
 import { LinkFailureSheet } from '../../components/resource/LinkFailureSheet';
 import { ResourceActions } from '../../components/resource/ResourceActions';
 import { ResourceContacts } from '../../components/resource/ResourceContacts';
@@ -57,6 +58,7 @@ function ResourcePage({ resource }: { resource: Resource }): ReactNode {
       <ResourceFigures resource={resource} />
       <ResourceActions resource={resource} links={links} />
       <ResourceNotices resource={resource} />
+      <ResourceOffers resourceId={resource.id} />
       <NextBedsRow resource={resource} />
       <ResourceDescription resource={resource} resourceStage={resourceStage} />
       <ResourceFacilities resource={resource} />

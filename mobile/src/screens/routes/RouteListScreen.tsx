@@ -4,6 +4,7 @@ import { Screen } from '../../components/common/Screen';
 import { OnlineOnlyNotice } from '../../components/content/OnlineOnlyNotice';
 import { OfficialRouteList } from '../../components/route/OfficialRouteList';
 import { PersonalRouteList } from '../../components/route/PersonalRouteList';
+import { UpdateBanner } from '../../components/update/UpdateBanner';
 import { TodaySection } from '../../components/walk/TodaySection';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveWalk } from '../../store/walkSlice';
@@ -15,6 +16,7 @@ export function RouteListScreen(): ReactNode {
   const walkKey = JSON.stringify([activeWalk?.source, activeWalk?.start]);
   return (
     <Screen key={walkKey} kind="tab" title={t('greeting')}>
+      <UpdateBanner />
       <TodaySection />
       <OnlineOnlyNotice />
       <PersonalRouteList />
