@@ -23,7 +23,7 @@ def test_a_stage_lists_the_languages_that_its_description_lacks(editor_client):
 
 def test_a_route_saved_from_a_stale_revision_is_refused(editor_client):
     stale_route = editor_client.get("/editor/routes/coast").json()
-    update_record(editor_client, "/editor/routes/coast", color="#112233")
+    update_record(editor_client, "/editor/routes/coast", color="#AA0000")
     assert editor_client.put("/editor/routes/coast", json=stale_route).status_code == 409
 
 
