@@ -93,7 +93,7 @@ def compare_lists(
 
 def index_items(package: ContentPackage, name: PackageList) -> dict[str, JsonObject]:
     """Returns the items as JSON by id. A stage includes its photos, as a resource does."""
-    values = package.model_dump(mode="json", by_alias=True, exclude_none=True, include={name})
+    values = package.model_dump(mode="json", by_alias=True, exclude_none=True, include={str(name)})
     items = {item["id"]: item for item in values[name]}
     if name == "stages":
         for photo in package.stage_photos:
