@@ -53,6 +53,19 @@ const DARK_PALETTE: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
+/** The light scheme's colour of each type of listing. Pass it to adaptColor. */
+export const TYPE_COLORS = {
+  hostel: '#00707A',
+  food: '#B25E00',
+  lodging: '#6B4FBB',
+  attraction: '#84653A',
+  amenity: '#2563B8',
+  health: '#1F7A3A',
+  emergency: '#B3261E',
+  event: '#B03A7A',
+  offer: '#667300',
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { tile: 12, card: 16, hero: 20, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;

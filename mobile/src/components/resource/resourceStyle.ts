@@ -1,4 +1,5 @@
 import type { Resource, ResourceCategory } from '@vieiro/common/api/types';
+import { TYPE_COLORS } from '@vieiro/common/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import Amphora from 'lucide-react-native/icons/amphora';
 import Armchair from 'lucide-react-native/icons/armchair';
@@ -43,15 +44,15 @@ import type { ExploreType } from '../../utils/explore/listing';
 
 /** In the order of Explore's chips. Colours are the light scheme's: pass them to adaptColor. */
 export const TYPE_STYLES: Record<ExploreType, { Icon: LucideIcon; color: string }> = {
-  hostel: { Icon: BedDouble, color: '#00707A' },
-  food: { Icon: Utensils, color: '#B25E00' },
-  lodging: { Icon: Hotel, color: '#6B4FBB' },
-  attraction: { Icon: Church, color: '#84653A' },
-  amenity: { Icon: ShoppingBasket, color: '#2563B8' },
-  health: { Icon: Cross, color: '#1F7A3A' },
-  emergency: { Icon: Siren, color: '#B3261E' },
-  event: { Icon: PartyPopper, color: '#B03A7A' },
-  offer: { Icon: Tag, color: '#667300' },
+  hostel: { Icon: BedDouble, color: TYPE_COLORS.hostel },
+  food: { Icon: Utensils, color: TYPE_COLORS.food },
+  lodging: { Icon: Hotel, color: TYPE_COLORS.lodging },
+  attraction: { Icon: Church, color: TYPE_COLORS.attraction },
+  amenity: { Icon: ShoppingBasket, color: TYPE_COLORS.amenity },
+  health: { Icon: Cross, color: TYPE_COLORS.health },
+  emergency: { Icon: Siren, color: TYPE_COLORS.emergency },
+  event: { Icon: PartyPopper, color: TYPE_COLORS.event },
+  offer: { Icon: Tag, color: TYPE_COLORS.offer },
 };
 
 export const CATEGORY_ICONS: Record<ResourceCategory, LucideIcon> = {

@@ -1,7 +1,8 @@
 import type { Resource } from '@vieiro/common/api/types';
 import { computeDistanceM, type Coordinate } from '@vieiro/common/geo/coordinates';
 import { localizeText } from '@vieiro/common/languages';
-import { buildResourceSearchText, foldText, listSearchPrefixes } from '../searchText';
+import { foldText } from '@vieiro/common/text/foldText';
+import { buildResourceSearchText, listSearchPrefixes } from '../searchText';
 
 export interface CareCentre {
   resource: Resource;
