@@ -1,0 +1,89 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Village } from '@vieiro/common/api/types';
+import { decodeGeometry, type Coordinate } from '@vieiro/common/geo/coordinates';
+import { adaptColor, PALETTES } from '@vieiro/common/tokens';
+import { memo, useState, type ReactNode } from 'react';
+import { CircleMarker, Polyline, Tooltip, useMap, useMapEvent } from 'react-leaflet';
+import { publicApi, readData } from '../../api/client';
+import { CONTENT_STALE_TIME_MS, officialRoutesQuery } from '../../api/contentQueries';
+import { queryClient } from '../../api/queryClient';
+import { useColorScheme } from '../../hooks/useColorScheme';
+
+const MIN_VILLAGE_ZOOM = 12;
+
+interface StageLine {
+  id: string;
+  color: string;
+  points: Coordinate[];
+  villages: Village[];
+}
+
+async function fetchStageLines(): Promise<StageLine[]> {
+  const routes = await queryClient.fetchQuery(officialRoutesQuery);
+  const linesByRoute = await Promise.all(
+    routes.map(async ({ id: routeId, color }) => {
+      const { stages } = await readData(
+        publicApi.GET('/content/routes/{routeId}', { params: { path: { routeId } } }),
+      );
+      return stages.map(({ id, geometry, villages }) => ({
+        id,
+        color,
+        points: decodeGeometry(geometry),
+        villages,
+      }));
+    }),
+  );
+  return linesByRoute.flat();
+}
+
+/** Draws the published tracks and, when zoomed in, their villages: the map has no tiles. */
+export const GuideLayer = memo(function GuideLayer(): ReactNode {
+  const scheme = useColorScheme();
+  const { data: lines = [] } = useQuery({
+    queryKey: ['content', 'stageLines'],
+    queryFn: fetchStageLines,
+    staleTime: CONTENT_STALE_TIME_MS,
+  });
+  const map = useMap();
+  const [, setBounds] = useState(() => map.getBounds());
+  useMapEvent('moveend', () => setBounds(map.getBounds()));
+
+  const villages =
+    map.getZoom() < MIN_VILLAGE_ZOOM
+      ? []
+      : lines
+          .flatMap((line) => line.villages)
+          .filter((village) => map.getBounds().contains(village));
+  const villagesByName = new Map(villages.map((village) => [village.name, village]));
+  const dotStyle = {
+    color: PALETTES[scheme].text,
+    fillColor: PALETTES[scheme].surface,
+    fillOpacity: 1,
+    weight: 2,
+  };
+  return (
+    <>
+      {lines.map(({ id, color, points }) => (
+        <Polyline
+          key={id}
+          positions={points}
+          pathOptions={{ color: adaptColor(color, scheme), weight: 3 }}
+          interactive={false}
+        />
+      ))}
+      {[...villagesByName].map(([name, village]) => (
+        <CircleMarker
+          key={name}
+          center={village}
+          radius={4}
+          pathOptions={dotStyle}
+          interactive={false}
+        >
+          <Tooltip permanent direction="top" offset={[0, -8]}>
+            {name}
+          </Tooltip>
+        </CircleMarker>
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,93 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Schemas } from '@vieiro/common/api/types';
+import { localizeText } from '@vieiro/common/languages';
+import { Footprints } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { api, readData } from '../../api/client';
+import { Page } from '../../components/Page';
+import { QueryView } from '../../components/States';
+import { TranslationBadge } from '../components/Badge';
+import { createTableHelper, DataTable } from '../components/DataTable';
+import { ChoiceFilter, FilterBar, NoMatches, SearchFilter } from '../components/ListControls';
+import { RecordLink } from '../components/RecordLink';
+import { matchesSearch } from '../matchesSearch';
+import { routesQuery } from '../queries';
+import { useFilters } from '../useFilters';
+
+type StageRow = Schemas['StageSummary'] & { routeName?: string; color?: string };
+
+const helper = createTableHelper<StageRow>();
+const COLUMNS = helper.columns([
+  helper.accessor(({ fields }) => `${fields.fromName} – ${fields.toName}`, {
+    header: 'Stage',
+    cell: ({ row: { original: stage }, getValue }) => (
+      <RecordLink
+        to={stage.id}
+        icon={Footprints}
+        color={stage.color}
+        title={getValue()}
+        detail={`${stage.routeName ?? stage.routeId}, ${stage.variantId ? 'variant ' : ''}stage ${stage.order}`}
+      />
+    ),
+  }),
+  helper.accessor(({ fields }) => fields.officialKm ?? 0, {
+    header: 'Official length',
+    cell: ({ getValue }) =>
+      getValue() ? `${getValue().toFixed(1)} km` : <span className="muted">None</span>,
+  }),
+  helper.accessor((stage) => stage.missingLanguages.length, {
+    header: 'Translations',
+    cell: ({ row }) => <TranslationBadge {...row.original} />,
+  }),
+]);
+
+export function StageListPage(): ReactNode {
+  const filters = useFilters();
+  const routes = useQuery(routesQuery).data ?? [];
+  const query = useQuery({
+    queryKey: ['editor', 'stages'],
+    queryFn: () => readData(api.GET('/editor/stages')),
+  });
+  const routeNames = Object.fromEntries(
+    routes.map(({ id, fields }) => [id, localizeText(fields.name, 'en')]),
+  );
+
+  function isListed({ id, routeId, fields, missingLanguages }: Schemas['StageSummary']): boolean {
+    return (
+      ['', routeId].includes(filters.getValue('route')) &&
+      (!filters.getValue('subset') || missingLanguages.length > 0) &&
+      matchesSearch(filters.getValue('search'), [id, fields.fromName, fields.toName])
+    );
+  }
+
+  return (
+    <Page title="Stages" subtitle="Descriptions, official figures and photos.">
+      <FilterBar>
+        <SearchFilter placeholder="Start or end town" />
+        <ChoiceFilter name="route" label="Route" defaultLabel="All routes" choices={routeNames} />
+        <ChoiceFilter
+          name="subset"
+          label="Show"
+          defaultLabel="All stages"
+          choices={{ untranslated: 'Lacking a language' }}
+        />
+      </FilterBar>
+      <QueryView query={query}>
+        {(stages) => {
+          const rows = stages
+            .filter(isListed)
+            .map((stage) => ({
+              ...stage,
+              routeName: routeNames[stage.routeId],
+              color: routes.find(({ id }) => id === stage.routeId)?.fields.color,
+            }));
+          return rows.length === 0 ? (
+            <NoMatches />
+          ) : (
+            <DataTable label="Stages" columns={COLUMNS} rows={rows} />
+          );
+        }}
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { publicApi, readData } from '../../api/client';
+import { hasErrorStatus } from '../../api/errors';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { TextInput } from '../forms/fields';
+import { LocalizedInput } from '../forms/LocalizedInput';
+import { ResourceInput } from '../forms/ResourceInput';
+import type { OfferValues } from './OfferEditPage';
+
+export function OfferFields(): ReactNode {
+  const { getValues } = useFormContext<OfferValues>();
+  const business = useWatch<OfferValues, 'resource'>({ name: 'resource' });
+
+  function validateLastDay(validTo: string): string | true {
+    return validTo >= getValues('validFrom') || 'The last day is before the first.';
+  }
+
+  return (
+    <Card>
+      <ResourceInput label="Business" isRequired />
+      {business && <UnpublishedNotice resourceId={business.id} />}
+      <LocalizedInput name="title" isTitle />
+      <LocalizedInput name="text" rowCount={3} />
+      <div className="columns">
+        <TextInput name="validFrom" type="date" isRequired />
+        <TextInput name="validTo" type="date" isRequired rules={{ validate: validateLastDay }} />
+      </div>
+    </Card>
+  );
+}
+
+function UnpublishedNotice({ resourceId }: { resourceId: string }): ReactNode {
+  const { error } = useQuery({
+    queryKey: ['editor', 'publishedResource', resourceId],
+    queryFn: () =>
+      readData(
+        publicApi.GET('/content/resources/{resourceId}', { params: { path: { resourceId } } }),
+      ),
+  });
+  return (
+    hasErrorStatus(error, 404) && (
+      <Notice tone="warning">
+        This place is not in the published guide. Pilgrims see its offers only once it is.
+      </Notice>
+    )
+  );
+}

@@ -1,0 +1,18 @@
+export { EditorLayout } from './EditorLayout';
+export { EventCreatePage, EventEditPage } from './events/EventEditPage';
+export { EventListPage } from './events/EventListPage';
+export { FeedbackPage } from './feedback/FeedbackPage';
+export { SurveyPage } from './feedback/SurveyPage';
+export { RouteEditPage } from './guide/RouteEditPage';
+export { RouteListPage } from './guide/RouteListPage';
+export { StageEditPage } from './guide/StageEditPage';
+export { StageListPage } from './guide/StageListPage';
+export { ImportJobPage } from './imports/ImportJobPage';
+export { ImportListPage } from './imports/ImportListPage';
+export { OfferCreatePage, OfferEditPage } from './offers/OfferEditPage';
+export { OfferListPage } from './offers/OfferListPage';
+export { OverviewPage } from './overview/OverviewPage';
+export { AppVersionPage } from './publishing/AppVersionPage';
+export { PublishPage } from './publishing/PublishPage';
+export { ResourceCreatePage, ResourceEditPage } from './resources/ResourceEditPage';
+export { ResourceListPage } from './resources/ResourceListPage';
