@@ -31,6 +31,9 @@ COVER_WIDTH_MM = 148.0
 COVER_PHOTO_HEIGHT_MM = 124.0
 REGIONAL_LOCALES = {"en": "en_GB", "pt": "pt_PT"}
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f]")
+# Latin, Greek and Cyrillic characters, when at least ten more follow without a space.
+LONG_WORD_PART = re.compile(r"[!-~\u00c0-\u052f]{20}(?=[!-~\u00c0-\u02ff\u0370-\u052f]{10})")
+ZERO_WIDTH_SPACE = "\u200b"
 
 
 @dataclass(frozen=True)
@@ -80,8 +83,10 @@ class BookDocument:
         return [self.cover_photo, *photos] if self.cover_photo else photos
 
 
-def replace_control_characters(text: str) -> str:
-    return CONTROL_CHARACTERS.sub(" ", text).strip()
+def prepare_text(text: str) -> str:
+    """Replaces control characters, and lets a word that may be wider than the page break."""
+    text = CONTROL_CHARACTERS.sub(" ", text).strip()
+    return LONG_WORD_PART.sub(rf"\g<0>{ZERO_WIDTH_SPACE}", text)
 
 
 def is_right_to_left(text: str) -> bool:
@@ -92,7 +97,7 @@ def is_right_to_left(text: str) -> bool:
 
 def split_paragraphs(text: str) -> list[Paragraph]:
     """Blank lines separate paragraphs; a single line break stays inside its paragraph."""
-    lines = map(replace_control_characters, text.splitlines())
+    lines = map(prepare_text, text.splitlines())
     texts = ["\n".join(group) for has_text, group in groupby(lines, key=bool) if has_text]
     return [Paragraph(text, is_right_to_left(text)) for text in texts]
 
@@ -113,7 +118,7 @@ def format_stage_names(entries: Iterable[DiaryEntryRow], stages_by_id: Mapping[s
     for entry in entries:
         stage = stages_by_id.get(entry.stage_id or "")
         names.append(f"{stage.from_name} – {stage.to_name}" if stage else entry.stage_name or "")
-    return replace_control_characters(" · ".join(filter(None, dict.fromkeys(names))))
+    return prepare_text(" · ".join(filter(None, dict.fromkeys(names))))
 
 
 def format_distance(stages: Sequence[Stage], locale: Locale) -> str:
@@ -211,8 +216,8 @@ def build_document(
         *((str(count), label) for count, label in counts if count > 1),
     ]
     return BookDocument(
-        title=replace_control_characters(book.title),
-        author=replace_control_characters(book.author),
+        title=prepare_text(book.title),
+        author=prepare_text(book.author),
         language=book.language,
         labels=labels,
         dates=format_date_range(entries[0].local_date, entries[-1].local_date, locale),

@@ -48,7 +48,7 @@ def get_aspect_ratio(photo: DiaryPhotoRow) -> float:
 def place_photo(photo: DiaryPhotoRow, height_mm: float, file_prefix: str = "") -> PlacedPhoto:
     return PlacedPhoto(
         media_key=photo.media_key or "",
-        file_name=f"{file_prefix}{photo.entry_id}-{photo.order_index}.jpg",
+        file_name=f"{file_prefix}{photo.entry_id}-{photo.order_index}.pdf",
         width_mm=height_mm * get_aspect_ratio(photo),
         height_mm=height_mm,
     )

@@ -1,6 +1,7 @@
 """The job that renders a book."""
 
 import asyncio
+import gzip
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
@@ -14,9 +15,10 @@ from vieiro.books.document import build_document
 from vieiro.books.models import BookFailure, BookRow
 from vieiro.books.rendering import render_pdf
 from vieiro.books.service import select_entries
-from vieiro.content.archive import decompress_package, find_latest_package
+from vieiro.content.archive import find_latest_package
 from vieiro.content.schemas import Route, Stage
 from vieiro.diary.models import DiaryEntryRow
+from vieiro.schemas import ApiModel
 from vieiro.services import Services
 from vieiro.tasks.queue import TaskPayload
 
@@ -27,12 +29,19 @@ class JobCancelledError(Exception):
     """The book was deleted, has finished, or belongs to a later attempt."""
 
 
+class PublishedLines(ApiModel):
+    """The part of a ContentPackage that a book needs. Skipping the rest saves memory."""
+
+    routes: list[Route]
+    stages: list[Stage]
+
+
 def load_guide(session: Session) -> tuple[list[Route], list[Stage]]:
     row = find_latest_package(session)
     if row is None:
         return [], []
-    package = decompress_package(row.archive)
-    return package.routes, package.stages
+    lines = PublishedLines.model_validate_json(gzip.decompress(row.archive))
+    return lines.routes, lines.stages
 
 
 @dataclass(frozen=True)

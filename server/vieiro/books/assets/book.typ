@@ -7,12 +7,9 @@
 
 #set document(title: book.title, author: book.author)
 #set page(paper: "a5", margin: (x: (148 - book.text_width_mm) / 2 * 1mm, top: 16mm, bottom: 20mm))
-#set text(font: body-fonts, size: 9.5pt, fill: colors.text, lang: book.language)
-#set par(leading: 0.78em, spacing: 1.35em)
+#set text(font: body-fonts, size: 9.5pt, fill: colors.text, lang: book.language, top-edge: 0.7em)
+#set par(leading: 0.78em, spacing: 1.6em)
 #show heading: it => block(above: 0mm, below: 0mm, title-text(size: 15pt, it.body))
-
-// Lets a word that is wider than the page, such as a link, break between any two characters.
-#show regex("[!-~\p{Latin}\p{Greek}\p{Cyrillic}]{24,}"): it => it.text.clusters().map(box).join()
 
 #let typeset-cover() = page(margin: 0mm, fill: colors.hero, {
   let picture = if book.cover_photo == none { "hills.svg" } else { book.cover_photo.file_name }
@@ -63,7 +60,7 @@
 
 #let typeset-day-header(day) = block(
   width: 100%,
-  above: 13mm,
+  above: 0mm,
   below: 5.5mm,
   inset: (bottom: 3mm),
   stroke: (bottom: 0.5pt + colors.border),
@@ -115,9 +112,14 @@
 
 #let has-photos(day) = day.entries.any(entry => entry.photo_rows.len() > 0)
 
-// Days without photos share pages, so that short notes do not leave them empty.
-#let typeset-days() = for (index, day) in book.days.enumerate() {
-  if index == 0 or has-photos(day) or has-photos(book.days.at(index - 1)) { pagebreak(weak: true) }
+// Starts a new page unless this one has `height` left.
+#let require-space(height) = {
+  block(height: height, above: 14mm, below: 0mm, breakable: false)
+  v(-height)
+}
+
+#let typeset-days() = for day in book.days {
+  require-space(if has-photos(day) { 95mm } else { 40mm })
   typeset-day-header(day)
   day.entries.map(typeset-entry).join(entry-separator)
 }
@@ -148,5 +150,6 @@
   }
 })
 #typeset-overview()
+#pagebreak()
 #typeset-days()
 #typeset-back-cover()

@@ -1,0 +1,7 @@
+import pytest
+
+
+@pytest.fixture
+def client(client, pilgrim):
+    client.headers.update(pilgrim.headers)
+    return client
