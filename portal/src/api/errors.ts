@@ -31,3 +31,7 @@ export async function readApiError(response: Response): Promise<ApiError> {
 export function hasErrorStatus(error: unknown, ...statuses: number[]): boolean {
   return error instanceof ApiError && statuses.includes(error.status);
 }
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
