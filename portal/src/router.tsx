@@ -25,7 +25,16 @@ const SIGNED_OUT_ROUTES: RouteObject[] = [
   createMailedCodeRoute('reset-password', 'reset'),
 ];
 
+const importRouteBuilder = async () => (await import('./routes/RouteBuilderPage')).RouteBuilderPage;
+
 const SIGNED_IN_ROUTES: RouteObject[] = [
+  {
+    path: 'routes',
+    lazy: { Component: async () => (await import('./routes/SavedRoutesPage')).SavedRoutesPage },
+  },
+  { path: 'routes/new', lazy: { Component: importRouteBuilder } },
+  { path: 'routes/:id', lazy: { Component: importRouteBuilder } },
+  { path: 'book', lazy: { Component: async () => (await import('./book/BookPage')).BookPage } },
   {
     path: 'account',
     lazy: { Component: async () => (await import('./account/AccountPage')).AccountPage },

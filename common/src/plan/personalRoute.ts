@@ -1,5 +1,5 @@
 /** What "My routes" holds, and how each kind becomes a walk on the current content. */
-import type { Route, Stage } from '../api/types';
+import type { Route, Schemas, Stage } from '../api/types';
 import { computeDistanceM, decodeGeometry } from '../geo/coordinates';
 import { listWalkStages } from '../routes/routeStages';
 import { buildStageWalk, type Walk } from '../walk/days';
@@ -8,6 +8,8 @@ import { buildPlanDays, resolveStops, type DayPlan, type PathStop } from './dayP
 
 export const MAX_ROUTE_NAME_LENGTH = 80;
 
+export type LineProfile = Schemas['LineProfile'];
+
 export interface PersonalRoute {
   id: string;
   name: string;
@@ -15,6 +17,8 @@ export interface PersonalRoute {
   stageIds: string[];
   /** Encoded polyline, precision 5. */
   customGeometry?: string | null;
+  /** The elevations of `customGeometry`, if its GPX file had any. */
+  customProfile?: LineProfile | null;
   plan?: DayPlan | null;
   updatedAt: string;
 }
@@ -43,8 +47,8 @@ export function listSourceRoutes({ plan, stageIds }: PersonalRoute, routes: Rout
   );
 }
 
-/** A custom line is one stage without villages, elevations or resources. */
-function buildLineStages({ id, name, customGeometry }: PersonalRoute): Stage[] {
+/** A custom line is one stage without villages or resources. */
+function buildLineStages({ id, name, customGeometry, customProfile }: PersonalRoute): Stage[] {
   const points = decodeGeometry(customGeometry ?? '');
   const km = points.reduce(
     (totalKm, point, index) => totalKm + computeDistanceM(points[index - 1] ?? point, point) / 1000,
@@ -54,7 +58,17 @@ function buildLineStages({ id, name, customGeometry }: PersonalRoute): Stage[] {
   const ends = { id, routeId: id, order: 1, fromName: name, toName: name, startKm: 0 };
   const figures = { km, trackKm: km, kmSource: 'measured', mode: 'foot' } as const;
   const line = { geometry: customGeometry, trackQuality: 'surveyed' } as const;
-  return [{ ...ends, ...figures, ...line, description: {}, elevationsM: [], villages: [] }];
+  return [
+    {
+      ...ends,
+      ...figures,
+      ...line,
+      description: {},
+      elevationsM: [],
+      villages: [],
+      ...customProfile,
+    },
+  ];
 }
 
 function buildPlanWalk(plan: DayPlan, routes: Route[], stages: Stage[]): PersonalWalk {

@@ -8,5 +8,9 @@ const ERROR_CODES = ['no_entries', 'book_too_large', 'book_in_progress', 'too_ma
 export function BookErrorNotice({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation('book');
   const code = ERROR_CODES.find((candidate) => hasErrorCode(error, candidate));
-  return code ? <Notice tone="danger">{t(`errors.${code}`)}</Notice> : <ErrorNotice error={error} />;
+  return code ? (
+    <Notice tone="danger">{t(`errors.${code}`)}</Notice>
+  ) : (
+    <ErrorNotice error={error} />
+  );
 }

@@ -29,7 +29,13 @@ const BOOK_SCHEMA = Joi.object<BookFormValues>({
   author: Joi.string().trim().max(MAX_COVER_TEXT_LENGTH).allow(''),
 }).unknown();
 
-export function BookForm({ entries, isRendering }: { entries: DiaryEntry[]; isRendering: boolean }): ReactNode {
+export function BookForm({
+  entries,
+  isRendering,
+}: {
+  entries: DiaryEntry[];
+  isRendering: boolean;
+}): ReactNode {
   const { t } = useTranslation(['book', 'common']);
   const language = useLanguage();
   const { formatDateWithYear } = useFormat();
@@ -41,15 +47,21 @@ export function BookForm({ entries, isRendering }: { entries: DiaryEntry[]; isRe
   });
   const { errors, dirtyFields } = formState;
   const { title, author, firstDate, lastDate } = watch();
-  const datedEntries = entries.filter(({ localDate }) => localDate >= firstDate && (!lastDate || localDate <= lastDate));
+  const datedEntries = entries.filter(
+    ({ localDate }) => localDate >= firstDate && (!lastDate || localDate <= lastDate),
+  );
   const chosenEntries = datedEntries.filter(({ id }) => !excludedIds.includes(id));
   const photos = chosenEntries.flatMap((entry) => entry.photos);
-  const endDates = new Set([chosenEntries[0], chosenEntries.at(-1)].flatMap((entry) => entry?.localDate ?? []));
+  const endDates = new Set(
+    [chosenEntries[0], chosenEntries.at(-1)].flatMap((entry) => entry?.localDate ?? []),
+  );
   const textRule = t('common:textRule', { length: MAX_COVER_TEXT_LENGTH });
 
   const creation = useMutation({
     mutationFn: ({ title, author }: BookFormValues) =>
-      api.POST('/books', { body: { title, author, language, entryIds: chosenEntries.map(({ id }) => id) } }),
+      api.POST('/books', {
+        body: { title, author, language, entryIds: chosenEntries.map(({ id }) => id) },
+      }),
     onSuccess: (_response, values) => {
       reset(values);
       window.scrollTo({ top: 0 });
@@ -60,12 +72,25 @@ export function BookForm({ entries, isRendering }: { entries: DiaryEntry[]; isRe
   });
 
   return (
-    <form className={styles.form} noValidate onSubmit={handleSubmit((values) => creation.mutate(values))}>
+    <form
+      className={styles.form}
+      noValidate
+      onSubmit={handleSubmit((values) => creation.mutate(values))}
+    >
       <div className="stack">
         <Card title={t('form.cover')}>
           <div className="columns">
-            <TextField label={t('form.title')} error={errors.title && textRule} {...register('title')} />
-            <TextField label={t('form.author')} autoComplete="name" error={errors.author && textRule} {...register('author')} />
+            <TextField
+              label={t('form.title')}
+              error={errors.title && textRule}
+              {...register('title')}
+            />
+            <TextField
+              label={t('form.author')}
+              autoComplete="name"
+              error={errors.author && textRule}
+              {...register('author')}
+            />
           </div>
         </Card>
         <Card title={t('form.entries')}>
@@ -85,11 +110,19 @@ export function BookForm({ entries, isRendering }: { entries: DiaryEntry[]; isRe
           entries={chosenEntries}
         />
         <p className="muted small">
-          A5 · {t('entryCount', { count: chosenEntries.length })} · {t('photoCount', { count: photos.length })}
+          A5 · {t('entryCount', { count: chosenEntries.length })} ·{' '}
+          {t('photoCount', { count: photos.length })}
         </p>
-        {photos.some(({ remoteUrl }) => !remoteUrl) && <Notice tone="warning">{t('form.photosPending')}</Notice>}
+        {photos.some(({ remoteUrl }) => !remoteUrl) && (
+          <Notice tone="warning">{t('form.photosPending')}</Notice>
+        )}
         <BookErrorNotice error={creation.error} />
-        <Button type="submit" icon={BookOpen} disabled={chosenEntries.length === 0} isBusy={creation.isPending || isRendering}>
+        <Button
+          type="submit"
+          icon={BookOpen}
+          disabled={chosenEntries.length === 0}
+          isBusy={creation.isPending || isRendering}
+        >
           {t('form.create')}
         </Button>
       </div>

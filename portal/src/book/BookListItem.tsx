@@ -20,8 +20,14 @@ export function BookListItem({ book }: { book: Book }): ReactNode {
   const [isDeleting, setIsDeleting] = useState(false);
   const params = { path: { id: book.id } };
   const onSettled = () => queryClient.invalidateQueries(booksQuery);
-  const retry = useMutation({ mutationFn: () => api.POST('/books/{id}/retry', { params }), onSettled });
-  const deletion = useMutation({ mutationFn: () => api.DELETE('/books/{id}', { params }), onSettled });
+  const retry = useMutation({
+    mutationFn: () => api.POST('/books/{id}/retry', { params }),
+    onSettled,
+  });
+  const deletion = useMutation({
+    mutationFn: () => api.DELETE('/books/{id}', { params }),
+    onSettled,
+  });
   const download = useMutation({
     mutationFn: () => readData(api.GET('/books/{id}/pdf', { params, parseAs: 'blob' })),
     onSuccess: (pdf) => saveFile(pdf, `${book.title}.pdf`),
@@ -46,20 +52,33 @@ export function BookListItem({ book }: { book: Book }): ReactNode {
           </Button>
         )}
         {book.status === 'failed' && book.failure !== 'no_entries' && (
-          <Button variant="secondary" icon={RotateCw} isBusy={retry.isPending} onClick={() => retry.mutate()}>
+          <Button
+            variant="secondary"
+            icon={RotateCw}
+            isBusy={retry.isPending}
+            onClick={() => retry.mutate()}
+          >
             {t('common:actions.retry')}
           </Button>
         )}
-        <IconButton icon={Trash2} label={t('list.delete', { title: book.title })} onClick={() => setIsDeleting(true)} />
+        <IconButton
+          icon={Trash2}
+          label={t('list.delete', { title: book.title })}
+          onClick={() => setIsDeleting(true)}
+        />
       </div>
       {isUnfinished(book) && (
         <label className="stack tight muted small">
           <progress className={styles.progress} max={100} value={book.progressPercent} />
-          {book.status === 'queued' ? t('list.queued') : t('list.rendering', { percent: book.progressPercent })}
+          {book.status === 'queued'
+            ? t('list.queued')
+            : t('list.rendering', { percent: book.progressPercent })}
         </label>
       )}
       {book.failure && (
-        <Notice tone="danger">{t(book.failure === 'no_entries' ? 'list.entriesDeleted' : 'list.failed')}</Notice>
+        <Notice tone="danger">
+          {t(book.failure === 'no_entries' ? 'list.entriesDeleted' : 'list.failed')}
+        </Notice>
       )}
       <BookErrorNotice error={download.error ?? retry.error} />
       {isDeleting && (

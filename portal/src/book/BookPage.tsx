@@ -38,7 +38,11 @@ export function BookPage(): ReactNode {
               title={t('empty.title')}
               text={t('empty.text')}
               action={
-                <Button variant="secondary" isBusy={diary.isFetching} onClick={() => diary.refetch()}>
+                <Button
+                  variant="secondary"
+                  isBusy={diary.isFetching}
+                  onClick={() => diary.refetch()}
+                >
                   {t('empty.check')}
                 </Button>
               }

@@ -30,7 +30,11 @@ export function CoverPreview({ title, author, dates, entries }: CoverPreviewProp
     queryKey: ['coverPhoto', path],
     queryFn: async () =>
       path
-        ? readDataUrl(await readData(api.GET('/diary/{id}/photos/{photoId}', { params: { path }, parseAs: 'blob' })))
+        ? readDataUrl(
+            await readData(
+              api.GET('/diary/{id}/photos/{photoId}', { params: { path }, parseAs: 'blob' }),
+            ),
+          )
         : null,
     staleTime: Infinity,
   });

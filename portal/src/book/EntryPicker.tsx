@@ -21,13 +21,19 @@ export function EntryPicker({ entries, excludedIds, onChange }: EntryPickerProps
           <Checkbox
             checked={!excludedIds.includes(id)}
             onChange={({ target }) =>
-              onChange(target.checked ? excludedIds.filter((other) => other !== id) : [...excludedIds, id])
+              onChange(
+                target.checked ? excludedIds.filter((other) => other !== id) : [...excludedIds, id],
+              )
             }
             label={
               <span className={styles.entry}>
-                <strong>{[formatDateWithYear(localDate), stageName].filter(Boolean).join(' · ')}</strong>
+                <strong>
+                  {[formatDateWithYear(localDate), stageName].filter(Boolean).join(' · ')}
+                </strong>
                 <span className={styles.excerpt}>{text}</span>
-                {photos.length > 0 && <span className="muted small">{t('photoCount', { count: photos.length })}</span>}
+                {photos.length > 0 && (
+                  <span className="muted small">{t('photoCount', { count: photos.length })}</span>
+                )}
               </span>
             }
           />

@@ -20,7 +20,7 @@ export const booksQuery = queryOptions({
 /** Returns the whole diary in the order of the book. */
 async function fetchDiary(): Promise<DiaryEntry[]> {
   const entries = new Map<string, DiaryEntry>();
-  for (let since = 0, hasMore = true; hasMore; ) {
+  for (let since = 0, hasMore = true; hasMore;) {
     const page = await readData(api.GET('/diary', { params: { query: { since } } }));
     page.entries.forEach((entry) => entries.set(entry.id, entry));
     page.deletedIds.forEach((id) => entries.delete(id));
@@ -28,7 +28,8 @@ async function fetchDiary(): Promise<DiaryEntry[]> {
   }
   return [...entries.values()].sort(
     (first, second) =>
-      first.localDate.localeCompare(second.localDate) || Date.parse(first.createdAt) - Date.parse(second.createdAt),
+      first.localDate.localeCompare(second.localDate) ||
+      Date.parse(first.createdAt) - Date.parse(second.createdAt),
   );
 }
 

@@ -16,7 +16,11 @@ function isOutsideGalicia(geometry: string): boolean {
   return !decodeGeometry(geometry).some((point) => bounds.contains(point));
 }
 
-export function GpxPicker({ draft, updateDraft, onReadName }: DraftProps & { onReadName: (name: string) => void }): ReactNode {
+export function GpxPicker({
+  draft,
+  updateDraft,
+  onReadName,
+}: DraftProps & { onReadName: (name: string) => void }): ReactNode {
   const { t } = useTranslation(['routes', 'common']);
   const reading = useMutation({
     mutationFn: (file: File) => readGpx(file),
@@ -44,12 +48,16 @@ export function GpxPicker({ draft, updateDraft, onReadName }: DraftProps & { onR
       </label>
       {error && (
         <Notice tone="danger">
-          {t(`gpx.problems.${error instanceof GpxError ? error.problem : 'damaged'}`, { size: MAX_GPX_SIZE_MB })}
+          {t(`gpx.problems.${error instanceof GpxError ? error.problem : 'damaged'}`, {
+            size: MAX_GPX_SIZE_MB,
+          })}
         </Notice>
       )}
       {line && <Notice tone="success">{t('gpx.loaded', { name: reading.variables.name })}</Notice>}
       {line && line.gapCount > 0 && <Notice tone="warning">{t('gpx.gaps')}</Notice>}
-      {line && isOutsideGalicia(line.geometry) && <Notice tone="warning">{t('gpx.outside')}</Notice>}
+      {line && isOutsideGalicia(line.geometry) && (
+        <Notice tone="warning">{t('gpx.outside')}</Notice>
+      )}
     </Card>
   );
 }

@@ -49,7 +49,8 @@ function DayDialog({
   const endVillages = listVillagesBetween(path, start, stops[endIndex + 1]);
   const splitVillages = listVillagesBetween(path, start, end);
   const isLastDay = endIndex === days.length;
-  const applyStops = (changedStops: PathStop[]) => onChange(createDayPlan(plan, plan.startDate, changedStops));
+  const applyStops = (changedStops: PathStop[]) =>
+    onChange(createDayPlan(plan, plan.startDate, changedStops));
 
   function renderOption({ name, km }: PathVillage, index: number): ReactNode {
     const count = bedVillages ? countBedsInSeason(bedVillages, km, day.date!) : 0;
@@ -66,7 +67,9 @@ function DayDialog({
       <SelectField
         label={t('plan.dayEnd')}
         value={endVillages.findIndex(({ km }) => km >= end.km)}
-        onChange={({ target }) => applyStops(moveStop(stops, endIndex, endVillages[Number(target.value)]!))}
+        onChange={({ target }) =>
+          applyStops(moveStop(stops, endIndex, endVillages[Number(target.value)]!))
+        }
       >
         {endVillages.map(renderOption)}
       </SelectField>
@@ -74,7 +77,9 @@ function DayDialog({
         <SelectField
           label={t('plan.split')}
           value=""
-          onChange={({ target }) => applyStops(addStop(stops, splitVillages[Number(target.value)]!))}
+          onChange={({ target }) =>
+            applyStops(addStop(stops, splitVillages[Number(target.value)]!))
+          }
         >
           <option value="" disabled />
           {splitVillages.map(renderOption)}
@@ -128,7 +133,9 @@ export function PlanDays(props: PlanDaysProps): ReactNode {
                     {count > 0 ? t('plan.bedCount', { count }) : t('plan.noBed')}
                   </p>
                 )}
-                {restDayCount > 0 && <p className="small">{t('plan.thenRest', { count: restDayCount })}</p>}
+                {restDayCount > 0 && (
+                  <p className="small">{t('plan.thenRest', { count: restDayCount })}</p>
+                )}
               </div>
               <IconButton
                 icon={Pencil}
@@ -139,7 +146,9 @@ export function PlanDays(props: PlanDaysProps): ReactNode {
           );
         })}
       </ol>
-      {editedIndex !== null && <DayDialog {...props} dayIndex={editedIndex} onClose={() => setEditedIndex(null)} />}
+      {editedIndex !== null && (
+        <DayDialog {...props} dayIndex={editedIndex} onClose={() => setEditedIndex(null)} />
+      )}
     </Card>
   );
 }

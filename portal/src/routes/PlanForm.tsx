@@ -1,7 +1,12 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import type { BedVillage } from '@vieiro/common/plan/bedVillages';
 import { createDayPlan, listStopVillages } from '@vieiro/common/plan/dayPlan';
-import { MAX_DAILY_KM, MAX_DAY_COUNT, MIN_DAILY_KM, planStops } from '@vieiro/common/plan/planStops';
+import {
+  MAX_DAILY_KM,
+  MAX_DAY_COUNT,
+  MIN_DAILY_KM,
+  planStops,
+} from '@vieiro/common/plan/planStops';
 import { toMadridTime } from '@vieiro/common/time/madrid';
 import { isSameVillage, type WalkPath } from '@vieiro/common/walk/path';
 import Joi from 'joi';
@@ -82,7 +87,11 @@ export function PlanForm({ path, bedVillages, draft, updateDraft }: PlanFormProp
         <SelectField label={t('plan.start')} {...register('startIndex', { deps: 'endIndex' })}>
           {villageOptions}
         </SelectField>
-        <SelectField label={t('plan.end')} error={errors.endIndex && t('plan.endRule')} {...register('endIndex')}>
+        <SelectField
+          label={t('plan.end')}
+          error={errors.endIndex && t('plan.endRule')}
+          {...register('endIndex')}
+        >
           {villageOptions}
         </SelectField>
         <SelectField label={t('plan.by')} {...register('targetName', { deps: 'targetValue' })}>

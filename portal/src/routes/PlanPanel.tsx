@@ -13,7 +13,10 @@ import { useResourceLoader, type Guide } from './queries';
 import { listChoiceStages, RouteChoiceFields } from './RouteChoiceFields';
 import type { DraftProps } from './useRouteDraft';
 
-function useBeds(guide: Guide, choice: RouteChoice): UseQueryResult<{ path: WalkPath; bedVillages: BedVillage[] }> {
+function useBeds(
+  guide: Guide,
+  choice: RouteChoice,
+): UseQueryResult<{ path: WalkPath; bedVillages: BedVillage[] }> {
   const loadResources = useResourceLoader();
   return useQuery({
     queryKey: ['content', 'beds', choice.routeId, choice.variantId, choice.isReversed],
@@ -32,7 +35,9 @@ export function PlanPanel(props: DraftProps): ReactNode {
   const { t } = useTranslation('routes');
   const choiceBeds = useBeds(guide, choice);
   const planBeds = useBeds(guide, plan ?? choice);
-  const isReversible = guide.routes.some((route) => route.id === choice.routeId && route.reversible);
+  const isReversible = guide.routes.some(
+    (route) => route.id === choice.routeId && route.reversible,
+  );
   return (
     <>
       <Card>
@@ -42,7 +47,9 @@ export function PlanPanel(props: DraftProps): ReactNode {
           <Checkbox
             label={t('plan.reversed')}
             checked={choice.isReversed}
-            onChange={({ target }) => updateDraft({ choice: { ...choice, isReversed: target.checked } })}
+            onChange={({ target }) =>
+              updateDraft({ choice: { ...choice, isReversed: target.checked } })
+            }
           />
         )}
         <QueryView query={choiceBeds}>

@@ -18,7 +18,13 @@ const KINDS = [
   { kind: 'line', Icon: FileUp },
 ] as const;
 
-export function RouteBuilder({ guide, savedRoute }: { guide: Guide; savedRoute: SavedRoute | null }): ReactNode {
+export function RouteBuilder({
+  guide,
+  savedRoute,
+}: {
+  guide: Guide;
+  savedRoute: SavedRoute | null;
+}): ReactNode {
   const { t } = useTranslation('routes');
   const { course, isChanged, ...draftProps } = useRouteDraft(guide, savedRoute);
   const { draft, walk, updateDraft } = draftProps;
@@ -33,7 +39,12 @@ export function RouteBuilder({ guide, savedRoute }: { guide: Guide; savedRoute: 
         <legend className="visually-hidden">{t('kinds.label')}</legend>
         {KINDS.map(({ kind, Icon }) => (
           <label key={kind}>
-            <input type="radio" name="kind" checked={draft.kind === kind} onChange={() => updateDraft({ kind })} />
+            <input
+              type="radio"
+              name="kind"
+              checked={draft.kind === kind}
+              onChange={() => updateDraft({ kind })}
+            />
             <Icon size={18} />
             {t(`kinds.${kind}`)}
           </label>

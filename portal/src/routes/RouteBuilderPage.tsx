@@ -24,7 +24,10 @@ export function RouteBuilderPage(): ReactNode {
   });
   if (hasErrorStatus(route.error, 404, 422)) return <NotFoundPage />;
   return (
-    <Page title={t(id ? 'edit' : 'new')} back={{ to: '/routes', label: t('common:navigation.routes') }}>
+    <Page
+      title={t(id ? 'edit' : 'new')}
+      back={{ to: '/routes', label: t('common:navigation.routes') }}
+    >
       <QueryView query={guide}>
         {(guideData) => (
           <QueryView query={route}>

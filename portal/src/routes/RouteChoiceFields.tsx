@@ -14,7 +14,11 @@ export function listChoiceStages({ routes, stages }: Guide, choice: RouteChoice)
   return route ? listWalkStages({ route, stages }, choice.variantId) : [];
 }
 
-export function RouteChoiceFields({ guide, draft: { choice }, updateDraft }: DraftProps): ReactNode {
+export function RouteChoiceFields({
+  guide,
+  draft: { choice },
+  updateDraft,
+}: DraftProps): ReactNode {
   const { t } = useTranslation('routes');
   const language = useLanguage();
   const variants = guide.routes.find(({ id }) => id === choice.routeId)?.variants ?? [];
@@ -29,7 +33,9 @@ export function RouteChoiceFields({ guide, draft: { choice }, updateDraft }: Dra
       <SelectField
         label={t('choice.route')}
         value={choice.routeId}
-        onChange={({ target }) => updateDraft({ choice: { routeId: target.value, variantId: null, isReversed: false } })}
+        onChange={({ target }) =>
+          updateDraft({ choice: { routeId: target.value, variantId: null, isReversed: false } })
+        }
       >
         {renderOptions(guide.routes)}
       </SelectField>
@@ -37,7 +43,9 @@ export function RouteChoiceFields({ guide, draft: { choice }, updateDraft }: Dra
         <SelectField
           label={t('choice.variant')}
           value={choice.variantId ?? ''}
-          onChange={({ target }) => updateDraft({ choice: { ...choice, variantId: target.value || null } })}
+          onChange={({ target }) =>
+            updateDraft({ choice: { ...choice, variantId: target.value || null } })
+          }
         >
           <option value="">{t('choice.mainLine')}</option>
           {renderOptions(variants)}

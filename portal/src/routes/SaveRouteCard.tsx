@@ -30,16 +30,24 @@ interface SaveRouteCardProps {
   suggestedName: string;
 }
 
-export function SaveRouteCard({ savedRoute, course, isCourseChanged, suggestedName }: SaveRouteCardProps): ReactNode {
+export function SaveRouteCard({
+  savedRoute,
+  course,
+  isCourseChanged,
+  suggestedName,
+}: SaveRouteCardProps): ReactNode {
   const { t } = useTranslation(['routes', 'common']);
   const navigate = useNavigate();
   const queryClient = useQueryClient();
   const [isDeleting, setIsDeleting] = useState(false);
   // The ids outlive a failed request, so that repeating it cannot create a second route.
-  const [{ newId, deviceId }] = useState(() => ({ newId: generateUuid(), deviceId: generateUuid() }));
+  const [{ newId, deviceId }] = useState(() => ({
+    newId: generateUuid(),
+    deviceId: generateUuid(),
+  }));
   const requestCount = useRef(0);
-  const { register, handleSubmit, setValue, formState } = useForm({
-    resolver: joiResolver<{ name: string }, unknown, { name: string }>(NAME_SCHEMA),
+  const { register, handleSubmit, setValue, formState } = useForm<{ name: string }>({
+    resolver: joiResolver(NAME_SCHEMA),
     defaultValues: { name: savedRoute?.name ?? '' },
   });
   const { isDirty, errors } = formState;
@@ -73,12 +81,14 @@ export function SaveRouteCard({ savedRoute, course, isCourseChanged, suggestedNa
     mutationFn: (id: string) => api.DELETE('/personal-routes/{id}', { params: { path: { id } } }),
     onSuccess: () => returnToList(),
   });
-  const submitTo = (target: SavedRoute | null) => handleSubmit(({ name }) => save.mutate({ name, target }));
+  const submitTo = (target: SavedRoute | null) =>
+    handleSubmit(({ name }) => save.mutate({ name, target }));
   const isConflict = hasErrorStatus(save.error, 409, 410);
 
   function renderFailure(): ReactNode {
     if (isConflict) return <Notice tone="danger">{t('save.conflict')}</Notice>;
-    if (hasErrorCode(save.error, 'too_many_routes')) return <Notice tone="danger">{t('save.tooMany')}</Notice>;
+    if (hasErrorCode(save.error, 'too_many_routes'))
+      return <Notice tone="danger">{t('save.tooMany')}</Notice>;
     return <ErrorNotice error={save.error} />;
   }
 
@@ -92,7 +102,12 @@ export function SaveRouteCard({ savedRoute, course, isCourseChanged, suggestedNa
         />
         {renderFailure()}
         <div className="row spread">
-          <Button type="submit" icon={isConflict ? Copy : Check} disabled={!course} isBusy={save.isPending}>
+          <Button
+            type="submit"
+            icon={isConflict ? Copy : Check}
+            disabled={!course}
+            isBusy={save.isPending}
+          >
             {t(isConflict ? 'save.copy' : 'save.action')}
           </Button>
           {savedRoute && (

@@ -19,10 +19,15 @@ import { useWalkLines } from './useWalkLines';
 function SavedRouteItem({ route, guide }: { route: SavedRoute; guide: Guide }): ReactNode {
   const { t } = useTranslation(['routes', 'common']);
   const { formatDistance, formatDateWithYear } = useFormat();
-  const { days } = useMemo(() => buildPersonalWalk(route, guide.routes, guide.stages), [route, guide]);
+  const { days } = useMemo(
+    () => buildPersonalWalk(route, guide.routes, guide.stages),
+    [route, guide],
+  );
   const lines = useWalkLines(days, guide.routes);
   const count = days.length;
-  const [from, to] = [days[0]?.fromName, days.at(-1)?.toName].map((name) => shortenTownName(name ?? ''));
+  const [from, to] = [days[0]?.fromName, days.at(-1)?.toName].map((name) =>
+    shortenTownName(name ?? ''),
+  );
   const [detail, size] = {
     line: [t('gpx.detail')],
     stages: [t('fromTo', { from, to }), t('common:stageCount', { count })],
@@ -65,7 +70,12 @@ export function SavedRoutesPage(): ReactNode {
       <QueryView query={routesQuery}>
         {(routes) =>
           routes.length === 0 ? (
-            <EmptyState icon={Route} title={t('list.emptyTitle')} text={t('list.emptyText')} action={newRouteLink} />
+            <EmptyState
+              icon={Route}
+              title={t('list.emptyTitle')}
+              text={t('list.emptyText')}
+              action={newRouteLink}
+            />
           ) : (
             <QueryView query={guide}>
               {(guideData) => (

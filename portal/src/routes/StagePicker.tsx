@@ -15,13 +15,16 @@ import type { DraftProps } from './useRouteDraft';
 
 export function useStageName(): (stage: Pick<Stage, 'fromName' | 'toName'>) => string {
   const { t } = useTranslation('routes');
-  return ({ fromName, toName }) => t('fromTo', { from: shortenTownName(fromName), to: shortenTownName(toName) });
+  return ({ fromName, toName }) =>
+    t('fromTo', { from: shortenTownName(fromName), to: shortenTownName(toName) });
 }
 
 function ChosenStages({ guide, draft, walk, updateDraft }: DraftProps): ReactNode {
   const { t } = useTranslation('routes');
   const formatName = useStageName();
-  const stages = draft.stageIds.flatMap((id) => guide.stages.find((stage) => stage.id === id) ?? []);
+  const stages = draft.stageIds.flatMap(
+    (id) => guide.stages.find((stage) => stage.id === id) ?? [],
+  );
   const stageIds = stages.map(({ id }) => id);
   return (
     <Card title={t('stages.chosen')}>
@@ -89,7 +92,9 @@ export function StagePicker(props: DraftProps): ReactNode {
             <li key={stage.id}>
               <Checkbox
                 checked={draft.stageIds.includes(stage.id)}
-                onChange={() => updateDraft({ stageIds: toggleStage(draft.stageIds, stage, guide.stages) })}
+                onChange={() =>
+                  updateDraft({ stageIds: toggleStage(draft.stageIds, stage, guide.stages) })
+                }
                 label={
                   <>
                     <span className={styles.grow}>{formatName(stage)}</span>

@@ -30,7 +30,9 @@ function OfficialStages({ guide, draft, updateDraft }: DraftProps): ReactNode {
   const lines = useMemo(
     () =>
       guide.stages
-        .toSorted((first, second) => Number(first.routeId === routeId) - Number(second.routeId === routeId))
+        .toSorted(
+          (first, second) => Number(first.routeId === routeId) - Number(second.routeId === routeId),
+        )
         .map((stage) => {
           const { color } = guide.routes.find(({ id }) => id === stage.routeId)!;
           const style = { color: adaptColor(color, scheme), weight: 2.5, opacity: 0.45 };
@@ -45,7 +47,10 @@ function OfficialStages({ guide, draft, updateDraft }: DraftProps): ReactNode {
         <Polyline
           positions={points}
           pathOptions={HIT_AREA_STYLE}
-          eventHandlers={{ click: () => updateDraft({ stageIds: toggleStage(draft.stageIds, stage, guide.stages) }) }}
+          eventHandlers={{
+            click: () =>
+              updateDraft({ stageIds: toggleStage(draft.stageIds, stage, guide.stages) }),
+          }}
         >
           <Tooltip sticky>
             {formatName(stage)} · {formatDistance(stage.km)}
@@ -61,7 +66,9 @@ export function WalkMap(props: DraftProps): ReactNode {
   const { t } = useTranslation('routes');
   const lines = useWalkLines(walk.days, guide.routes);
   const isLine = draft.kind === 'line';
-  const listedVillages = isLine ? [] : listChoiceStages(guide, draft.choice).flatMap(({ villages }) => villages);
+  const listedVillages = isLine
+    ? []
+    : listChoiceStages(guide, draft.choice).flatMap(({ villages }) => villages);
   const walkPoints = lines.flatMap(({ points }) => points);
   const isFittedToWalk = draft.kind !== 'stages' && walkPoints.length > 0;
   const stops = walk.days.flatMap((day, index) => [
@@ -90,11 +97,19 @@ export function WalkMap(props: DraftProps): ReactNode {
         <Marker
           key={`${index}/${name}/${stops.length}`}
           position={getPathCoordinate(walk.path, km)}
-          icon={divIcon({ className: index === 0 ? styles.startMarker : styles.marker, html: text, iconSize: text ? [22, 22] : [16, 16] })}
+          icon={divIcon({
+            className: index === 0 ? styles.startMarker : styles.marker,
+            html: text,
+            iconSize: text ? [22, 22] : [16, 16],
+          })}
           keyboard={false}
         >
           {name && (
-            <Tooltip direction="bottom" offset={[0, 6]} permanent={index === 0 || index === stops.length - 1}>
+            <Tooltip
+              direction="bottom"
+              offset={[0, 6]}
+              permanent={index === 0 || index === stops.length - 1}
+            >
               {shortenTownName(name)}
             </Tooltip>
           )}

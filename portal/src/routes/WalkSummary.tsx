@@ -11,18 +11,31 @@ import styles from './routes.module.css';
 
 const PLOT = { left: 0, top: 4, right: 600, bottom: 90 };
 
-export function WalkSummary({ walk: { path, days }, kind }: { walk: Walk; kind: PersonalRouteKind }): ReactNode {
+export function WalkSummary({
+  walk: { path, days },
+  kind,
+}: {
+  walk: Walk;
+  kind: PersonalRouteKind;
+}): ReactNode {
   const { t } = useTranslation('routes');
   const { formatDistance, formatElevation, formatNumber } = useFormat();
   const range = { startKm: days[0]!.startKm, endKm: days.at(-1)!.endKm };
   const elevationsM = sampleElevations(path, range);
   const profile = buildProfileGeometry(elevationsM, PLOT);
   const ascentM = sumDaysAscentM(days);
-  const highest = profile && formatElevation(elevationsM.reduce((first, second) => Math.max(first, second)));
+  const highest =
+    profile && formatElevation(elevationsM.reduce((first, second) => Math.max(first, second)));
   const figures = [
     { label: t('figures.distance'), value: formatDistance(sumDaysKm(days)) },
-    { label: t(kind === 'plan' ? 'figures.days' : 'figures.stages'), value: kind !== 'line' && formatNumber(days.length) },
-    { label: t('figures.climb'), value: ascentM === null ? t('figures.unknown') : formatElevation(ascentM) },
+    {
+      label: t(kind === 'plan' ? 'figures.days' : 'figures.stages'),
+      value: kind !== 'line' && formatNumber(days.length),
+    },
+    {
+      label: t('figures.climb'),
+      value: ascentM === null ? t('figures.unknown') : formatElevation(ascentM),
+    },
     { label: t('figures.highest'), value: highest },
   ].filter(({ value }) => value);
   const { outcome } = checkCompostela(days);
@@ -47,8 +60,12 @@ export function WalkSummary({ walk: { path, days }, kind }: { walk: Walk; kind: 
         >
           <path d={profile.areaPath} className={styles.profileArea} />
           {days.slice(1).map(({ startKm }) => {
-            const { x, y } = profile.getPointAt((startKm - range.startKm) / (range.endKm - range.startKm));
-            return <path key={startKm} d={`M${x} ${y}V${PLOT.bottom}`} className={styles.profileStop} />;
+            const { x, y } = profile.getPointAt(
+              (startKm - range.startKm) / (range.endKm - range.startKm),
+            );
+            return (
+              <path key={startKm} d={`M${x} ${y}V${PLOT.bottom}`} className={styles.profileStop} />
+            );
           })}
           <path d={profile.linePath} className={styles.profileLine} />
         </svg>

@@ -63,7 +63,9 @@ function readSegments(document: Document): { name: string; segments: GpxPoint[][
       return geometry.type === 'MultiLineString' ? geometry.coordinates : [];
     })
     .map((positions) =>
-      positions.map(([lng = 0, lat = 0, elevationM]) => ({ lat, lng, elevationM })).filter(isValidPoint),
+      positions
+        .map(([lng = 0, lat = 0, elevationM]) => ({ lat, lng, elevationM }))
+        .filter(isValidPoint),
     )
     .filter((segment) => segment.length > 0);
   const title = document.querySelector('metadata > name')?.textContent;
@@ -71,7 +73,8 @@ function readSegments(document: Document): { name: string; segments: GpxPoint[][
 }
 
 function simplifyLine(points: GpxPoint[]): Coordinate[] {
-  const unitsPerDegree = projectCoordinate({ lat: 0, lng: 1 }).x - projectCoordinate({ lat: 0, lng: 0 }).x;
+  const unitsPerDegree =
+    projectCoordinate({ lat: 0, lng: 1 }).x - projectCoordinate({ lat: 0, lng: 0 }).x;
   let line = points.map((point) => ({ ...point, ...projectCoordinate(point) }));
   for (let degrees = MIN_TOLERANCE_DEGREES; line.length > MAX_POINT_COUNT; degrees *= 2) {
     line = simplify(line, degrees * unitsPerDegree) as typeof line;
@@ -107,7 +110,9 @@ function buildProfile(points: GpxPoint[], distancesM: number[]): LineProfile | n
     while (endIndex < known.length - 1 && known[endIndex]!.distanceM < distanceM) endIndex++;
     const [start, end] = [known[endIndex - 1]!, known[endIndex]!];
     const fraction = (distanceM - start.distanceM) / (end.distanceM - start.distanceM || 1);
-    return Math.round(interpolateValue(start.elevationM, end.elevationM, clampValue(fraction, 0, 1)));
+    return Math.round(
+      interpolateValue(start.elevationM, end.elevationM, clampValue(fraction, 0, 1)),
+    );
   });
   return { elevationsM, ...measureClimb(elevationsM) };
 }
@@ -124,7 +129,9 @@ export async function readGpx(file: Pick<File, 'size' | 'text'>): Promise<GpxLin
   if (lengthM < MIN_LENGTH_M) throw new GpxError('noLine');
   const gaps = segments
     .slice(1)
-    .filter((segment, index) => computeDistanceM(segments[index]!.at(-1)!, segment[0]!) > MIN_GAP_M);
+    .filter(
+      (segment, index) => computeDistanceM(segments[index]!.at(-1)!, segment[0]!) > MIN_GAP_M,
+    );
   return {
     name,
     geometry: encodeGeometry(simplifyLine(points)),

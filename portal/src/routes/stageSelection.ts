@@ -12,7 +12,8 @@ export function addStage(stageIds: string[], stage: Stage, stages: Stage[]): str
     stages.find((other) => other.id === id && other.routeId === stage.routeId),
   );
   const laterIndex = siblings.findIndex((sibling) => sibling && sibling.startKm > stage.startKm);
-  const index = laterIndex >= 0 ? laterIndex : siblings.findLastIndex(Boolean) + 1 || stageIds.length;
+  const index =
+    laterIndex >= 0 ? laterIndex : siblings.findLastIndex(Boolean) + 1 || stageIds.length;
   return stageIds.toSpliced(index, 0, stage.id);
 }
 

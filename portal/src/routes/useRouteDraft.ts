@@ -6,7 +6,10 @@ import { useMemo, useState } from 'react';
 import { useSearchParams } from 'react-router';
 import type { Guide, SavedRoute } from './queries';
 
-export type RouteCourse = Pick<SavedRoute, 'stageIds' | 'plan' | 'customGeometry' | 'customProfile'>;
+export type RouteCourse = Pick<
+  SavedRoute,
+  'stageIds' | 'plan' | 'customGeometry' | 'customProfile'
+>;
 
 /** Each kind keeps its own fields, so that switching between kinds loses nothing. */
 export interface RouteDraft extends RouteCourse {
@@ -24,7 +27,11 @@ export interface DraftProps {
   updateDraft: (changes: Partial<RouteDraft>) => void;
 }
 
-function createDraft(guide: Guide, route: SavedRoute | null, linkedRouteId: string | null): RouteDraft {
+function createDraft(
+  guide: Guide,
+  route: SavedRoute | null,
+  linkedRouteId: string | null,
+): RouteDraft {
   const firstStage = guide.stages.find(({ id }) => id === route?.stageIds[0]);
   const routeId = route?.plan?.routeId ?? firstStage?.routeId ?? linkedRouteId;
   const officialRoute = guide.routes.find(({ id }) => id === routeId) ?? guide.routes[0]!;
@@ -42,7 +49,13 @@ function createDraft(guide: Guide, route: SavedRoute | null, linkedRouteId: stri
   };
 }
 
-function selectCourse({ kind, stageIds, plan, customGeometry, customProfile }: RouteDraft): RouteCourse {
+function selectCourse({
+  kind,
+  stageIds,
+  plan,
+  customGeometry,
+  customProfile,
+}: RouteDraft): RouteCourse {
   if (kind === 'stages') return { stageIds };
   return kind === 'plan' ? { stageIds: [], plan } : { stageIds: [], customGeometry, customProfile };
 }

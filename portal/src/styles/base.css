@@ -102,6 +102,10 @@ h3 {
   --gap: var(--space-xs);
 }
 
+.compact {
+  --column-width: 10rem;
+}
+
 .spread {
   justify-content: space-between;
 }

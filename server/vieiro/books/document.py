@@ -155,12 +155,11 @@ def list_map_stops(
 
 
 def choose_cover_photo(photos: Sequence[DiaryPhotoRow]) -> PlacedPhoto | None:
-    """The cover crops its photo to a wide frame, so the first landscape one is preferred."""
-    candidates = [photo for photo in photos if 1 < get_aspect_ratio(photo) < 2] or photos
-    if not candidates:
+    """Returns the first photo, at a size that covers its frame."""
+    if not photos:
         return None
-    height_mm = max(COVER_PHOTO_HEIGHT_MM, COVER_WIDTH_MM / get_aspect_ratio(candidates[0]))
-    return place_photo(candidates[0], height_mm, file_prefix="cover-")
+    height_mm = max(COVER_PHOTO_HEIGHT_MM, COVER_WIDTH_MM / get_aspect_ratio(photos[0]))
+    return place_photo(photos[0], height_mm, file_prefix="cover-")
 
 
 def format_date_range(first_date: dt.date, last_date: dt.date, locale: Locale) -> str:

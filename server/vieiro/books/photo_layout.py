@@ -37,7 +37,8 @@ def choose_row_lengths(aspect_ratios: Sequence[float]) -> list[int]:
             height_mm = compute_row_height_mm(aspect_ratios[start:end])
             row_cost = (end - start) * math.log(height_mm / TARGET_ROW_HEIGHT_MM) ** 2
             candidates.append((cost + row_cost, [*row_lengths, end - start]))
-        best_splits.append(min(candidates))
+        # Among equal costs the fuller rows come first, where they fit under the day's text.
+        best_splits.append(min(candidates, key=lambda split: (round(split[0], 6), split[1][-1])))
     return best_splits[-1][1]
 
 

@@ -11,6 +11,8 @@ from vieiro.schemas import ApiModel, Language
 MAX_COVER_TEXT_LENGTH = 80
 MAX_ENTRY_COUNT = 300
 MAX_PHOTO_COUNT = 600
+# Above MAX_ENTRY_COUNT, so that an oversized book gets the error code book_too_large.
+MAX_REQUESTED_ID_COUNT = 5000
 
 CoverText = Annotated[
     str,
@@ -28,7 +30,7 @@ class BookRequest(ApiModel):
     last_date: dt.date | None = None
     entry_ids: list[UUID] | None = Field(
         default=None,
-        max_length=MAX_ENTRY_COUNT,
+        max_length=MAX_REQUESTED_ID_COUNT,
         description="Defaults to every entry. firstDate and lastDate apply in both cases.",
     )
 

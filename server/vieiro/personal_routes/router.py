@@ -31,7 +31,7 @@ def serialize_route(row: PersonalRouteRow) -> PersonalRoute:
         updated_at=row.updated_at,
         revision=row.revision,
         deleted=row.is_deleted,
-        **row.content,
+        **(row.content or {"name": "", "stage_ids": []}),
     )
 
 

@@ -93,8 +93,8 @@ class PersonalRouteInput(PersonalRouteContent, WriteCondition):
 class PersonalRoute(ApiModel):
     id: str
     user_id: str
-    name: str = ""
-    stage_ids: list[str] = Field(default=[])
+    name: str
+    stage_ids: list[str]
     custom_geometry: str | None = None
     custom_profile: LineProfile | None = None
     plan: DayPlan | None = None
