@@ -1,0 +1,89 @@
+import { createAccount, signInPhone } from '../support/accounts';
+import {
+  addEntry,
+  addPhotos,
+  createServerEntry,
+  getButton,
+  getEntryTextInput,
+  openEditor,
+  saveEntry,
+} from '../support/diary';
+import { expect, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
+
+const MORGADE = { lat: 42.7822, lng: -7.5213 };
+const GONZAR = { lat: 42.8251, lng: -7.6958 };
+const FIRST_DAY =
+  'First day. Oak woods, cows, and far more steps at the end than my knees had agreed to.';
+const SECOND_DAY =
+  'Fog over the reservoir until nine. Lunch on the grass by the old cross with two people from Cork.';
+
+test('signed in', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ position: MORGADE, time: '2027-05-17T18:00+02:00' });
+  await signInPhone(phone, await createAccount());
+  await openEditor(phone);
+  await getEntryTextInput(phone).fill(FIRST_DAY);
+  await addPhotos(phone, 3);
+  await page.getByRole('checkbox').click();
+  await captureScreen('editor');
+  await getButton(phone, /^Stage/).click();
+  await captureScreen('stage-picker');
+  await page.getByRole('radio', { checked: true }).click();
+  await saveEntry(phone);
+  await expect(page.getByText('Synced')).toBeVisible();
+
+  await phone.setNetwork('offline');
+  await phone.setTime('2027-05-18T17:00+02:00');
+  await phone.setPosition(GONZAR);
+  await addEntry(phone, SECOND_DAY, 2);
+  await captureScreen('list');
+  await getButton(phone, /First day/).click();
+  await captureScreen('entry');
+  await getButton(phone, 'Photo 2').click();
+  await captureScreen('photo-viewer');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await getButton(phone, 'Edit').click();
+  await getButton(phone, 'Delete entry').click();
+  await captureScreen('delete-confirmation');
+});
+
+test('anonymous', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({
+    hasContent: false,
+    permissions: { camera: 'refused', location: 'refused' },
+  });
+  await phone.openTab('Diary');
+  await expect(page.getByText('Start your diary')).toBeVisible();
+  await captureScreen('empty');
+  await openEditor(phone);
+  await getButton(phone, 'Take photo').click();
+  await page.getByRole('checkbox').click();
+  await getButton(phone, 'Save').click();
+  await captureScreen('editor-refused', { heightPt: 1100 });
+  await addPhotos(phone, 10, 400);
+  await captureScreen('editor-photo-limit', { heightPt: 1100 });
+  await saveEntry(phone);
+  await openEditor(phone);
+  await getEntryTextInput(phone).fill(SECOND_DAY);
+  await getButton(phone, 'Take photo').click();
+  await expect(getButton(phone, 'Open settings')).toBeVisible();
+  await phone.relaunch();
+  await phone.openTab('Diary');
+  await expect(page.getByText('You have an unsaved draft.')).toBeVisible();
+  await captureScreen('list-anonymous', { heightPt: 1100 });
+});
+
+test('sync problems', async ({ page, openApp, captureScreen }) => {
+  const account = await createAccount();
+  await createServerEntry(account, {
+    text: FIRST_DAY,
+    stageName: 'Sarria to Portomarín',
+    photoIds: [crypto.randomUUID(), crypto.randomUUID()],
+  });
+  const phone = await openApp({ hasContent: false });
+  await signInPhone(phone, account);
+  await page.route(`${API_URL}/diary/*`, (route) => route.fulfill({ status: 422, json: {} }));
+  await addEntry(phone, SECOND_DAY);
+  await expect(page.getByText('Failed')).toBeVisible();
+  await captureScreen('list-failed', { heightPt: 1100 });
+});
