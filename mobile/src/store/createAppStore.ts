@@ -6,6 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {
+  FLUSH,
   PERSIST,
   persistReducer,
   persistStore,
@@ -64,7 +65,9 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
   return configureStore({
     reducer: persistReducer<RootState>(persistConfig, rootReducer),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, PURGE, REHYDRATE] } }),
+      getDefaultMiddleware({
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, PURGE, REHYDRATE] },
+      }),
   });
 }
 
