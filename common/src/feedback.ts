@@ -1,4 +1,4 @@
-/** The rules of the survey and the feedback form. A test compares them with the API's. */
+/** The rules of the survey and the feedback form. server/vieiro/feedback/schemas.py repeats them. */
 
 /** In the order of a response's answers. */
 export const SURVEY_QUESTIONS = [

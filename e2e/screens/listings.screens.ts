@@ -1,0 +1,52 @@
+import { expect, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
+
+test('events', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp();
+  await phone.openTab('Explore');
+  await page.getByRole('checkbox', { name: /^Event/ }).click();
+  await page.getByRole('button', { name: 'Events by date' }).click();
+  const concert = page.getByRole('button', { name: 'Bagpipe concert' });
+  await expect(concert).toBeVisible();
+  await captureScreen('events');
+
+  await concert.click();
+  await captureScreen('event');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await phone.setNetwork('offline');
+  await page.getByRole('checkbox', { name: 'Other' }).click();
+  await captureScreen('events-empty-offline');
+});
+
+test('offers', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp();
+  await phone.openTab('More');
+  await page.getByRole('button', { name: 'Offers', exact: true }).click();
+  const offer = page.getByRole('button', { name: 'Dinner for €10' });
+  await expect(offer).toBeVisible();
+  await captureScreen('offers');
+
+  await offer.click();
+  await expect(page.getByRole('heading', { name: 'Dinner for €10' })).toBeVisible();
+  await captureScreen('business');
+
+  await phone.pressNotification('demo-laundry');
+  await expect(page.getByRole('heading', { name: 'Free laundry' })).toBeVisible();
+  await captureScreen('offer');
+});
+
+test('no offers', async ({ page, openApp, captureScreen }) => {
+  await page.route(`${API_URL}/offers`, (route) => route.abort());
+  const phone = await openApp({ hasContent: false });
+  await phone.openTab('More');
+  await page.getByRole('button', { name: 'Offers', exact: true }).click();
+  await expect(page.getByText('There is no connection')).toBeVisible();
+  await captureScreen('offers-error');
+
+  await page.route(`${API_URL}/offers`, (route) => route.fulfill({ json: [] }));
+  await phone.setNetwork('offline');
+  await phone.setNetwork('cellular');
+  await expect(page.getByText('No offers today')).toBeVisible();
+  await captureScreen('offers-empty');
+});
