@@ -31,6 +31,17 @@ test('acceptance 8: weather cached 7 hours ago shows offline, labelled outdated'
   await expect(page.getByText('Light showers', { exact: true })).toBeVisible();
 });
 
+test("shows the last position's weather while there is no fix", async ({ page, openApp }) => {
+  const phone = await openApp({ position: { lat: 42.8075, lng: -7.6158 } });
+  await phone.openTab('Weather');
+  await expect(page.getByRole('heading', { name: 'Portomarín' })).toBeVisible();
+
+  await phone.setSwitches({ network: 'offline', position: null });
+  await phone.relaunch();
+  await phone.openTab('Weather');
+  await expect(page.getByRole('heading', { name: 'Portomarín' })).toBeVisible();
+});
+
 test('sends the position rounded to two decimals', async ({ page, openApp }) => {
   const phone = await openApp({ position: MORGADE });
   const request = page.waitForRequest(`${API_URL}/weather*`);

@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { GuideEvent } from '@vieiro/common/api/types';
 import { toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EVENTS_QUERY_KEY, listEvents, syncEvents } from '../lib/events/eventSync';
 import { getEventDates } from '../utils/eventDates';
 import { useContentQuery } from './useContentQuery';
@@ -32,16 +31,16 @@ export function useUpcomingEvents(): { events: GuideEvent[]; query: UseQueryResu
   return { events, query };
 }
 
-/** Returns a function that says when an event is, and that its date is unconfirmed if so. */
+/** Returns a function that says when an event is, with the year unless it is the current one. */
 export function useFormatEventDate(): (event: GuideEvent) => string {
-  const { t } = useTranslation('listings');
   const format = useFormat();
   const currentYear = toMadridTime(useCurrentTime()).date.slice(0, 4);
   return useCallback(
     (event) => {
       const { first, last } = getEventDates(event);
+      const isThisYear = first.startsWith(currentYear) && last.startsWith(currentYear);
       const formatDay = (date: IsoDate) => {
-        if (!date.startsWith(currentYear)) return format.formatDateWithYear(date);
+        if (!isThisYear) return format.formatDateWithYear(date);
         return first === last ? format.formatDateWithWeekday(date) : format.formatDate(date);
       };
       const formatTime = (time: string) => format.formatTime(Date.parse(time));
@@ -51,9 +50,8 @@ export function useFormatEventDate(): (event: GuideEvent) => string {
             `${formatDay(first)}, ${formatTime(event.startsAt)}`,
             `${first === last ? '' : `${formatDay(last)}, `}${formatTime(event.endsAt)}`,
           ];
-      const dates = start === end ? start : `${start} – ${end}`;
-      return event.dateConfirmed ? dates : `${dates} · ${t('events.unconfirmed')}`;
+      return start === end ? start : `${start} – ${end}`;
     },
-    [currentYear, format, t],
+    [currentYear, format],
   );
 }

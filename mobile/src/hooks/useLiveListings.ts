@@ -23,6 +23,7 @@ export function useEventListings(events: GuideEvent[]): ExploreListing[] {
         title: localizeText(event.title),
         detail: `${t(`events.kind.${event.kind}`)} · ${event.town}`,
         dateText: formatEventDate(event),
+        dateNote: event.dateConfirmed ? undefined : t('events.unconfirmed'),
         onPress: () => navigation.navigate('Event', { eventId: event.id }),
       })),
     [events, formatEventDate, localizeText, navigation, t],

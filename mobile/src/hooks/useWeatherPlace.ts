@@ -1,10 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { GALICIA_CORNERS } from '@vieiro/common/geo/outline';
 import { useState } from 'react';
+import { POSITION_CACHE_KEY, type StoredWeather } from '../lib/weather/weatherCache';
 import type { WeatherPlace } from '../lib/weather/weatherSource';
+import { getCachedValue, REMOTE_CACHE_QUERY_KEY } from '../offline/remoteCache';
 import { updateSettings } from '../store/settingsSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { usePosition, type PositionState } from './usePosition';
+import { useServices } from './useServices';
 import { useNextTownNames } from './useWeather';
 
 const MAX_RECENT_TOWN_COUNT = 3;
@@ -26,20 +30,33 @@ function isNearGalicia({ lat, lng }: Coordinate): boolean {
   return lat > southWest.lat && lat < northEast.lat && lng > southWest.lng && lng < northEast.lng;
 }
 
+/** The rounded position of the last forecast, which serves until a fix arrives. */
+function useLastForecastPosition(): WeatherPlace | null {
+  const { database } = useServices();
+  const { data } = useQuery({
+    queryKey: [REMOTE_CACHE_QUERY_KEY, POSITION_CACHE_KEY],
+    queryFn: () => getCachedValue<StoredWeather>(database, POSITION_CACHE_KEY),
+  });
+  return data?.place ?? null;
+}
+
 /** Defaults to the position in Galicia, else to today's stage town, else to the last choice. */
 export function useWeatherPlace(): WeatherPlaceChoice {
   const dispatch = useAppDispatch();
   const position = usePosition();
   const nextTowns = useNextTownNames();
   const recentTowns = useAppSelector((state) => state.settings.weatherTowns);
+  const lastPosition = useLastForecastPosition();
   const [choice, setChoice] = useState<{ town: string | null } | null>(null);
 
   const fix = position.fix && isNearGalicia(position.fix) ? position.fix : null;
+  const isAwaitingFix = position.permission.status === 'granted' && !position.fix;
+  const coordinate = isAwaitingFix ? lastPosition : fix;
   const defaultTown = fix ? null : (nextTowns[0] ?? recentTowns[0] ?? null);
   const selectedTown = choice ? choice.town : defaultTown;
   const towns = [...new Set([...recentTowns, ...nextTowns])];
   return {
-    place: selectedTown === null ? fix : { town: selectedTown },
+    place: selectedTown === null ? coordinate : { town: selectedTown },
     selectedTown,
     towns,
     position,

@@ -107,7 +107,8 @@ it('lists an event in progress and not one that has ended', async () => {
   });
   await renderApp(services, {});
   await pressTexts('More', 'Events');
-  expect(await screen.findByText('17 May – 20 May · date to be confirmed')).toBeOnTheScreen();
+  expect(await screen.findByText('17 May – 20 May')).toBeOnTheScreen();
+  expect(screen.getByText('Date to be confirmed')).toBeOnTheScreen();
   expect(screen.queryByText('Ended fair')).toBeNull();
 });
 

@@ -6,10 +6,19 @@ from fastapi.concurrency import run_in_threadpool
 from vieiro.content.package_cache import PublishedContentDependency
 from vieiro.dependencies import ServicesDependency
 from vieiro.errors import InvalidInputError
+from vieiro.rate_limits import RateLimit, get_client_address
 from vieiro.weather.places import PlaceLocator
 from vieiro.weather.schemas import WeatherSnapshot
 
-router = APIRouter(tags=["weather"])
+# Each new position can cost a MeteoSIX call. This allows 15 requests per bed of a 400-bed hostel.
+REQUEST_LIMIT = RateLimit("weather", max_count=6000, window_s=1800)
+
+
+def count_request(request: Request, services: ServicesDependency) -> None:
+    REQUEST_LIMIT.count_attempt(services.cache, get_client_address(request))
+
+
+router = APIRouter(tags=["weather"], dependencies=[Depends(count_request)])
 
 
 async def get_place_locator(

@@ -33,6 +33,8 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
       <AppText
         role={title ? 'heading' : undefined}
         variant={kind === 'tab' ? 'display' : 'heading'}
+        // A one-word title has to fit between the buttons on a 320 pt screen.
+        maxFontSizeMultiplier={1.2}
         style={styles.title}
       >
         {title}

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { SPACING } from '@vieiro/common/tokens';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useNetworkState } from '../../hooks/useNetworkState';
@@ -15,10 +15,11 @@ interface ListingListProps {
   listings: ExploreListing[];
   query: UseQueryResult<unknown>;
   emptyState: ReactNode;
+  footer?: ReactElement;
 }
 
 /** The body of the Events and Offers screens, in each of its states. */
-export function ListingList({ listings, query, emptyState }: ListingListProps): ReactNode {
+export function ListingList({ listings, query, emptyState, footer }: ListingListProps): ReactNode {
   const { t } = useTranslation('listings');
   const { isConnected } = useNetworkState();
   const offlineNote = isConnected ? null : <Notice Icon={CloudOff} text={t('offline')} />;
@@ -36,6 +37,7 @@ export function ListingList({ listings, query, emptyState }: ListingListProps): 
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ListingRow listing={item} />}
       ListHeaderComponent={offlineNote}
+      ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />

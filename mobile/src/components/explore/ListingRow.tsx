@@ -11,12 +11,17 @@ interface ListingRowProps {
 }
 
 export function ListingRow({ listing, ...rowProps }: ListingRowProps): ReactNode {
-  const { type, title, detail, dateText, onPress } = listing;
+  const { type, title, detail, dateText, dateNote, onPress } = listing;
   return (
     <PlaceRow {...TYPE_STYLES[type]} {...{ title, detail, onPress }} {...rowProps}>
       <AppText variant="secondaryStrong" color="accent">
         {dateText}
       </AppText>
+      {dateNote && (
+        <AppText variant="caption" color="textMuted">
+          {dateNote}
+        </AppText>
+      )}
     </PlaceRow>
   );
 }

@@ -7,14 +7,16 @@ import { roundPlace, type WeatherPlace, type WeatherSnapshot } from './weatherSo
 
 const CACHE_PERIOD_MS = 30 * MINUTE_MS;
 
-interface StoredWeather {
+export interface StoredWeather {
   place: WeatherPlace;
   snapshot: WeatherSnapshot;
 }
 
 /** All positions share one entry, so it outlasts a walk without signal and keeps no trail. */
+export const POSITION_CACHE_KEY = 'weather:position';
+
 export function getWeatherCacheKey(place: WeatherPlace): string {
-  return 'town' in place ? `weather:town:${place.town}` : 'weather:position';
+  return 'town' in place ? `weather:town:${place.town}` : POSITION_CACHE_KEY;
 }
 
 export function getStoredWeather(

@@ -104,7 +104,13 @@ export function EventScreen({ navigation, route: { params } }: ScreenProps<'Even
           <Badge label={t('events.now')} background="highlight" color="onHighlight" />
         )}
       </View>
-      {!dateConfirmed && <Notice Icon={CalendarClock} text={t('events.unconfirmedText')} />}
+      {!dateConfirmed && (
+        <Notice
+          Icon={CalendarClock}
+          title={t('events.unconfirmed')}
+          text={t('events.unconfirmedText')}
+        />
+      )}
       {description ? <AppText selectable>{description}</AppText> : null}
       <Button
         Icon={Navigation}

@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { ListingList } from '../../components/explore/ListingList';
 import { useOfferListings } from '../../hooks/useLiveListings';
@@ -16,18 +16,15 @@ export function OfferListScreen({ navigation }: ScreenProps<'Offers'>): ReactNod
   const listings = useOfferListings(offers);
   const alertsAction = {
     Icon: Bell,
-    label: t('alerts.title'),
+    label: t('alerts.screenTitle'),
     onPress: () => navigation.navigate('NotificationSettings'),
   };
   return (
-    <Screen
-      title={t('offers.title')}
-      isScrollable={false}
-      actions={listings.length > 0 && <IconButton {...alertsAction} />}
-    >
+    <Screen title={t('offers.title')} isScrollable={false}>
       <ListingList
         listings={listings}
         query={query}
+        footer={<Button variant="link" {...alertsAction} />}
         emptyState={
           <EmptyState
             Icon={Tag}

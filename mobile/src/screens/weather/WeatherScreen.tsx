@@ -32,15 +32,12 @@ export function WeatherScreen(): ReactNode {
   function renderContent(): ReactNode {
     if (!place || isOutsideCoverage(error)) {
       return (
-        <>
-          {!place && <LocationNotice position={position} />}
-          <EmptyState
-            Icon={CloudSun}
-            title={t('prompt.title')}
-            text={t(place || isOutsideGalicia ? 'prompt.outside' : 'prompt.text')}
-            action={{ Icon: MapPin, label: t('chooseTown'), onPress: openPicker }}
-          />
-        </>
+        <EmptyState
+          Icon={CloudSun}
+          title={t('prompt.title')}
+          text={t(place || isOutsideGalicia ? 'prompt.outside' : 'prompt.text')}
+          action={{ Icon: MapPin, label: t('chooseTown'), onPress: openPicker }}
+        />
       );
     }
     if (forecast) return <WeatherReport forecast={forecast} error={error} retry={retry} />;
@@ -80,6 +77,7 @@ export function WeatherScreen(): ReactNode {
           <Chip role="button" Icon={MapPin} label={t('allTowns')} onPress={openPicker} />
         </ChipRow>
       </View>
+      {selectedTown === null && <LocationNotice position={position} />}
       {renderContent()}
       <TownPicker
         isVisible={isPickerVisible}

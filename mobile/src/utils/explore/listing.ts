@@ -9,6 +9,8 @@ export interface ExploreListing extends Coordinate {
   /** The second line, searched like the title: the kind or the business, and the town. */
   detail: string;
   dateText: string;
+  /** A caveat about the date. */
+  dateNote?: string;
   /** The stages that pass nearby. */
   stageIds: string[];
   onPress: () => void;
