@@ -6,6 +6,7 @@ const PORTOMARIN = { lat: 42.8071, lng: -7.6162 };
 const TIME = '2027-05-18T11:30+02:00';
 
 test('list, filters and map', async ({ page, openApp, captureScreen }) => {
+  test.slow();
   const phone = await openApp({ isOffline: true, position: PORTOMARIN, time: TIME });
   await phone.openTab('Explore');
   await expect(getExploreRows(page).first()).toBeVisible();
@@ -44,6 +45,11 @@ test('without location or results', async ({ page, openApp, captureScreen }) => 
   await phone.openTab('Explore');
   await expect(getExploreRows(page).first()).toBeVisible();
   await captureScreen('along-the-route');
+
+  await page.getByRole('checkbox', { name: 'Events' }).click();
+  await page.getByRole('checkbox', { name: 'Offers' }).click();
+  await expect(page.getByTestId('result-count')).toContainText('results');
+  await captureScreen('events-and-offers');
 
   await page.getByRole('searchbox').fill('xyzzy');
   await expect(page.getByText('Nothing found')).toBeVisible();

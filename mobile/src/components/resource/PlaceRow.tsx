@@ -1,14 +1,12 @@
 import { adaptColor, SPACING } from '@vieiro/common/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { defineStyles, useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
-
-/** From this font scale on, the texts take the row's whole width. */
-const STACKED_FONT_SCALE = 1.5;
 
 interface PlaceRowProps {
   Icon: LucideIcon;
@@ -37,7 +35,7 @@ export function PlaceRow({
 }: PropsWithChildren<PlaceRowProps>): ReactNode {
   const styles = useStyles();
   const { scheme } = useTheme();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const trailing = trailingText ? (
     <AppText variant="secondaryStrong" style={styles.trailing}>
       {trailingText}
