@@ -174,9 +174,7 @@ test('an entry waits for a new fix instead of taking one from 40 minutes ago', a
   await expect(page.getByText('Looking for your position')).toBeVisible();
   await expect(getButton(phone, 'Stage None chosen')).toBeVisible();
   await phone.setPosition({ lat: 42.8, lng: -7.6 });
-  await expect(
-    page.getByRole('checkbox', { name: 'My position 42.80000, -7.60000' }),
-  ).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /42\.80000\sN, 7\.60000\sW/ })).toBeChecked();
 });
 
 test('an entry keeps the name of a stage that the guide no longer has', async ({

@@ -6,8 +6,8 @@ import { usePosition, type PositionState } from './usePosition';
 const MAX_CURRENT_FIX_AGE_MS = 3 * MINUTE_MS;
 
 /** Like usePosition, except that an old fix counts as no fix. */
-export function useCurrentPosition(): PositionState {
-  const position = usePosition();
+export function useCurrentPosition(isEnabled = true): PositionState {
+  const position = usePosition(isEnabled);
   const timeMs = useCurrentTime();
   const isOld = position.fix !== null && timeMs - position.fix.timestampMs > MAX_CURRENT_FIX_AGE_MS;
   return isOld ? { ...position, fix: null } : position;

@@ -85,7 +85,7 @@ export function useDiarySync(): void {
     useCallback(async () => {
       // The rejection makes the task run again, with backoff.
       if (userId && !(await diarySync.syncAccount(userId))) {
-        throw new Error(`Diary entries of userId=${userId} are still pending`);
+        throw new Error(`The diary of userId=${userId} needs another attempt`);
       }
     }, [diarySync, userId]),
   );

@@ -1,12 +1,9 @@
 import type { Stage } from '@vieiro/common/api/types';
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
-import { MINUTE_MS } from '@vieiro/common/time/madrid';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useFindStageAtPosition } from './useActiveWalk';
-import { useCurrentTime } from './useCurrentTime';
-import { usePosition, type PositionState } from './usePosition';
-
-const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
+import { useCurrentPosition } from './useCurrentPosition';
+import type { PositionState } from './usePosition';
 
 interface EntryPositionOptions {
   /** Whether the stage is looked up as soon as there is a fix. */
@@ -27,11 +24,9 @@ export function useEntryPosition(options: EntryPositionOptions): EntryPosition {
   const [isRequested, setIsRequested] = useState(false);
   const [hasSearchedStage, setHasSearchedStage] = useState(false);
   const needsStage = options.needsStage && !hasSearchedStage;
-  const position = usePosition(isRequested || needsStage);
-  const timeMs = useCurrentTime();
+  const position = useCurrentPosition(isRequested || needsStage);
   const findStageAtPosition = useFindStageAtPosition();
-  const isFresh = position.fix !== null && timeMs - position.fix.timestampMs < MAX_FIX_AGE_MS;
-  const fix = isFresh ? position.fix : null;
+  const { fix } = position;
 
   const applyFix = useEffectEvent(async ({ lat, lng }: Coordinate) => {
     if (isRequested) options.onPositionFound({ lat, lng });
@@ -50,6 +45,6 @@ export function useEntryPosition(options: EntryPositionOptions): EntryPosition {
       setIsRequested(nextIsRequested);
       if (nextIsRequested) void position.permission.request();
     },
-    state: { ...position, fix },
+    state: position,
   };
 }

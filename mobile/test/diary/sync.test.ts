@@ -154,6 +154,15 @@ describe('a second device', () => {
     expect(await tablet.listPhotoFiles()).toEqual(await phone.listPhotoFiles());
   });
 
+  it('restores the other photos when the server fails on one', async () => {
+    const [photoId] = (await phone.listEntries())[0].content.photoIds;
+    const laptop = await createDiaryDevice(account);
+    await laptop.syncWithHandler(({ url }) =>
+      url?.endsWith(photoId) ? { status: 500 } : undefined,
+    );
+    expect(await laptop.listPhotoFiles()).toHaveLength(1);
+  });
+
   it('follows a deletion, photos included', async () => {
     await phone.deleteEntry(entryId);
     expect([await listTextsAfterSync(), await tablet.listPhotoFiles()]).toEqual([[[], [], []], []]);

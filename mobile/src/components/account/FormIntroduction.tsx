@@ -26,7 +26,7 @@ export function FormIntroduction({
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textMuted" isCentered style={styles.text}>
+      <AppText color="textMuted" isCentered maxFontSizeMultiplier={1.4} style={styles.text}>
         {text}
       </AppText>
     </View>

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useEntryPosition } from '../../hooks/useEntryPosition';
 import { useFormatFromTo } from '../../hooks/useFormatFromTo';
 import { useTheme } from '../../styles/theme';
-import { formatCoordinate } from '../../utils/diary/diaryHtml';
+import { formatCoordinates } from '../../utils/emergency/positionReport';
 import type { EntryContent } from '../../utils/diary/entry';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -66,7 +66,7 @@ export function PlaceEditor({ form, fillsStage }: PlaceEditorProps): ReactNode {
           aria-checked={hasPosition}
           Icon={MapPin}
           title={t('editor.position')}
-          detail={hasPosition ? formatCoordinate({ lat, lng }) : t('editor.noPosition')}
+          detail={hasPosition ? formatCoordinates({ lat, lng }) : t('editor.noPosition')}
           trailing={
             hasPosition ? (
               <CircleCheck size={24} color={colors.accent} />

@@ -8,7 +8,7 @@ import { downloadPhoto, pullChanges, type SyncContext } from './pull';
 import { pushPendingEntries } from './push';
 
 export interface DiarySync {
-  /** Uploads, then downloads. Resolves to false while an entry still waits for an attempt. */
+  /** Uploads, then downloads. Resolves to false while an entry or a photo needs another attempt. */
   syncAccount(userId: string): Promise<boolean>;
   waitUntilIdle(): Promise<void>;
 }
@@ -17,12 +17,14 @@ async function runSync(context: SyncContext): Promise<boolean> {
   const { database } = context.services;
   await pushPendingEntries(context);
   await pullChanges(context);
+  let hasAllPhotos = true;
   for (const photo of await listPhotosToDownload(database, context.userId)) {
-    await downloadPhoto(context, photo);
+    if (!(await downloadPhoto(context, photo))) hasAllPhotos = false;
     // A long restore must not hold back an entry that is saved meanwhile.
     await pushPendingEntries(context);
   }
-  return (await listEntriesByState(database, context.userId, 'pending')).length === 0;
+  const pendingEntries = await listEntriesByState(database, context.userId, 'pending');
+  return hasAllPhotos && pendingEntries.length === 0;
 }
 
 export function createDiarySync(context: DiaryContext, auth: Auth): DiarySync {

@@ -9,6 +9,7 @@ import {
   purgeEntry,
   putEntry,
 } from '../../offline/diaryEntries';
+import { filterStoredPhotos } from '../../offline/diaryPhotos';
 import { incrementDeviceRevision } from '../../offline/diarySync';
 import {
   buildEntry,
@@ -21,7 +22,6 @@ import {
   type EntryContent,
   type EntryIdentity,
 } from '../../utils/diary/entry';
-import { filterStoredPhotos } from '../../offline/diaryPhotos';
 import { invalidateDiary, type DiaryContext } from './context';
 import { removeUnusedPhotos } from './photoFiles';
 

@@ -8,6 +8,7 @@ import {
 } from '../../offline/diaryPhotos';
 import { getCursor, setCursor } from '../../offline/diarySync';
 import { buildEntry, isSameContent, type DiaryEntry } from '../../utils/diary/entry';
+import { classifyRequestFailure } from '../apiClient';
 import { DIARY_PHOTO_QUERY_KEY, invalidateDiary, type DiaryContext } from './context';
 import type { DiaryApi, RemoteEntry } from './diaryApi';
 import { putEdit } from './editing';
@@ -80,11 +81,18 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   while (hasMore) ({ hasMore } = await pullPage(context));
 }
 
-export async function downloadPhoto(context: SyncContext, photo: PhotoReference): Promise<void> {
+/** Resolves to false if the server fails on this photo, which must not block the others. */
+export async function downloadPhoto(context: SyncContext, photo: PhotoReference): Promise<boolean> {
   const { services, queryClient, api } = context;
-  const bytes = await api.downloadPhoto(photo);
-  if (!bytes) return;
-  await services.files.writeBytes(getPhotoPath(photo.photoId), bytes);
+  try {
+    const bytes = await api.downloadPhoto(photo);
+    if (!bytes) return true;
+    await services.files.writeBytes(getPhotoPath(photo.photoId), bytes);
+  } catch (error) {
+    if (classifyRequestFailure(error) === 'server') return false;
+    throw error;
+  }
   await insertStoredPhoto(services.database, photo.photoId);
   void queryClient.invalidateQueries({ queryKey: [DIARY_PHOTO_QUERY_KEY, photo.photoId] });
+  return true;
 }

@@ -48,7 +48,7 @@ export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails
         <AppText variant="label" color="onHeroMuted">
           {t('fields.email')}
         </AppText>
-        <AppText variant="heading" color="onHero">
+        <AppText variant="bodyStrong" color="onHero" maxFontSizeMultiplier={1.3}>
           {account?.email}
         </AppText>
         {summary && (

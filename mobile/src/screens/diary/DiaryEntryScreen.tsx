@@ -15,7 +15,7 @@ import { EntryPhotoList } from '../../components/diary/EntryPhotoList';
 import { RetryButton } from '../../components/diary/RetryButton';
 import { useDiaryEntry } from '../../hooks/useDiary';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { formatCoordinate } from '../../utils/diary/diaryHtml';
+import { formatCoordinates } from '../../utils/emergency/positionReport';
 
 export function DiaryEntryScreen({ navigation, route }: ScreenProps<'DiaryEntry'>): ReactNode {
   const { t } = useTranslation('diary');
@@ -51,7 +51,7 @@ export function DiaryEntryScreen({ navigation, route }: ScreenProps<'DiaryEntry'
       )}
       {photoIds.length > 0 && <EntryPhotoList photoIds={photoIds} />}
       {lat !== null && lng !== null && (
-        <Badge Icon={MapPin} label={formatCoordinate({ lat, lng })} />
+        <Badge Icon={MapPin} label={formatCoordinates({ lat, lng })} />
       )}
     </Screen>
   );

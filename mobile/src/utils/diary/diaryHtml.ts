@@ -1,6 +1,7 @@
 import type { IsoDate } from '@vieiro/common/time/madrid';
 import { PALETTES } from '@vieiro/common/tokens';
 import { escapeXml } from '@vieiro/common/text/escapeXml';
+import { formatCoordinates } from '../emergency/positionReport';
 import type { DiaryEntry } from './entry';
 
 export interface DiaryHtmlLabels {
@@ -33,14 +34,10 @@ function buildArticle({ entry, photoPaths }: ExportedEntry, labels: DiaryHtmlLab
     `<time>${escapeXml(labels.formatDate(entry.localDate))}</time>`,
     stageName ? `<h2>${escapeXml(stageName)}</h2>` : '',
     `<p>${escapeXml(entry.content.text)}</p>`,
-    lat !== null && lng !== null ? `<small>${formatCoordinate({ lat, lng })}</small>` : '',
+    lat !== null && lng !== null ? `<small>${formatCoordinates({ lat, lng })}</small>` : '',
     ...photoPaths.map((path) => `<img src="${encodeURI(path)}" alt="" loading="lazy">`),
     '</article>',
   ].join('\n');
-}
-
-export function formatCoordinate({ lat, lng }: { lat: number; lng: number }): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** A document without scripts or outside resources. */
