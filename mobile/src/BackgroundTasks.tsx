@@ -7,6 +7,7 @@ import { useForegroundTracking } from './hooks/useForegroundTracking';
 import { useLiveConnection } from './hooks/useLiveConnection';
 import { useOfferSync } from './hooks/useOffers';
 import { useOutboxDelivery } from './hooks/useOutbox';
+import { usePersonalRouteSync } from './hooks/usePersonalRouteSync';
 import { useLiveHint } from './hooks/useRemoteSync';
 import { useWeatherPrefetch } from './hooks/useWeather';
 
@@ -21,6 +22,7 @@ export function BackgroundTasks(): null {
   useWeatherPrefetch();
   useOutboxDelivery();
   useDiarySync();
+  usePersonalRouteSync();
   useDeletionResumption();
   return null;
 }

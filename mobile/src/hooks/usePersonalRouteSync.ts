@@ -13,7 +13,11 @@ export function usePersonalRouteSync(): void {
   const requestSync = useSyncTask(
     useCallback(async () => {
       if (!userId) return;
-      await syncPersonalRoutes(runtime, userId, () => void invalidatePersonalRoutes(runtime.queryClient));
+      await syncPersonalRoutes(
+        runtime,
+        userId,
+        () => void invalidatePersonalRoutes(runtime.queryClient),
+      );
     }, [runtime, userId]),
   );
   useLiveHint('personal_routes', requestSync);

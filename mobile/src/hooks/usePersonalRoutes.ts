@@ -4,10 +4,14 @@ import type { PersonalRoute } from '@vieiro/common/plan/personalRoute';
 import { CONTENT_QUERY_KEY } from '../lib/content/contentUpdater';
 import {
   deletePersonalRoute,
+  getPersonalRouteSummary,
   listPersonalRoutes,
   savePersonalRoute,
+  type PersonalRouteSummary,
 } from '../offline/personalRoutes';
+import { selectAccount } from '../store/accountSlice';
 import { endWalk, getSourceKey, selectActiveWalk } from '../store/walkSlice';
+import { useAppSelector } from './useAppStore';
 import { useRuntime } from './useRuntime';
 import { WALK_QUERY_KEY } from './useWalk';
 
@@ -23,7 +27,20 @@ export async function invalidatePersonalRoutes(queryClient: QueryClient): Promis
 
 export function usePersonalRoutes(): UseQueryResult<PersonalRoute[]> {
   const { database } = useRuntime().services;
-  return useQuery({ queryKey: LIST_QUERY_KEY, queryFn: () => listPersonalRoutes(database) });
+  const userId = useAppSelector(selectAccount)?.id ?? null;
+  return useQuery({
+    queryKey: [...LIST_QUERY_KEY, userId],
+    queryFn: () => listPersonalRoutes(database, userId),
+  });
+}
+
+export function usePersonalRouteSummary(): PersonalRouteSummary | undefined {
+  const { database } = useRuntime().services;
+  const userId = useAppSelector(selectAccount)?.id ?? null;
+  return useQuery({
+    queryKey: [...LIST_QUERY_KEY, userId, 'summary'],
+    queryFn: () => getPersonalRouteSummary(database, userId),
+  }).data;
 }
 
 export function useSavePersonalRoute(): UseMutationResult<
@@ -32,10 +49,11 @@ export function useSavePersonalRoute(): UseMutationResult<
   Omit<PersonalRoute, 'updatedAt'>
 > {
   const { services, queryClient } = useRuntime();
+  const userId = useAppSelector(selectAccount)?.id ?? null;
   return useMutation({
     mutationFn: (personalRoute) => {
       const updatedAt = new Date(services.clock.getTimeMs()).toISOString();
-      return savePersonalRoute(services.database, { ...personalRoute, updatedAt });
+      return savePersonalRoute(services.database, userId, { ...personalRoute, updatedAt });
     },
     onSuccess: () => invalidatePersonalRoutes(queryClient),
   });

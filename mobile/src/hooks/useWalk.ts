@@ -3,7 +3,9 @@ import type { Resource, ResourceType } from '@vieiro/common/api/types';
 import type { Leg } from '@vieiro/common/walk/path';
 import { loadWalk, type LoadedWalk } from '../lib/walk/loadWalk';
 import { listResourcesNearStages } from '../offline/walkResources';
+import { selectAccount } from '../store/accountSlice';
 import { getSourceKey, type WalkSource } from '../store/walkSlice';
+import { useAppSelector } from './useAppStore';
 import { useContentQuery } from './useContentQuery';
 import { useRuntime } from './useRuntime';
 
@@ -14,10 +16,11 @@ const BED_TYPES: ResourceType[] = ['hostel', 'lodging'];
 /** The data is null if the walk no longer exists. A null `source` loads nothing. */
 export function useWalk(source: WalkSource | null): UseQueryResult<LoadedWalk | null> {
   const { sectionLoader } = useRuntime();
+  const userId = useAppSelector(selectAccount)?.id ?? null;
   return useContentQuery({
-    key: [WALK_QUERY_KEY, source && getSourceKey(source)],
+    key: [WALK_QUERY_KEY, source && getSourceKey(source), userId],
     sections: [],
-    read: async (database) => source && loadWalk(database, sectionLoader, source),
+    read: async (database) => source && loadWalk(database, sectionLoader, source, userId),
     isEnabled: source !== null,
   });
 }

@@ -14,7 +14,10 @@ export interface PendingChange {
 }
 
 /** Deletions come first, because they make room under the account's limit. */
-export function listPendingChanges(database: SqlExecutor, userId: string): Promise<PendingChange[]> {
+export function listPendingChanges(
+  database: SqlExecutor,
+  userId: string,
+): Promise<PendingChange[]> {
   return selectJsonRows(
     database,
     `SELECT json_object('route', json(data), 'baseRevision', server_revision,
@@ -26,7 +29,11 @@ export function listPendingChanges(database: SqlExecutor, userId: string): Promi
 }
 
 /** A route that was edited during its upload stays pending. */
-export async function acknowledgeUpload(database: SqlExecutor, { route, deviceRevision }: PendingChange, serverRevision: number): Promise<void> {
+export async function acknowledgeUpload(
+  database: SqlExecutor,
+  { route, deviceRevision }: PendingChange,
+  serverRevision: number,
+): Promise<void> {
   await database.execute(
     `UPDATE personal_routes SET server_revision = ?, device_revision = nullif(device_revision, ?)
      WHERE id = ?`,
@@ -39,7 +46,12 @@ export async function purgeTombstone(database: SqlExecutor, id: string): Promise
 }
 
 /** Turns the route into one that the server has never seen. */
-export async function reassignRouteId(database: SqlExecutor, id: string, newId: string, name: string): Promise<void> {
+export async function reassignRouteId(
+  database: SqlExecutor,
+  id: string,
+  newId: string,
+  name: string,
+): Promise<void> {
   await database.execute(
     `UPDATE personal_routes
      SET id = ?, server_revision = 0, data = json_set(data, '$.id', ?, '$.name', ?) WHERE id = ?`,
@@ -48,7 +60,10 @@ export async function reassignRouteId(database: SqlExecutor, id: string, newId: 
 }
 
 /** Leaves a route with a pending change alone; its upload reveals the conflict. */
-export async function applyRemoteRoute(database: SqlExecutor, remoteRoute: RemoteRoute): Promise<void> {
+export async function applyRemoteRoute(
+  database: SqlExecutor,
+  remoteRoute: RemoteRoute,
+): Promise<void> {
   const { userId, revision, deleted, ...route } = remoteRoute;
   if (deleted) {
     await database.execute(
@@ -77,6 +92,13 @@ export async function getRouteCursor(database: SqlExecutor, userId: string): Pro
   return row?.revision ?? 0;
 }
 
-export async function setRouteCursor(database: SqlExecutor, userId: string, revision: number): Promise<void> {
-  await database.execute('INSERT OR REPLACE INTO personal_route_cursors VALUES (?, ?)', [userId, revision]);
+export async function setRouteCursor(
+  database: SqlExecutor,
+  userId: string,
+  revision: number,
+): Promise<void> {
+  await database.execute('INSERT OR REPLACE INTO personal_route_cursors VALUES (?, ?)', [
+    userId,
+    revision,
+  ]);
 }

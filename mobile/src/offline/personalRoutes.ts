@@ -16,15 +16,25 @@ export interface PersonalRouteSummary {
 }
 
 /** Returns the most recently changed first. */
-export function listPersonalRoutes(database: SqlExecutor, userId: string | null): Promise<PersonalRoute[]> {
+export function listPersonalRoutes(
+  database: SqlExecutor,
+  userId: string | null,
+): Promise<PersonalRoute[]> {
   return selectJsonRows(database, `${SELECT_VISIBLE} ORDER BY updated_at DESC, id`, [userId]);
 }
 
-export function getPersonalRoute(database: SqlExecutor, userId: string | null, id: string): Promise<PersonalRoute | null> {
+export function getPersonalRoute(
+  database: SqlExecutor,
+  userId: string | null,
+  id: string,
+): Promise<PersonalRoute | null> {
   return selectJsonRow(database, `${SELECT_VISIBLE} AND id = ?`, [userId, id]);
 }
 
-export async function getPersonalRouteSummary(database: SqlExecutor, userId: string | null): Promise<PersonalRouteSummary> {
+export async function getPersonalRouteSummary(
+  database: SqlExecutor,
+  userId: string | null,
+): Promise<PersonalRouteSummary> {
   const [summary] = await database.execute<PersonalRouteSummary>(
     `SELECT
        total(user_id IS NULL) AS anonymousCount,
@@ -38,7 +48,11 @@ export async function getPersonalRouteSummary(database: SqlExecutor, userId: str
 }
 
 /** A new route belongs to `userId`. An anonymous one stays anonymous until it is adopted. */
-export function savePersonalRoute(database: Database, userId: string | null, route: PersonalRoute): Promise<void> {
+export function savePersonalRoute(
+  database: Database,
+  userId: string | null,
+  route: PersonalRoute,
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.execute(
       `INSERT INTO personal_routes (id, user_id, device_revision, updated_at, data)
@@ -46,7 +60,13 @@ export function savePersonalRoute(database: Database, userId: string | null, rou
        ON CONFLICT (id) DO UPDATE SET
          device_revision = excluded.device_revision, is_deleted = 0,
          updated_at = excluded.updated_at, data = excluded.data`,
-      [route.id, userId, await incrementDeviceRevision(transaction), route.updatedAt, JSON.stringify(route)],
+      [
+        route.id,
+        userId,
+        await incrementDeviceRevision(transaction),
+        route.updatedAt,
+        JSON.stringify(route),
+      ],
     );
   });
 }

@@ -34,6 +34,9 @@ export const walkSlice = createSlice({
     setLastMark(state, action: PayloadAction<WalkMark>) {
       if (state.activeWalk) state.activeWalk.lastMark = action.payload;
     },
+    replaceWalkSource(state, action: PayloadAction<WalkSource>) {
+      if (state.activeWalk) state.activeWalk.source = action.payload;
+    },
     endWalk(state) {
       state.activeWalk = null;
     },
@@ -47,7 +50,7 @@ export const walkSlice = createSlice({
   },
 });
 
-export const { startWalk, setLastMark, endWalk, setPace } = walkSlice.actions;
+export const { startWalk, setLastMark, replaceWalkSource, endWalk, setPace } = walkSlice.actions;
 export const { selectActiveWalk, selectPaceKmh } = walkSlice.selectors;
 
 /** Equal for two sources that name the same walk. */

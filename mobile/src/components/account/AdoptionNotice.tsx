@@ -12,7 +12,11 @@ export function AdoptionNotice({ account, text }: { account: Account; text: stri
   const [isAdopting, setIsAdopting] = useState(false);
   return (
     <>
-      <Notice Icon={CloudUpload} text={text} action={{ label: t('adoption.confirm'), onPress: () => setIsAdopting(true) }} />
+      <Notice
+        Icon={CloudUpload}
+        text={text}
+        action={{ label: t('adoption.confirm'), onPress: () => setIsAdopting(true) }}
+      />
       <Sheet title={t('details.title')} isVisible={isAdopting} onClose={() => setIsAdopting(false)}>
         <AdoptionStep account={account} onDone={() => setIsAdopting(false)} />
       </Sheet>

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { SPACING } from '@vieiro/common/tokens';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { usePendingDeletion } from '../../hooks/useDataDeletion';
 import { useDiarySummary, useRetryFailedEntries, useUnsavedDraft } from '../../hooks/useDiary';
 import { selectSignedInAccount } from '../../store/accountSlice';
-import { AdoptionStep } from '../account/AdoptionStep';
+import { AdoptionNotice } from '../account/AdoptionNotice';
 import { SessionNotice } from '../account/SessionNotice';
 import { Notice } from '../common/Notice';
-import { Sheet } from '../common/Sheet';
 
 /** What needs the pilgrim's attention, above the list. */
 export function DiaryNotices(): ReactNode {
@@ -24,7 +22,6 @@ export function DiaryNotices(): ReactNode {
   const draft = useUnsavedDraft();
   const isDeletionPending = usePendingDeletion()?.step === 'server';
   const retryFailedEntries = useRetryFailedEntries();
-  const [isAdopting, setIsAdopting] = useState(false);
   const canAdopt = account !== null && anonymousCount > 0;
   if (!(isDeletionPending || isSessionExpired || draft || failedCount > 0 || canAdopt)) return null;
 
@@ -61,20 +58,7 @@ export function DiaryNotices(): ReactNode {
         />
       )}
       {canAdopt && (
-        <>
-          <Notice
-            Icon={CloudUpload}
-            text={t('anonymous', { count: anonymousCount })}
-            action={{ label: t('account:adoption.confirm'), onPress: () => setIsAdopting(true) }}
-          />
-          <Sheet
-            title={t('account:details.title')}
-            isVisible={isAdopting}
-            onClose={() => setIsAdopting(false)}
-          >
-            <AdoptionStep account={account} onDone={() => setIsAdopting(false)} />
-          </Sheet>
-        </>
+        <AdoptionNotice account={account} text={t('anonymous', { count: anonymousCount })} />
       )}
     </View>
   );

@@ -11,6 +11,7 @@ import { useWalk } from '../../hooks/useWalk';
 import { useTheme } from '../../styles/theme';
 import { getDayColor } from '../../utils/routeMapLayers';
 import { Section } from '../common/Section';
+import { PersonalRouteNotices } from './PersonalRouteNotices';
 import { RouteListItem } from './RouteListItem';
 
 function PersonalRouteListItem({ personalRoute }: { personalRoute: PersonalRoute }): ReactNode {
@@ -62,6 +63,7 @@ export function PersonalRouteList(): ReactNode {
   if (!personalRoutes?.length) return null;
   return (
     <Section title={t('myRoutes')}>
+      <PersonalRouteNotices />
       {personalRoutes.map((personalRoute) => (
         <PersonalRouteListItem key={personalRoute.id} personalRoute={personalRoute} />
       ))}

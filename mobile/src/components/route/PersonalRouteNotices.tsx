@@ -17,7 +17,9 @@ export function PersonalRouteNotices(): ReactNode {
       {account && anonymousCount > 0 && (
         <AdoptionNotice account={account} text={t('routes.anonymous', { count: anonymousCount })} />
       )}
-      {pendingCount > 0 && <Notice Icon={CloudUpload} text={t('routes.pending', { count: pendingCount })} />}
+      {pendingCount > 0 && (
+        <Notice Icon={CloudUpload} text={t('routes.pending', { count: pendingCount })} />
+      )}
     </>
   );
 }

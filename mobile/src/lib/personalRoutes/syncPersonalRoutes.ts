@@ -37,7 +37,8 @@ async function commitChange(
   write: (transaction: SqlExecutor) => Promise<void>,
 ): Promise<void> {
   await services.database.runTransaction(async (transaction) => {
-    if (selectAccount(store.getState())?.id !== userId) throw new Error(`userId=${userId} has signed out`);
+    if (selectAccount(store.getState())?.id !== userId)
+      throw new Error(`userId=${userId} has signed out`);
     await write(transaction);
   });
   onChange();
@@ -76,23 +77,32 @@ async function sendChange(context: SyncContext, change: PendingChange): Promise<
   const { id, updatedAt, ...content } = route;
   const body: Schemas['PersonalRouteInput'] = { ...content, ...condition };
   const { data } = await context.api.put<RemoteRoute>(path, body);
-  await commitChange(context, (transaction) => acknowledgeUpload(transaction, change, data.revision));
+  await commitChange(context, (transaction) =>
+    acknowledgeUpload(transaction, change, data.revision),
+  );
 }
 
 /** This device's edit becomes a new route; its deletion yields to the other device's edit. */
-async function resolveConflict(context: SyncContext, routeId: string, suffix: string): Promise<void> {
+async function resolveConflict(
+  context: SyncContext,
+  routeId: string,
+  suffix: string,
+): Promise<void> {
   const newId = generateUuid();
   await commitChange(context, async (transaction) => {
     const route = await getPersonalRoute(transaction, context.userId, routeId);
     if (route) {
-      const name = Array.from(route.name).slice(0, MAX_ROUTE_NAME_LENGTH - suffix.length).join('');
+      const name = Array.from(route.name)
+        .slice(0, MAX_ROUTE_NAME_LENGTH - suffix.length)
+        .join('');
       await reassignRouteId(transaction, routeId, newId, name + suffix);
     }
     await purgeTombstone(transaction, routeId);
     // An earlier pull has skipped the server's version, so the next one starts over.
     await setRouteCursor(transaction, context.userId, 0);
   });
-  if (isBeingWalked(context, routeId)) context.store.dispatch(replaceWalkSource({ personalRouteId: newId }));
+  if (isBeingWalked(context, routeId))
+    context.store.dispatch(replaceWalkSource({ personalRouteId: newId }));
 }
 
 /** Returns whether there was a conflict. A change that the server refuses stays pending. */
@@ -105,7 +115,11 @@ async function pushChanges(context: SyncContext): Promise<boolean> {
       if (classifyRequestFailure(error) !== 'refused') throw error;
       const status = getErrorStatus(error);
       if (status !== HttpStatusCode.Conflict && status !== HttpStatusCode.Gone) continue;
-      await resolveConflict(context, change.route.id, status === HttpStatusCode.Gone ? '' : COPY_SUFFIX);
+      await resolveConflict(
+        context,
+        change.route.id,
+        status === HttpStatusCode.Gone ? '' : COPY_SUFFIX,
+      );
       hasConflict = true;
     }
   }

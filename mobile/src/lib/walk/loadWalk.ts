@@ -54,9 +54,10 @@ export async function loadWalk(
   database: Database,
   sectionLoader: SectionLoader,
   source: WalkSource,
+  userId: string | null,
 ): Promise<LoadedWalk | null> {
   if ('personalRouteId' in source) {
-    const personalRoute = await getPersonalRoute(database, source.personalRouteId);
+    const personalRoute = await getPersonalRoute(database, userId, source.personalRouteId);
     if (!personalRoute) return null;
     if (personalRoute.stageIds.length > 0) await sectionLoader.ensureSection('routes');
     const routes = listSourceRoutes(personalRoute, await listRoutes(database));

@@ -9,6 +9,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import type { CodeChallenge } from '../../lib/account/accountApi';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { getDiarySummary } from '../../offline/diaryEntries';
+import { getPersonalRouteSummary } from '../../offline/personalRoutes';
 import { selectAccount } from '../../store/accountSlice';
 
 /** The steps are state rather than routes, so that no password enters the navigation state. */
@@ -33,8 +34,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   async function completeSignIn(tokens: TokenPair): Promise<void> {
     await auth.startSession(tokens);
-    const { anonymousCount } = await getDiarySummary(services.database, null);
-    if (anonymousCount > 0) setStep({ kind: 'adoption', account: tokens.account });
+    const diary = await getDiarySummary(services.database, null);
+    const routes = await getPersonalRouteSummary(services.database, null);
+    if (diary.anonymousCount + routes.anonymousCount > 0)
+      setStep({ kind: 'adoption', account: tokens.account });
     else closeScreen();
   }
 
