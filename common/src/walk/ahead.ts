@@ -14,8 +14,8 @@ export interface VillageAhead {
   village: PathVillage;
   distanceKm: number;
   arrivalMs: number;
-  /** The village's own services, nearest to the pilgrim first. */
-  services: Arrival[];
+  /** The village's own services, in walking order. */
+  services: PathResource[];
   /** The kinds of which at least one is not known to be closed on arrival. */
   kinds: ServiceKind[];
 }
@@ -45,11 +45,13 @@ export function listVillagesAhead(
     .filter(({ village }) => village.km >= departure.km - LOOK_BACK_KM)
     .map((group) => {
       const { village } = group;
-      const services = listVillageServices(group)
-        .map((item) => estimateArrival(departure, item))
-        .sort((first, second) => first.distanceKm - second.distanceKm);
+      const services = listVillageServices(group);
       const kinds = SERVICE_KINDS.filter((kind) =>
-        services.some((item) => getServiceKind(item.resource) === kind && !isKnownClosed(item)),
+        services.some(
+          (item) =>
+            getServiceKind(item.resource) === kind &&
+            !isKnownClosed(estimateArrival(departure, item)),
+        ),
       );
       const km = Math.max(village.km, departure.km);
       const arrivalMs = estimateArrivalMs(departure, km);

@@ -105,12 +105,15 @@ export function buildWalkPath(stages: Stage[], isReversed = false): WalkPath {
 
 /** Returns the legs inside `range`, cut at its ends. */
 export function clipLegs(path: WalkPath, range: KmRange): Leg[] {
-  return path.legs.flatMap((leg) => {
+  const legs: Leg[] = [];
+  for (const leg of path.legs) {
     const startKm = Math.max(leg.startKm, range.startKm);
     const endKm = Math.min(leg.endKm, range.endKm);
-    if (endKm - startKm < KM_TOLERANCE) return [];
-    return { ...leg, startKm, endKm, fromKm: toStageKm(leg, startKm), toKm: toStageKm(leg, endKm) };
-  });
+    if (endKm - startKm < KM_TOLERANCE) continue;
+    const fromKm = toStageKm(leg, startKm);
+    legs.push({ ...leg, startKm, endKm, fromKm, toKm: toStageKm(leg, endKm) });
+  }
+  return legs;
 }
 
 /** Where two legs meet, returns the earlier one. A `km` outside the path gives the nearer end. */

@@ -3,7 +3,7 @@ import { shortenTownName } from '@vieiro/common/routes/routeStages';
 import { SPACING } from '@vieiro/common/tokens';
 import { listVillagesAhead, listWaysideServices } from '@vieiro/common/walk/ahead';
 import type { VillageAhead } from '@vieiro/common/walk/ahead';
-import type { Arrival, Departure } from '@vieiro/common/walk/arrival';
+import { estimateArrival, type Arrival, type Departure } from '@vieiro/common/walk/arrival';
 import { hasBoatAhead, type WalkDay } from '@vieiro/common/walk/days';
 import type { PathResource } from '@vieiro/common/walk/placement';
 import { getServiceKind } from '@vieiro/common/walk/services';
@@ -17,13 +17,14 @@ import { ExpandableList } from '../stage/ExpandableList';
 import { TimelineRow } from './TimelineRow';
 
 interface VillageRowProps {
+  departure: Departure;
   entry: VillageAhead;
   color: string;
   isTimeKnown: boolean;
 }
 
 /** Opens to the village's services, each with its status on arrival. */
-function VillageRow({ entry, color, isTimeKnown }: VillageRowProps): ReactNode {
+function VillageRow({ departure, entry, color, isTimeKnown }: VillageRowProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const { village, distanceKm, arrivalMs, kinds, services } = entry;
   const canExpand = isTimeKnown && services.length > 0;
@@ -42,15 +43,18 @@ function VillageRow({ entry, color, isTimeKnown }: VillageRowProps): ReactNode {
         <Card style={styles.services}>
           <ExpandableList
             items={services}
-            renderItem={(service) => (
-              <ResourceListItem
-                key={`${service.resource.id}/${service.km}`}
-                resource={service.resource}
-                timeMs={service.timeMs}
-                distanceM={service.distanceKm * 1000}
-                hasDivider={service !== services.at(-1)}
-              />
-            )}
+            renderItem={(service) => {
+              const arrival = estimateArrival(departure, service);
+              return (
+                <ResourceListItem
+                  key={`${service.resource.id}/${service.km}`}
+                  resource={service.resource}
+                  timeMs={arrival.timeMs}
+                  distanceM={arrival.distanceKm * 1000}
+                  hasDivider={service !== services.at(-1)}
+                />
+              );
+            }}
           />
         </Card>
       )}
@@ -88,7 +92,13 @@ export function AheadTimeline({ departure, day, items, color }: AheadTimelinePro
   const villageRows = listVillagesAhead(departure, day.villages, items).map((entry) => ({
     km: entry.village.km,
     row: (
-      <VillageRow key={entry.village.km} entry={entry} color={color} isTimeKnown={isTimeKnown} />
+      <VillageRow
+        key={entry.village.km}
+        departure={departure}
+        entry={entry}
+        color={color}
+        isTimeKnown={isTimeKnown}
+      />
     ),
   }));
   const waysideServices = isTimeKnown ? listWaysideServices(departure, day.villages, items) : [];

@@ -1,0 +1,81 @@
+import { expect, test } from '../support/screenshots';
+import { getButton, MORGADE, openStage, startWalk } from '../support/walk';
+
+const MORNING = '2027-05-18T10:30+02:00';
+
+test('a day on the way', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ position: MORGADE, time: MORNING });
+  await getButton(page, /^French Way/).click();
+  await getButton(page, 'Walk this route').click();
+  await captureScreen('start-walk');
+
+  await getButton(page, 'Start walking').click();
+  const todayCard = page.getByTestId('today-card');
+  await expect(todayCard).toContainText('Sarria to Portomarín');
+  await captureScreen('today');
+
+  await todayCard.click();
+  await expect(page.getByTestId('ahead-timeline')).toBeVisible();
+  await captureScreen('stage');
+  await getButton(page, /Ferreiros/)
+    .last()
+    .click();
+  await captureScreen('stage-ahead', { heightPt: 2000 });
+
+  await page.getByRole('radio', { name: 'Sleep' }).click();
+  await captureScreen('stage-sleep', { heightPt: 1700 });
+  await page.getByRole('radio', { name: 'About' }).click();
+  await captureScreen('stage-about', { heightPt: 1700 });
+
+  await getButton(page, 'Open the map full screen').click();
+  await captureScreen('stage-map');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+
+  await phone.setPosition({ lat: MORGADE.lat - 0.004, lng: MORGADE.lng });
+  await phone.setTime('2027-05-18T20:15+02:00');
+  await expect(page.getByText('You would arrive after dark')).toBeVisible();
+  await captureScreen('today-late');
+});
+
+test('a day without location', async ({ page, openApp, captureScreen }) => {
+  await openApp({ permissions: { location: 'refused' }, time: '2027-02-07T14:00+01:00' });
+  await getButton(page, /^Winter Way/).click();
+  const todayCard = await startWalk(page, 'Chantada');
+  await captureScreen('today-without-location');
+
+  await getButton(page, /^From Chantada/).click();
+  await captureScreen('village-check-in');
+  await page.getByRole('radio', { name: /^Rodeiro/ }).click();
+  await expect(todayCard).toContainText('You have arrived');
+  await captureScreen('today-arrived');
+
+  await getButton(page, 'My walk').click();
+  await captureScreen('walk-settings');
+});
+
+test('stages that are not being walked', async ({ page, openApp, captureScreen }) => {
+  await openApp({ time: MORNING });
+  await openStage(page, 'Sea of Arousa', 'Vilanova de Arousa to Pontecesures');
+  await captureScreen('stage-boat');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Fisterra/).click();
+  await page.getByRole('radio', { name: 'To Santiago' }).click();
+  await captureScreen('route-reversed', { heightPt: 1100 });
+  await getButton(page, 'Muxía to Fisterra').click();
+  await expect(page.getByTestId('ahead-timeline')).toBeVisible();
+  await page.getByTestId('elevation-profile').last().click();
+  await captureScreen('stage-reversed', { heightPt: 1700 });
+});
+
+test('full or closed', async ({ page, openApp, captureScreen }) => {
+  await openApp({ isOffline: true, time: '2027-05-18T17:00+02:00' });
+  await openStage(page, 'French Way', 'Sarria to Portomarín');
+  await page.getByRole('radio', { name: 'Sleep' }).click();
+  await getButton(page, /^Albergue de peregrinos de Ferreiros/).click();
+  await getButton(page, 'Full or closed?').click();
+  await expect(page.getByTestId('bed-option').first()).toBeVisible();
+  await captureScreen('next-beds', { heightPt: 1200 });
+});
