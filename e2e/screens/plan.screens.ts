@@ -27,6 +27,7 @@ test('planning', async ({ page, openApp, captureScreen }) => {
   await getButton(page, 'Delete this route').click();
   await captureScreen('delete');
   await getButton(page, 'Cancel').click();
+  await expect(page.getByText('This cannot be undone')).toBeHidden();
 
   await startWalk(page);
   await captureScreen('my-routes');

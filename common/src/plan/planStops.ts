@@ -1,4 +1,5 @@
 /** Splits a walk into days of even length that end where there is a bed. */
+import type { Resource } from '../api/types';
 import { addDays, type IsoDate } from '../time/madrid';
 import { measureEffort } from '../walk/effort';
 import { KM_TOLERANCE, type PathVillage, type WalkPath } from '../walk/path';
@@ -8,6 +9,10 @@ import { createStop, type PathStop } from './dayPlan';
 export const MIN_DAILY_KM = 5;
 export const MAX_DAILY_KM = 60;
 export const MAX_DAY_COUNT = 60;
+
+/** In km². Moving a stop 1 km from the even split costs 2 km², and moving it 2 km costs 8 km². */
+const NO_HOSTEL_COST = 8;
+const SINGLE_LODGING_COST = 4;
 
 export type PlanTarget = { dailyKm: number } | { dayCount: number };
 
@@ -26,7 +31,7 @@ interface Split {
   village: PathVillage;
   /** Distance on foot from the start. */
   footKm: number;
-  /** The sum of the squared day lengths, which is least when the days are even. */
+  /** The sum of the squared day lengths, which is least when they are even, and the stops' costs. */
   cost: number;
   previous: Split | null;
 }
@@ -48,6 +53,12 @@ function extendBestSplit(splits: Split[], village: PathVillage, footKm: number):
   return previous && { village, footKm, cost, previous };
 }
 
+/** A village with a hostel, and with a second lodging to fall back on, is the safer stop. */
+function getStopCost(beds: Resource[]): number {
+  const hasHostel = beds.some(({ type }) => type === 'hostel');
+  return (hasHostel ? 0 : NO_HOSTEL_COST) + (beds.length > 1 ? 0 : SINGLE_LODGING_COST);
+}
+
 /** Returns the most even split for 1, 2, ... days, up to `maxDayCount` or until the beds run out. */
 function listEvenSplits(request: PlanRequest, maxDayCount: number): Split[] {
   const { path, start, end, startDate } = request;
@@ -63,9 +74,11 @@ function listEvenSplits(request: PlanRequest, maxDayCount: number): Split[] {
     const earlierSplits = splits;
     const isInSeason = createInSeasonPredicate(addDays(startDate, completeSplits.length));
     completeSplits.push(extendBestSplit(earlierSplits, end, totalFootKm)!);
-    splits = candidates
-      .filter(({ beds }) => beds.some(isInSeason))
-      .flatMap(({ village, footKm }) => extendBestSplit(earlierSplits, village, footKm) ?? []);
+    splits = candidates.flatMap(({ village, footKm, beds }) => {
+      const openBeds = beds.filter(isInSeason);
+      const split = openBeds.length > 0 && extendBestSplit(earlierSplits, village, footKm);
+      return split ? { ...split, cost: split.cost + getStopCost(openBeds) } : [];
+    });
   }
   return completeSplits;
 }

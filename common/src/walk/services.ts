@@ -6,7 +6,7 @@ export const SERVICE_KINDS = ['bed', 'food', 'water', 'pharmacy', 'cash'] as con
 export type ServiceKind = (typeof SERVICE_KINDS)[number];
 
 /** A service counts as a village's own within this walking distance of its km mark. */
-const VILLAGE_RADIUS_KM = 1.5;
+export const VILLAGE_RADIUS_KM = 1.5;
 
 /** A campsite needs a tent, so it is no bed. */
 export function getServiceKind({ type, category }: Resource): ServiceKind | null {

@@ -44,6 +44,16 @@ it.each([
   expect(planStopNames({ dayCount: 4 }, buildBeds({ 14: overrides }))).toBe('ADEGH');
 });
 
+it('prefers a village with a hostel to one with a hotel that splits the days a little better', () => {
+  const stage = buildLineStage('way', { A: 0, B: 14, C: 15, D: 30 });
+  const path = buildWalkPath([stage]);
+  const hotel = buildLineResource('C', 'way', 15, { type: 'lodging', category: 'hotel' });
+  const bedVillages = listBedVillages(path, [buildLineResource('B', 'way', 14), hotel]);
+  const [start, , , end] = path.villages;
+  const request = { path, bedVillages, start, end, startDate: '2027-05-18' };
+  expect(planStops({ ...request, target: { dayCount: 2 } })[1].name).toBe('B');
+});
+
 it('checks the season on the night that is spent there', () => {
   const beds = buildBeds({ 30: SUMMER_ONLY });
   expect(planStopNames({ dayCount: 4 }, beds, '2027-05-31')).toBe('ACEGH');

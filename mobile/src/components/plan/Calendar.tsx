@@ -29,9 +29,10 @@ interface CalendarProps {
 
 export function Calendar({ value, minDate, onChange }: CalendarProps): ReactNode {
   const { t } = useTranslation('plan');
-  const { formatMonth, formatWeekday, formatDateWithWeekday } = useFormat();
+  const { formatMonth, formatDateWithWeekday } = useFormat();
   const styles = useStyles();
   const [monthStart, setMonthStart] = useState(getMonthStart(value));
+  const weekdayNames = t('calendar.weekdays').split(',');
   const gridStart = addDays(monthStart, -getWeekdayIndex(monthStart));
 
   function renderDate(date: IsoDate): ReactNode {
@@ -82,7 +83,7 @@ export function Calendar({ value, minDate, onChange }: CalendarProps): ReactNode
             maxFontSizeMultiplier={1.2}
             style={styles.fill}
           >
-            {formatWeekday(index).slice(0, 3)}
+            {weekdayNames[index]}
           </AppText>
         ))}
       </View>

@@ -9,6 +9,7 @@ import { useDayResources, useDeparture } from '../../hooks/useWalkDay';
 import { useWalkProgress } from '../../hooks/useWalkProgress';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { useTheme } from '../../styles/theme';
+import { selectHighlights } from '../../utils/mapHighlights';
 import { getDayColor } from '../../utils/routeMapLayers';
 import { HeroScreen } from '../common/HeroScreen';
 import { QueryFallback } from '../common/QueryFallback';
@@ -47,8 +48,8 @@ export function DayPage({ walk, day }: { walk: LoadedWalk; day: WalkDay }): Reac
 
   const pinnedItems = useMemo(() => {
     if (tab !== 'ahead' && tab !== 'about') return filterByTab(items ?? [], tab);
-    return (items ?? []).filter(({ resource }) => resource.official);
-  }, [items, tab]);
+    return selectHighlights(items ?? [], day);
+  }, [day, items, tab]);
   const pins = useResourcePins(pinnedItems);
 
   function renderTab(): ReactNode {

@@ -3,7 +3,8 @@ import { SPACING } from '@vieiro/common/tokens';
 import { LOOK_BACK_KM } from '@vieiro/common/walk/ahead';
 import { estimateArrivalMs, type Departure } from '@vieiro/common/walk/arrival';
 import type { WalkDay } from '@vieiro/common/walk/days';
-import { groupByVillage, type PathResource } from '@vieiro/common/walk/placement';
+import { groupByVillage, type PathResource, type VillageGroup } from '@vieiro/common/walk/placement';
+import { VILLAGE_RADIUS_KM } from '@vieiro/common/walk/services';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,12 +59,16 @@ export const VillageResourceList = memo(function VillageResourceList({
       : null;
   const formatDetour = (offsetM: number) =>
     offsetM < MIN_SHOWN_DETOUR_M ? undefined : `+\u00a0${formatProximity(offsetM)}`;
+  const isBehind = ({ village }: VillageGroup) =>
+    departure !== null && village.km < departure.km - VILLAGE_RADIUS_KM;
+  const groupsAheadFirst = [...groups.filter((group) => !isBehind(group)), ...groups.filter(isBehind)];
   return (
     <>
       <AppText variant="secondary" color="textMuted">
         {t(departure ? 'list.legendOnArrival' : 'list.legendNow')}
       </AppText>
-      {groups.map(({ village, items: villageItems }) => {
+      {groupsAheadFirst.map((group) => {
+        const { village, items: villageItems } = group;
         const arrivalMs = findArrivalMs(village.km);
         return (
           <View key={`${tab}/${village.km}`}>
@@ -74,6 +79,7 @@ export const VillageResourceList = memo(function VillageResourceList({
               <AppText variant="secondary" color="textMuted">
                 {t('list.fromStart', { distance: formatDistance(village.km - day.startKm) })}
                 {arrivalMs !== null && ` · ${t('about', { time: formatTime(arrivalMs) })}`}
+                {isBehind(group) && ` · ${t('list.behind')}`}
               </AppText>
             </View>
             <ExpandableList

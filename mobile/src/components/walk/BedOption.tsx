@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useResourceName } from '../../hooks/useResourceName';
 import { formatPhone, listPhones } from '../../utils/resourceLinks';
 import { AppText } from '../common/AppText';
@@ -22,6 +23,7 @@ export function BedOption({ arrival, onCall }: BedOptionProps): ReactNode {
   const { t } = useTranslation('walk');
   const { formatTime } = useFormat();
   const name = useResourceName()(resource);
+  const hasLargeText = useHasLargeText();
   const phones = listPhones(resource);
   return (
     <Card testID="bed-option" style={styles.card}>
@@ -37,10 +39,11 @@ export function BedOption({ arrival, onCall }: BedOptionProps): ReactNode {
           <Button
             key={phone}
             variant="link"
-            Icon={Phone}
+            Icon={hasLargeText ? undefined : Phone}
             label={formatPhone(phone)}
             aria-label={t('beds.call', { name, phone: formatPhone(phone) })}
             onPress={() => onCall(phone)}
+            style={!hasLargeText && styles.phone}
           />
         ))}
       </View>
@@ -50,6 +53,7 @@ export function BedOption({ arrival, onCall }: BedOptionProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, paddingHorizontal: SPACING.md },
+  phone: { marginLeft: 'auto' },
   footer: {
     minHeight: 44,
     flexDirection: 'row',
