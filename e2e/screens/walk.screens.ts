@@ -74,7 +74,9 @@ test('full or closed', async ({ page, openApp, captureScreen }) => {
   await openApp({ isOffline: true, time: '2027-05-18T17:00+02:00' });
   await openStage(page, 'French Way', 'Sarria to Portomarín');
   await page.getByRole('radio', { name: 'Sleep' }).click();
-  await getButton(page, /^Albergue de peregrinos de Ferreiros/).last().click();
+  await getButton(page, /^Albergue de peregrinos de Ferreiros/)
+    .last()
+    .click();
   await getButton(page, 'Full or closed?').click();
   await expect(page.getByTestId('bed-option').first()).toBeVisible();
   await captureScreen('next-beds', { heightPt: 1200 });

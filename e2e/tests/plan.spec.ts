@@ -83,15 +83,19 @@ test('deleting the plan that is being walked ends the walk', async ({ page, open
 test('a plan exports as well-formed GPX with a track for each day', async ({ page, openApp }) => {
   const phone = await openApp({ isOffline: true, time: EVE_OF_DEPARTURE });
   await saveSarriaPlan(page);
-  const findSharedFile = async () => (await phone.getLog()).find((entry) => entry.kind === 'sharedFile');
+  const findSharedFile = async () =>
+    (await phone.getLog()).find((entry) => entry.kind === 'sharedFile');
 
   await getButton(page, 'Export as GPX').click();
 
   await expect.poll(findSharedFile).toMatchObject({ path: 'exports/Sarria-to-Santiago.gpx' });
   await phone.setNetwork('wifi');
-  const counts = await page.evaluate(async (uri) => {
-    const gpx = new DOMParser().parseFromString(await (await fetch(uri)).text(), 'text/xml');
-    return ['parsererror', 'trk'].map((tag) => gpx.getElementsByTagName(tag).length);
-  }, (await findSharedFile())!.uri);
+  const counts = await page.evaluate(
+    async (uri) => {
+      const gpx = new DOMParser().parseFromString(await (await fetch(uri)).text(), 'text/xml');
+      return ['parsererror', 'trk'].map((tag) => gpx.getElementsByTagName(tag).length);
+    },
+    (await findSharedFile())!.uri,
+  );
   expect(counts).toEqual([0, await getDays(page).count()]);
 });

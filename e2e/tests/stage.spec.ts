@@ -59,14 +59,19 @@ test('the next stage follows the chosen variant', async ({ page, openApp }) => {
   await expect(page.getByRole('heading', { name: 'Mondoñedo to Abadín' })).toBeVisible();
 });
 
-test('a stage walked backwards lists its villages from the other end', async ({ page, openApp }) => {
+test('a stage walked backwards lists its villages from the other end', async ({
+  page,
+  openApp,
+}) => {
   await openApp();
   await getButton(page, /^Fisterra/).click();
   await page.getByRole('radio', { name: 'To Santiago' }).click();
 
   await getButton(page, 'Muxía to Fisterra').click();
 
-  await expect(page.getByTestId('ahead-timeline')).toContainText(/^0\.0\skm08:00Muxía.*Lires.*Fisterra/);
+  await expect(page.getByTestId('ahead-timeline')).toContainText(
+    /^0\.0\skm08:00Muxía.*Lires.*Fisterra/,
+  );
 });
 
 test('a boat leg promises no arrival time', async ({ page, openApp }) => {
@@ -82,7 +87,9 @@ test('a full hostel leads to three other beds and one behind', async ({ page, op
   await openApp({ isOffline: true, time: '2027-05-18T14:00+02:00' });
   await openStage(page, ...SARRIA_STAGE);
   await page.getByRole('radio', { name: 'Sleep' }).click();
-  await getButton(page, /^Albergue de peregrinos de Ferreiros/).last().click();
+  await getButton(page, /^Albergue de peregrinos de Ferreiros/)
+    .last()
+    .click();
 
   await getButton(page, 'Full or closed?').click();
 

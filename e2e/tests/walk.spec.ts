@@ -17,7 +17,10 @@ test('the Today card follows the position, offline', async ({ page, openApp }) =
   await expect(todayCard).toContainText('Arzúa to Arca');
 });
 
-test('a fix in Arzúa is on the Primitive Way when that is being walked', async ({ page, openApp }) => {
+test('a fix in Arzúa is on the Primitive Way when that is being walked', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ position: ARZUA, time: MORNING });
   await getButton(page, /^Primitive Way/).click();
 

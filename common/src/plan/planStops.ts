@@ -13,6 +13,8 @@ export const MAX_DAY_COUNT = 60;
 /** In km². Moving a stop 1 km from the even split costs 2 km², and moving it 2 km costs 8 km². */
 const NO_HOSTEL_COST = 8;
 const SINGLE_LODGING_COST = 4;
+/** A day that is longer than asked for is worse than one that is as much shorter. */
+const LONG_DAY_WEIGHT = 3;
 
 export type PlanTarget = { dailyKm: number } | { dayCount: number };
 
@@ -83,13 +85,19 @@ function listEvenSplits(request: PlanRequest, maxDayCount: number): Split[] {
   return completeSplits;
 }
 
-/** Picks the number of days with the least sum of (day length - `dailyKm`)². */
+/** Sums the squared differences between the days' lengths and `dailyKm`. */
+function measureDeviation({ footKm, previous }: Split, dailyKm: number): number {
+  if (!previous) return 0;
+  const excessKm = footKm - previous.footKm - dailyKm;
+  const weight = excessKm > 0 ? LONG_DAY_WEIGHT : 1;
+  return weight * excessKm ** 2 + measureDeviation(previous, dailyKm);
+}
+
 function findSplitForDailyKm(request: PlanRequest, dailyKm: number): Split {
   const dayCount = Math.ceil((request.end.km - request.start.km) / dailyKm);
   const splits = listEvenSplits(request, Math.min(MAX_DAY_COUNT, dayCount));
-  // The expanded sum is cost - 2 · dailyKm · total + days · dailyKm², and the total is constant.
-  const errors = splits.map(({ cost }, index) => cost + (index + 1) * dailyKm ** 2);
-  return splits[errors.indexOf(Math.min(...errors))]!;
+  const deviations = splits.map((split) => measureDeviation(split, dailyKm));
+  return splits[deviations.indexOf(Math.min(...deviations))]!;
 }
 
 function assertInRange(name: string, value: number, min: number, max: number): void {

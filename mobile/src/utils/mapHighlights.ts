@@ -20,7 +20,8 @@ export function selectHighlights(items: PathResource[], range: KmRange): PathRes
   for (const isHighlight of HIGHLIGHT_TESTS) {
     for (const item of items) {
       if (item.offsetM > MAX_WAYSIDE_DETOUR_M || !isHighlight(item.resource)) continue;
-      if (highlights.every(({ km }) => Math.abs(km - item.km) >= minSpacingKm)) highlights.push(item);
+      if (highlights.every(({ km }) => Math.abs(km - item.km) >= minSpacingKm))
+        highlights.push(item);
     }
   }
   return highlights;

@@ -3,7 +3,11 @@ import { SPACING } from '@vieiro/common/tokens';
 import { LOOK_BACK_KM } from '@vieiro/common/walk/ahead';
 import { estimateArrivalMs, type Departure } from '@vieiro/common/walk/arrival';
 import type { WalkDay } from '@vieiro/common/walk/days';
-import { groupByVillage, type PathResource, type VillageGroup } from '@vieiro/common/walk/placement';
+import {
+  groupByVillage,
+  type PathResource,
+  type VillageGroup,
+} from '@vieiro/common/walk/placement';
 import { VILLAGE_RADIUS_KM } from '@vieiro/common/walk/services';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { memo, useMemo, type ReactNode } from 'react';
@@ -61,7 +65,10 @@ export const VillageResourceList = memo(function VillageResourceList({
     offsetM < MIN_SHOWN_DETOUR_M ? undefined : `+\u00a0${formatProximity(offsetM)}`;
   const isBehind = ({ village }: VillageGroup) =>
     departure !== null && village.km < departure.km - VILLAGE_RADIUS_KM;
-  const groupsAheadFirst = [...groups.filter((group) => !isBehind(group)), ...groups.filter(isBehind)];
+  const groupsAheadFirst = [
+    ...groups.filter((group) => !isBehind(group)),
+    ...groups.filter(isBehind),
+  ];
   return (
     <>
       <AppText variant="secondary" color="textMuted">

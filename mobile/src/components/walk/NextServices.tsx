@@ -78,7 +78,13 @@ export function NextServices({ departure, items }: NextServicesProps): ReactNode
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, flexBasis: '30%', paddingVertical: SPACING.sm, paddingLeft: 10, paddingRight: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    paddingVertical: SPACING.sm,
+    paddingLeft: 10,
+    paddingRight: SPACING.xs,
+  },
   wideTile: { flexBasis: '100%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,0 +1,94 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { encodeGeometry } from '@vieiro/common/geo/coordinates';
+import type { PersonalRoute } from '@vieiro/common/plan/personalRoute';
+import { strFromU8 } from 'fflate';
+import { buildLineStage, getCoordinate } from '../../../common/test/walk/fixtures';
+import { installPackage } from '../../src/offline/contentPackage';
+import { migrateDatabase } from '../../src/offline/migrateDatabase';
+import { savePersonalRoute } from '../../src/offline/personalRoutes';
+import { buildPackage, buildRoute } from '../support/contentFixtures';
+import { createFakeDevice } from '../support/fakeServices';
+import { renderApp } from '../support/renderApp';
+
+const CONTENT = buildPackage({
+  routes: [
+    buildRoute({ stageIds: ['french-1'] }),
+    buildRoute({ id: 'winter', name: { en: 'Winter Way' }, stageIds: ['winter-1'] }),
+  ],
+  stages: [
+    buildLineStage('french-1', { Sarria: 0, Portomarín: 20 }),
+    buildLineStage('winter-1', { Chantada: 40, Rodeiro: 65 }, { routeId: 'winter' }),
+  ],
+});
+const CUSTOM_GEOMETRY = encodeGeometry([getCoordinate(0), getCoordinate(9)]);
+
+async function createOfflineDevice() {
+  const device = await createFakeDevice();
+  device.setNetwork({ isConnected: false, isWifi: false });
+  await migrateDatabase(device.services.database);
+  await installPackage(device.services.database, CONTENT, { sizeBytes: 1, lang: 'en' });
+  return device;
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openSavedRoute(fields: Partial<PersonalRoute>) {
+  const { services } = await createOfflineDevice();
+  const defaults = { id: 'id', name: 'May', stageIds: [], updatedAt: '2027-05-01T00:00:00Z' };
+  await savePersonalRoute(services.database, { ...defaults, ...fields });
+  await renderApp(services, {});
+  await pressButton(/^May/);
+  return services;
+}
+
+it('opens a saved list of stages from two routes offline', async () => {
+  await openSavedRoute({ stageIds: ['winter-1', 'french-1'] });
+  expect(await screen.findByRole('button', { name: /^1.*Chantada to Rodeiro/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^2.*Sarria to Portomarín/ })).toBeOnTheScreen();
+});
+
+it('says that a saved stage has left the guide', async () => {
+  await openSavedRoute({ stageIds: ['french-1', 'french-2'] });
+  expect(await screen.findByText(/^1 stage of this route is no longer/)).toBeOnTheScreen();
+});
+
+it('still offers to delete a route that has no stage left', async () => {
+  await openSavedRoute({ stageIds: ['french-2'] });
+  expect(await screen.findByRole('button', { name: 'Delete this route' })).toBeOnTheScreen();
+});
+
+it('shows the length of a custom line', async () => {
+  await openSavedRoute({ customGeometry: CUSTOM_GEOMETRY });
+  expect(await screen.findByText('9.0 km')).toBeOnTheScreen();
+});
+
+it('exports a custom line as GPX', async () => {
+  const { share, files } = await openSavedRoute({ customGeometry: CUSTOM_GEOMETRY });
+  await pressButton(/^Export as GPX/);
+  await waitFor(() =>
+    expect(share.shareFile).toHaveBeenCalledWith('exports/May.gpx', 'application/gpx+xml'),
+  );
+  expect(strFromU8(await files.readBytes('exports/May.gpx')).match(/<trkpt/g)).toHaveLength(2);
+});
+
+it('stops the location service when the Today card is not visible', async () => {
+  const { services } = await createOfflineDevice();
+  let watcherCount = 0;
+  services.permissions.getStatus = async () => 'granted';
+  services.location.watchPosition = () => {
+    watcherCount++;
+    return () => watcherCount--;
+  };
+  await renderApp(services, {});
+  await pressButton(/^French Way/);
+  await pressButton('Walk this route');
+  await pressButton('Start walking');
+  await screen.findByTestId('today-card');
+  await waitFor(() => expect(watcherCount).toBeGreaterThan(0));
+
+  fireEvent.press(screen.getByText('More'));
+
+  await waitFor(() => expect(watcherCount).toBe(0));
+});
