@@ -37,7 +37,7 @@ async function pressButton(name: string | RegExp) {
 async function openSavedRoute(fields: Partial<PersonalRoute>) {
   const { services } = await createOfflineDevice();
   const defaults = { id: 'id', name: 'May', stageIds: [], updatedAt: '2027-05-01T00:00:00Z' };
-  await savePersonalRoute(services.database, { ...defaults, ...fields });
+  await savePersonalRoute(services.database, null, { ...defaults, ...fields });
   await renderApp(services, {});
   await pressButton(/^May/);
   return services;

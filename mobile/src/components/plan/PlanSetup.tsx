@@ -7,6 +7,7 @@ import {
   planStops,
 } from '@vieiro/common/plan/planStops';
 import type { PlanTarget } from '@vieiro/common/plan/planStops';
+import { measureEffort } from '@vieiro/common/walk/effort';
 import { findNearestVillage, KM_TOLERANCE, type WalkPath } from '@vieiro/common/walk/path';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -94,7 +95,7 @@ export function PlanSetup({
     const plannedStops = planStops({ path, bedVillages, start, end, startDate, target });
     return { stops: plannedStops, days: buildPlanDays(path, plannedStops, startDate) };
   }, [bedVillages, end, path, start, startDate, target]);
-  const lengthsKm = days.map((day) => day.km);
+  const lengthsKm = days.map((day) => measureEffort(path, day).footKm);
   const hasDays = draft.days.length > 0;
 
   return (
