@@ -1,3 +1,4 @@
+import '@fontsource-variable/inter';
 import '@fontsource/comfortaa/700.css';
 import './styles/base.css';
 import { QueryClientProvider } from '@tanstack/react-query';

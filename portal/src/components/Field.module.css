@@ -28,6 +28,16 @@
   }
 }
 
+select.control:not([multiple]) {
+  padding-right: 36px;
+  background:
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='%237c8a91' stroke-width='2.5' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='m6 9 6 6 6-6'/%3E%3C/svg%3E")
+      right 10px center / 18px no-repeat,
+    var(--color-surface);
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 .error {
   color: var(--color-danger);
   font-size: 0.875rem;

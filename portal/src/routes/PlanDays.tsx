@@ -81,7 +81,9 @@ function DayDialog({
             applyStops(addStop(stops, splitVillages[Number(target.value)]!))
           }
         >
-          <option value="" disabled />
+          <option value="" disabled>
+            –
+          </option>
           {splitVillages.map(renderOption)}
         </SelectField>
       )}

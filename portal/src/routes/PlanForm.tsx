@@ -10,7 +10,7 @@ import {
 import { toMadridTime } from '@vieiro/common/time/madrid';
 import { isSameVillage, type WalkPath } from '@vieiro/common/walk/path';
 import Joi from 'joi';
-import { useState, type ReactNode } from 'react';
+import { useState, type ChangeEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
@@ -19,6 +19,7 @@ import { Notice } from '../components/Notice';
 import type { DraftProps } from './useRouteDraft';
 
 const DEFAULT_DAILY_KM = 22;
+const DATE_PATTERN = /^2\d{3}-\d\d-\d\d$/;
 const TARGET_RANGES = {
   dailyKm: { min: MIN_DAILY_KM, max: MAX_DAILY_KM },
   dayCount: { min: 1, max: MAX_DAY_COUNT },
@@ -35,7 +36,7 @@ interface PlanFormValues {
 const PLAN_SCHEMA = Joi.object<PlanFormValues>({
   startIndex: Joi.number(),
   endIndex: Joi.number().greater(Joi.ref('startIndex')),
-  startDate: Joi.string().pattern(/^2\d{3}-\d\d-\d\d$/),
+  startDate: Joi.string().pattern(DATE_PATTERN),
   targetName: Joi.string(),
   targetValue: Joi.when('targetName', {
     is: 'dailyKm',
@@ -76,6 +77,11 @@ export function PlanForm({ path, bedVillages, draft, updateDraft }: PlanFormProp
     updateDraft({ plan: createDayPlan(choice, startDate, stops) });
   }
 
+  /** A new date shifts the existing days, which keeps the stops that were edited. */
+  function moveStartDate({ target: { value: startDate } }: ChangeEvent<HTMLInputElement>): void {
+    if (plan && DATE_PATTERN.test(startDate)) updateDraft({ plan: { ...plan, startDate } });
+  }
+
   const villageOptions = villages.map(({ name }, index) => (
     <option key={index} value={index}>
       {name}
@@ -109,7 +115,7 @@ export function PlanForm({ path, bedVillages, draft, updateDraft }: PlanFormProp
           label={t('plan.startDate')}
           type="date"
           error={errors.startDate && t('plan.dateRule')}
-          {...register('startDate')}
+          {...register('startDate', { onChange: moveStartDate })}
         />
       </div>
       <Button type="submit" variant={plan ? 'secondary' : 'primary'}>

@@ -50,15 +50,15 @@ export function RouteBuilder({
           </label>
         ))}
       </fieldset>
-      <div className={`stack ${styles.preview}`}>
-        <WalkMap {...draftProps} />
-        {walk.days.length > 0 && <WalkSummary walk={walk} kind={draft.kind} />}
-      </div>
       <div className={`stack ${styles.controls}`}>
         {hasLostParts && <Notice tone="warning">{t('guideChanged')}</Notice>}
         {draft.kind === 'stages' && <StagePicker {...draftProps} />}
         {draft.kind === 'plan' && <PlanPanel {...draftProps} />}
         {draft.kind === 'line' && <GpxPicker {...draftProps} onReadName={setGpxName} />}
+      </div>
+      <div className={styles.preview}>
+        <WalkMap {...draftProps} />
+        {walk.days.length > 0 && <WalkSummary walk={walk} kind={draft.kind} />}
         <SaveRouteCard
           savedRoute={savedRoute}
           course={walk.days.length > 0 ? course : null}

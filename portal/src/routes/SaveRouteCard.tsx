@@ -17,6 +17,7 @@ import { TextField } from '../components/Field';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { SAVED_STATE, UnsavedChangesGuard } from '../components/UnsavedChangesGuard';
 import { savedRoutesQuery, type SavedRoute } from './queries';
+import styles from './routes.module.css';
 import type { RouteCourse } from './useRouteDraft';
 
 const NAME_SCHEMA = Joi.object({ name: Joi.string().trim().max(MAX_ROUTE_NAME_LENGTH).required() });
@@ -94,29 +95,31 @@ export function SaveRouteCard({
 
   return (
     <Card>
-      <form className="stack" noValidate onSubmit={submitTo(isConflict ? null : savedRoute)}>
+      <form
+        className={`row ${styles.saveForm}`}
+        noValidate
+        onSubmit={submitTo(isConflict ? null : savedRoute)}
+      >
         <TextField
           label={t('save.name')}
           error={errors.name && t('common:textRule', { length: MAX_ROUTE_NAME_LENGTH })}
           {...register('name')}
         />
-        {renderFailure()}
-        <div className="row spread">
-          <Button
-            type="submit"
-            icon={isConflict ? Copy : Check}
-            disabled={!course}
-            isBusy={save.isPending}
-          >
-            {t(isConflict ? 'save.copy' : 'save.action')}
+        <Button
+          type="submit"
+          icon={isConflict ? Copy : Check}
+          disabled={!course}
+          isBusy={save.isPending}
+        >
+          {t(isConflict ? 'save.copy' : 'save.action')}
+        </Button>
+        {savedRoute && (
+          <Button variant="danger" icon={Trash2} onClick={() => setIsDeleting(true)}>
+            {t('common:actions.delete')}
           </Button>
-          {savedRoute && (
-            <Button variant="danger" icon={Trash2} onClick={() => setIsDeleting(true)}>
-              {t('common:actions.delete')}
-            </Button>
-          )}
-        </div>
+        )}
       </form>
+      {renderFailure()}
       <UnsavedChangesGuard isDirty={isDirty || isCourseChanged} />
       {isDeleting && savedRoute && (
         <ConfirmDialog

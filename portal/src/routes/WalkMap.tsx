@@ -76,6 +76,15 @@ export function WalkMap(props: DraftProps): ReactNode {
     { km: day.endKm, name: day.toName, text: isLine ? '' : String(index + 1) },
   ]);
 
+  /** An end's label goes on the side that faces away from the line. */
+  function isLabelAbove(index: number): boolean {
+    const neighbour = stops[index === 0 ? 1 : index - 1]!;
+    return (
+      getPathCoordinate(walk.path, stops[index]!.km).lat >
+      getPathCoordinate(walk.path, neighbour.km).lat
+    );
+  }
+
   return (
     <BaseMap
       label={t('mapLabel')}
@@ -106,8 +115,8 @@ export function WalkMap(props: DraftProps): ReactNode {
         >
           {name && (
             <Tooltip
-              direction="bottom"
-              offset={[0, 6]}
+              direction={isLabelAbove(index) ? 'top' : 'bottom'}
+              offset={[0, isLabelAbove(index) ? -6 : 6]}
               permanent={index === 0 || index === stops.length - 1}
             >
               {shortenTownName(name)}

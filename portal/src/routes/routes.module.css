@@ -33,6 +33,16 @@
   gap: var(--space-lg) var(--space-xl);
 }
 
+/* In one column, the map moves up between the kinds and the controls. */
+.preview {
+  display: contents;
+}
+
+.kinds,
+.map {
+  order: -1;
+}
+
 .map {
   height: 18rem;
 }
@@ -51,13 +61,15 @@
   }
 
   .preview {
+    display: grid;
+    gap: var(--space-lg);
     position: sticky;
     top: var(--space-lg);
     grid-area: preview;
   }
 
   .map {
-    height: clamp(18rem, 100dvh - 28rem, 34rem);
+    height: clamp(18rem, 100dvh - 29rem, 34rem);
   }
 }
 
@@ -119,6 +131,19 @@
 
   &:has(:focus-visible) {
     outline: 3px solid var(--color-accent);
+  }
+}
+
+.saveForm {
+  align-items: start;
+
+  & > :first-child {
+    flex: 1 1 16rem;
+  }
+
+  /* The height of the field's label. */
+  & > button {
+    margin-top: 26px;
   }
 }
 

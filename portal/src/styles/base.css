@@ -14,7 +14,8 @@ body {
   background: var(--color-background);
   color: var(--color-text);
   font:
-    1rem/1.5 system-ui,
+    1rem/1.5 'Inter Variable',
+    system-ui,
     sans-serif;
   overflow-wrap: break-word;
 }

@@ -29,6 +29,7 @@ from vieiro.schemas import Language
 
 COVER_WIDTH_MM = 148.0
 COVER_PHOTO_HEIGHT_MM = 124.0
+MAX_PROFILE_SAMPLE_COUNT = 80
 REGIONAL_LOCALES = {"en": "en_GB", "pt": "pt_PT"}
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 # Latin, Greek and Cyrillic characters, when at least ten more follow without a space.
@@ -168,6 +169,10 @@ def format_date_range(first_date: dt.date, last_date: dt.date, locale: Locale) -
     return " – ".join(format_date(date, "long", locale) for date in (first_date, last_date))
 
 
+def thin_samples(elevations_m: list[int]) -> list[int]:
+    return elevations_m[:: len(elevations_m) // MAX_PROFILE_SAMPLE_COUNT + 1]
+
+
 def build_day(
     number: int,
     entries: Sequence[DiaryEntryRow],
@@ -185,7 +190,7 @@ def build_day(
         distance=format_distance(stages, locale),
         climb=format_climb(stages, locale),
         color=colors_by_route[stages[0].route_id] if stages else None,
-        elevations_m=stages[0].elevations_m if len(stages) == 1 else [],
+        elevations_m=thin_samples(stages[0].elevations_m) if len(stages) == 1 else [],
         entries=[
             BookEntry(split_paragraphs(entry.text), arrange_photos(list_uploaded_photos([entry])))
             for entry in entries

@@ -21,14 +21,14 @@ from vieiro.media.store import MediaStore
 
 ASSET_DIRECTORY = Path(__file__).parent / "assets"
 TYPESETTER_TIMEOUT_S = 300
-PRINT_PX_PER_MM = 250 / 25.4
+PRINT_PX_PER_MM = 240 / 25.4
 # The part of the progress bar that the photos take; the typesetting reports no progress.
 PHOTO_PROGRESS_PERCENT = 85
 PHOTOS_PER_PROGRESS_REPORT = 5
 
 
 def write_print_photo(content: bytes, photo: PlacedPhoto, path: Path) -> None:
-    """Writes a one-page PDF of the photo, at no more than 250 dpi at its printed size.
+    """Writes a one-page PDF of the photo, at no more than 240 dpi at its printed size.
 
     Typst embeds a PDF unchanged, whereas it would keep every decoded JPEG in memory.
     """

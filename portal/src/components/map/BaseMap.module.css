@@ -50,6 +50,7 @@
   }
 
   & :global(.leaflet-tooltip) {
+    padding: 1px var(--space-sm);
     border-color: var(--color-border);
     border-radius: var(--space-sm);
     background: var(--color-surface);
