@@ -5,6 +5,7 @@ import {
   createServerEntry,
   getButton,
   getEntryTextInput,
+  listServerEntries,
   openEditor,
   saveEntry,
 } from '../support/diary';
@@ -86,4 +87,20 @@ test('sync problems', async ({ page, openApp, captureScreen }) => {
   await addEntry(phone, SECOND_DAY);
   await expect(page.getByText('Failed')).toBeVisible();
   await captureScreen('list-failed', { heightPt: 1100 });
+});
+
+test('conflict', async ({ page, openApp, captureScreen }) => {
+  const account = await createAccount();
+  await createServerEntry(account, { text: 'First day.', stageName: 'Sarria to Portomarín' });
+  const [entry] = await listServerEntries(account);
+  const phone = await openApp({ hasContent: false });
+  await signInPhone(phone, account);
+  await phone.openTab('Diary');
+  await getButton(phone, /First day/).click();
+  await getButton(phone, 'Edit').click();
+  await getEntryTextInput(phone).fill(FIRST_DAY);
+  await page.request.delete(`${API_URL}/diary/${entry?.id}`, { headers: account.headers });
+  await saveEntry(phone);
+  await getButton(phone, /Second version/).click();
+  await captureScreen('entry-second-version');
 });

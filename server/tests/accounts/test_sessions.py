@@ -114,3 +114,22 @@ def test_password_change_ends_only_the_other_sessions(client, pilgrim):
 def test_password_change_needs_the_current_password(client, pilgrim):
     response = change_password(client, pilgrim, "wrong")
     assert (response.status_code, response.json()["code"]) == (422, "invalid_credentials")
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/auth/login", rb'{"email": "\ud83d@example.com", "password": "x"}'),
+        ("/auth/login", rb'{"email": "a\u0000@example.com", "password": "x"}'),
+        ("/auth/login", rb'{"email": "a@example.com", "password": "\ud83d"}'),
+        ("/auth/login", rb'{"email": "a@example.com", "password": "\u0000"}'),
+        ("/auth/register", rb'{"email": "a@example.com", "language": "xx"}'),
+        ("/auth/verify", rb'{"email": "a@example.com", "password": "12345678", "code": 1}'),
+        ("/auth/refresh", rb'{"refreshToken": "\ud83d"}'),
+        ("/auth/refresh", rb'{"refreshToken": "\u00f1.\u00f1.\u00f1"}'),
+        ("/auth/logout", rb'{"refreshToken": ""}'),
+    ],
+)
+def test_invalid_request_is_refused_in_the_error_schema(client, path, body):
+    response = client.post(path, content=body, headers={"Content-Type": "application/json"})
+    assert response.json()["code"] in ("invalid_input", "invalid_token")

@@ -74,6 +74,12 @@ def test_deletion_of_a_stale_revision_conflicts(client):
     assert (response.status_code, get_text(client)) == (409, "From B")
 
 
+def test_late_deletion_does_not_remove_a_newer_edit_of_its_device(client):
+    write_entry(client, "Newer", DEVICE_A, 0, device_revision=2)
+    client.delete(ENTRY_PATH, params={"deviceId": DEVICE_A, "deviceRevision": 1})
+    assert get_text(client) == "Newer"
+
+
 def test_one_of_concurrent_writes_to_a_revision_succeeds(client):
     write_entry(client, "Original", DEVICE_A, 0)
     with ThreadPoolExecutor(5) as executor:
