@@ -1,4 +1,8 @@
+import { encodeGeometry } from '@vieiro/common/geo/coordinates';
+import { randomUUID } from 'node:crypto';
+import { createAccount, signInPhone } from '../support/accounts';
 import { expect, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
 import { getButton, setUpSarriaPlan, startWalk } from '../support/walk';
 
 test('planning', async ({ page, openApp, captureScreen }) => {
@@ -31,4 +35,34 @@ test('planning', async ({ page, openApp, captureScreen }) => {
 
   await startWalk(page);
   await captureScreen('my-routes');
+});
+
+test('routes from the portal', async ({ page, request, openApp, captureScreen }) => {
+  const account = await createAccount();
+  const points = Array.from({ length: 60 }, (_, index) => ({
+    lat: 42.88 + Math.sin(index / 6) / 100,
+    lng: -8.54 - index / 500,
+  }));
+  const customProfile = {
+    elevationsM: [250, 310, 420, 380, 440, 290],
+    ascentM: 230,
+    descentM: 190,
+  };
+  for (const data of [
+    { name: 'Two coasts', stageIds: ['portuguese-5', 'portuguese-6', 'fisterra-muxia-1'] },
+    { name: 'Sunday hills', stageIds: [], customGeometry: encodeGeometry(points), customProfile },
+  ]) {
+    const url = `${API_URL}/personal-routes/${randomUUID()}`;
+    await request.put(url, { data, headers: account.headers, failOnStatusCode: true });
+  }
+  const phone = await openApp();
+  await signInPhone(phone, account);
+  await phone.openTab('Routes');
+
+  await getButton(page, /^Two coasts/).click();
+  await captureScreen('stage-list');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Sunday hills/).click();
+  await captureScreen('custom-line');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/screenshots';
+import { API_URL } from '../support/stack';
 import { getButton, MORGADE, openStage, startWalk } from '../support/walk';
 
 const MORNING = '2027-05-18T10:30+02:00';
@@ -68,6 +69,22 @@ test('stages that are not being walked', async ({ page, openApp, captureScreen }
   await expect(page.getByTestId('ahead-timeline')).toBeVisible();
   await page.getByTestId('elevation-profile').last().click();
   await captureScreen('stage-reversed', { heightPt: 1700 });
+});
+
+test('a stage without known places', async ({ page, openApp, captureScreen }) => {
+  await openApp({ hasContent: false, time: MORNING });
+  await page.route(`${API_URL}/content/stages/silver-3/resources`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), resources: [] } });
+  });
+  await page.route(`${API_URL}/content/stages/silver-4/resources`, (route) => route.abort());
+  await openStage(page, 'Silver Route', 'Laza to Vilar de Barrio');
+  await page.getByRole('radio', { name: 'Eat' }).click();
+  await captureScreen('stage-empty', { heightPt: 1500 });
+
+  await getButton(page, /^Next stage/).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen('stage-error', { heightPt: 1500 });
 });
 
 test('full or closed', async ({ page, openApp, captureScreen }) => {

@@ -2,12 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWalkName } from '../../hooks/useWalkName';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
+import type { MapProps } from '../../native/mapProps';
 import { AppText } from '../common/AppText';
 import { HeroScreen } from '../common/HeroScreen';
 import { RouteMap } from './RouteMap';
 
+interface WalkPageProps extends Pick<MapProps, 'marker'> {
+  walk: LoadedWalk;
+}
+
 /** The page of an official or a personal route: its map and name, then `children`. */
-export function WalkPage({ walk, children }: PropsWithChildren<{ walk: LoadedWalk }>): ReactNode {
+export function WalkPage({ walk, marker, children }: PropsWithChildren<WalkPageProps>): ReactNode {
   const navigation = useNavigation();
   const name = useWalkName()(walk);
   return (
@@ -19,6 +24,7 @@ export function WalkPage({ walk, children }: PropsWithChildren<{ walk: LoadedWal
           walk={walk}
           name={name}
           insets={insets}
+          marker={marker}
           onExpand={() => navigation.navigate('FullScreenMap', { source: walk.source })}
         />
       )}

@@ -6,16 +6,15 @@ import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { CompostelaNotice } from '../../components/plan/CompostelaNotice';
 import { GuideChangeNotice } from '../../components/plan/GuideChangeNotice';
 import { PersonalRouteActions } from '../../components/plan/PersonalRouteActions';
 import { PlanDayNotes } from '../../components/plan/PlanDayNotes';
 import { ApproximateLineNotice } from '../../components/route/ApproximateLineNotice';
+import { CustomLinePage } from '../../components/route/CustomLinePage';
 import { RouteFigures } from '../../components/route/RouteFigures';
 import { WalkPage } from '../../components/route/WalkPage';
-import { StageFigures } from '../../components/stage/StageFigures';
 import { StageList } from '../../components/stage/StageList';
 import { StartWalkButton } from '../../components/walk/StartWalkButton';
 import { useBedVillages } from '../../hooks/useBedVillages';
@@ -57,11 +56,9 @@ export function PersonalRouteScreen({
   }
   if (getPersonalRouteKind(personalRoute) === 'line') {
     return (
-      <WalkPage walk={walk}>
-        <StageFigures path={walk.path} day={firstDay} />
-        <Notice title={t('customLine')} text={t('customLineText')} />
+      <CustomLinePage walk={walk} day={firstDay}>
         {actions}
-      </WalkPage>
+      </CustomLinePage>
     );
   }
   return (
