@@ -1,8 +1,7 @@
 /** What a pilgrim should know before walking the rest of a day. */
-import { getTimes } from 'suncalc';
-
 import { getResourceStatus } from '../schedule/status';
 import { fromMadridTime, toMadridTime } from '../time/madrid';
+import { computeSunTimes } from '../time/sun';
 import { listItemsAhead, MAX_WAYSIDE_DETOUR_M } from './ahead';
 import { estimateArrival, estimateArrivalMs, isKnownClosed } from './arrival';
 import type { Arrival, Departure } from './arrival';
@@ -13,7 +12,6 @@ import { getServiceKind, listVillageServices } from './services';
 
 /** About two hours of walking. */
 const MIN_WARNED_GAP_KM = 8;
-const NOON_MINUTE = 12 * 60;
 /** Hostels take pilgrims in at this time of day, so the interval that holds it ends at the door. */
 const ADMISSION_MINUTE = 16 * 60;
 
@@ -68,10 +66,8 @@ function listGapWarnings(departure: Departure, day: WalkDay, items: PathResource
 
 /** Compares with the sunset of the day of departure, so an arrival after midnight is warned of. */
 function listSunsetWarnings(departure: Departure, day: WalkDay): DayWarning[] {
-  const { lat, lng } = getPathCoordinate(departure.path, day.endKm);
-  const { date } = toMadridTime(departure.timeMs);
-  const noon = new Date(fromMadridTime({ date, minuteOfDay: NOON_MINUTE }));
-  const sunsetMs = getTimes(noon, lat, lng).sunset?.getTime() ?? Infinity;
+  const end = getPathCoordinate(departure.path, day.endKm);
+  const { sunsetMs } = computeSunTimes(end, departure.timeMs);
   const arrivalMs = estimateArrivalMs(departure, day.endKm);
   return arrivalMs > sunsetMs ? [{ kind: 'afterSunset', arrivalMs, sunsetMs }] : [];
 }

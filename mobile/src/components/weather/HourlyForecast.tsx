@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useWeatherFormat } from '../../hooks/useWeatherFormat';
 import { useTheme } from '../../styles/theme';
 import type { Forecast } from '../../utils/weather/forecast';
-import { isNight } from '../../utils/weather/sun';
+import { isNight } from '@vieiro/common/time/sun';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { WeatherIcon } from './WeatherIcon';

@@ -1,5 +1,5 @@
-import type { Coordinate } from '@vieiro/common/geo/coordinates';
-import { fromMadridTime, toMadridTime } from '@vieiro/common/time/madrid';
+import type { Coordinate } from '../geo/coordinates';
+import { fromMadridTime, toMadridTime } from './madrid';
 import { getTimes } from 'suncalc';
 
 const NOON_MINUTE = 12 * 60;
