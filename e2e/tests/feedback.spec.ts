@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { callEditorApi, createUniqueText } from '../support/listings';
 import type { Phone } from '../support/phone';
+import { API_URL } from '../support/stack';
 
 const STORE_URL = 'https://store.example.org/vieiro';
 
@@ -38,7 +39,11 @@ test('acceptance 12: a higher version on the server shows the update banner', as
   openApp,
 }) => {
   // Other tests' phones run 1.0.0, so this release shows them no banner.
-  await callEditorApi('PUT', '/app-releases/android', { version: '1.0.0', storeUrl: STORE_URL });
+  const { android = null } = await (await page.request.get(`${API_URL}/app-version`)).json();
+  await callEditorApi('PUT', '/app-releases/android', {
+    release: { version: '1.0.0', storeUrl: STORE_URL },
+    previousRelease: android,
+  });
   const phone = await openApp({ switches: { platform: 'android', appVersion: '0.9.0' } });
   await expect(page.getByText('Update available')).toBeVisible();
 

@@ -50,7 +50,7 @@ class PlaceLocator:
         rows = session.scalars(select(MunicipalityRow).where(MunicipalityRow.boundary.is_not(None)))
         self._municipalities = list(rows)
         self._boundary_tree = shapely.STRtree(
-            [shapely.from_wkb(row.boundary) for row in self._municipalities]
+            [shapely.from_wkb(row.boundary) for row in self._municipalities if row.boundary]
         )
 
     def locate_town(self, name: str) -> WeatherPlace:
