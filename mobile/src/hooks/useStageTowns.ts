@@ -6,7 +6,7 @@ import { useContentQuery } from './useContentQuery';
 
 export interface RouteTowns {
   route: Route;
-  /** Where its stages start and end: the main line in order, then the variants. */
+  /** Where its stages start and end in Galicia: the main line in order, then the variants. */
   towns: string[];
 }
 
@@ -19,7 +19,10 @@ export function useStageTowns(routes: Route[]): UseQueryResult<RouteTowns[]> {
       return routes.map((route) => {
         const names = [null, ...route.variants.map(({ id }) => id)]
           .flatMap((variantId) => listWalkStages({ route, stages }, variantId))
-          .flatMap(({ fromName, toName }) => [fromName, toName]);
+          .flatMap(({ fromName, toName, villages }) =>
+            // A first stage can start across the border, where there is no forecast.
+            villages[0]?.municipalityId ? [fromName, toName] : [toName],
+          );
         return { route, towns: [...new Set(names)] };
       });
     },
