@@ -3,7 +3,6 @@ import type { Resource } from '@vieiro/common/api/types';
 import type { IsoDate } from '@vieiro/common/time/madrid';
 import { loadResource } from '../lib/content/resourceLoader';
 import { getContentList } from '../offline/contentLists';
-import { listStageResources, type PlacedResource } from '../offline/resources';
 import { useContentQuery } from './useContentQuery';
 import { useRuntime } from './useRuntime';
 
@@ -16,14 +15,6 @@ export function useResource(resourceId: string): UseQueryResult<Resource | null>
     key: ['resource', resourceId],
     sections: [],
     read: (database) => loadResource(database, api, resourceId),
-  });
-}
-
-export function useStageResources(stageId: string): UseQueryResult<PlacedResource[]> {
-  return useContentQuery({
-    key: ['stageResources', stageId],
-    sections: ['routes', `stages/${stageId}/resources`],
-    read: (database) => listStageResources(database, stageId),
   });
 }
 

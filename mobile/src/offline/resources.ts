@@ -7,11 +7,6 @@ import { selectJsonRow, selectJsonRows } from './jsonRows';
 
 export type Placement = Schemas['Placement'];
 
-export interface PlacedResource {
-  resource: Resource;
-  placement: Placement;
-}
-
 export const RESOURCE_TABLES = [
   'resources',
   'resource_index',
@@ -104,21 +99,4 @@ export function listResourcesById(
     'SELECT data FROM json_each(?) AS ids JOIN resources ON resources.id = ids.value ORDER BY ids.key',
     [JSON.stringify(resourceIds)],
   );
-}
-
-/** Returns the resources within 2 km of the stage's track, in walking order. */
-export async function listStageResources(
-  database: SqlExecutor,
-  stageId: string,
-): Promise<PlacedResource[]> {
-  const resources = await selectJsonRows<Resource>(
-    database,
-    `SELECT data FROM placements JOIN resource_index ON key = resource_key JOIN resources USING (id)
-      WHERE stage_id = ? ORDER BY km`,
-    [stageId],
-  );
-  return resources.map((resource) => ({
-    resource,
-    placement: resource.placements.find((placement) => placement.stageId === stageId)!,
-  }));
 }

@@ -2,7 +2,7 @@ import type { Resource } from '@vieiro/common/api/types';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { Database } from '../../src/native/services';
 import { listFavouriteIds, setFavourite } from '../../src/offline/favourites';
-import { listStageResources } from '../../src/offline/resources';
+import { listResourcesNearStages } from '../../src/offline/walkResources';
 import {
   listCategories,
   listResourcePoints,
@@ -156,18 +156,13 @@ describe('order', () => {
     expect((await search(database, {}, { order })).ids).toEqual(['east', 'north']);
   });
 
-  it('lists the resources of a stage in walking order with their placement on it', async () => {
+  it('lists a resource near several of the asked stages once', async () => {
     const database = await createDatabase([
-      buildPlace('late', placeAt(['primitive-6', 90], ['french-3', 20])),
-      buildPlace('early', placeAt(['french-3', 2])),
+      buildPlace('shared', placeAt(['french-2', 18], ['french-3', 18])),
+      buildPlace('elsewhere', placeAt(['primitive-6', 90])),
     ]);
-    const rows = await listStageResources(database, 'french-3');
-    expect(
-      rows.map(({ resource, placement }) => [resource.id, placement.distanceAlongRouteKm]),
-    ).toEqual([
-      ['early', 2],
-      ['late', 20],
-    ]);
+    const resources = await listResourcesNearStages(database, ['french-2', 'french-3'], null);
+    expect(resources.map(({ id }) => id)).toEqual(['shared']);
   });
 });
 
