@@ -131,7 +131,7 @@ class DiaryWriter:
     def _replace_photos(self, entry: DiaryEntryRow, photo_ids: list[str]) -> None:
         old_photos = {photo.id: photo for photo in entry.photos}
         entry.photos = [
-            old_photos.pop(photo_id, None) or DiaryPhotoRow(entry_id=entry.id, id=photo_id)
+            old_photos.pop(photo_id, DiaryPhotoRow(entry_id=entry.id, id=photo_id))
             for photo_id in photo_ids
         ]
         for index, photo in enumerate(entry.photos):
