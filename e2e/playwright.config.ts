@@ -24,6 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.bench.ts' },
     {
       name: 'screenshots',
       testDir: 'screens',

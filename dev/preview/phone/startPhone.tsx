@@ -33,6 +33,8 @@ export async function startPhone(): Promise<void> {
     () => document.dispatchEvent(new Event('visibilitychange')),
   );
 
+  // The cold start benchmark measures from this mark.
+  performance.mark('createApp');
   const App = createApp(services);
   AppRegistry.registerComponent('Vieiro', () => App);
   AppRegistry.runApplication('Vieiro', { rootTag: document.getElementById('root') });
