@@ -1,0 +1,193 @@
+import type { Page } from '@playwright/test';
+import type { Schemas } from '@vieiro/common/api/types';
+import { readFile } from 'node:fs/promises';
+import {
+  buildTextFile,
+  callEditorApi,
+  chooseFile,
+  createHostel,
+  getEditor,
+  getSectionLink,
+  pressSave,
+  publishDraft,
+  saveForm,
+  updateHostel,
+  type TestHostel,
+} from '../support/editor';
+import { openResource } from '../support/explore';
+import { test as baseTest, expect } from '../support/fixtures';
+import { signInPortal } from '../support/portal';
+import { API_URL } from '../support/stack';
+
+const test = baseTest.extend<{ hostel: TestHostel; portal: Page }>({
+  // eslint-disable-next-line no-empty-pattern
+  hostel: async ({}, provide) => {
+    const hostel = await createHostel();
+    await provide(hostel);
+    await updateHostel(hostel, { isHidden: true });
+  },
+  /** The portal, open on the hostel's form. */
+  portal: async ({ openIsolatedPage, hostel }, provide) => {
+    const portal = await openIsolatedPage();
+    await signInPortal(portal, await getEditor(), hostel.path);
+    await provide(portal);
+  },
+});
+
+test.afterAll(publishDraft);
+
+function fetchHostel({ path }: TestHostel): Promise<Schemas['ResourceDraft']> {
+  return callEditorApi('GET', path);
+}
+
+test('a corrected phone, a new photo and an offer reach the app after publishing', async ({
+  portal,
+  hostel,
+  page,
+  openApp,
+}) => {
+  await publishDraft();
+  const phone = await openApp();
+
+  await portal.getByLabel('Phone', { exact: true }).fill('982 000 002');
+  const buffer = await portal.screenshot({ type: 'jpeg' });
+  await chooseFile(portal, 'Add photos', { name: 'front.jpg', mimeType: 'image/jpeg', buffer });
+  await portal.getByLabel('Credit of photo 1').fill('Ana Seoane, CC BY 4.0');
+  await saveForm(portal);
+  await portal.getByRole('link', { name: 'Post an offer' }).click();
+  await portal.getByLabel('Title in Spanish').fill('Desayuno incluido');
+  await portal.getByLabel('Last day').fill('2099-12-31');
+  await saveForm(portal);
+  await getSectionLink(portal, 'Publish').click();
+  await expect(portal.getByText('+34982000001 → +34982000002')).toBeVisible();
+  await portal.getByRole('button', { name: /^Publish version/ }).click();
+  await portal.getByRole('button', { name: 'Publish now' }).click();
+  await expect(portal.getByText(/^Version \d+ is published/)).toBeVisible();
+
+  await phone.openTab('Explore');
+  await openResource(page, hostel.name, 'Monforte');
+  await expect(page.getByText(/982.000.002/)).toBeVisible();
+  await expect(page.getByText(/Ana Seoane, CC BY 4.0/)).toBeVisible();
+  await expect(page.getByRole('img', { name: `Photo 1 of ${hostel.name}` }).first()).toBeVisible();
+  await expect(page.getByText('Desayuno incluido').last()).toBeVisible();
+});
+
+test('a conflict keeps the typed text and shows what the other editor saved', async ({
+  portal,
+  hostel,
+}) => {
+  await portal.getByLabel('Address', { exact: true }).fill('Rúa Nova 1');
+  await updateHostel(hostel, { changes: { address: 'Rúa Vella 2', bedCount: 12 } });
+
+  await pressSave(portal);
+
+  await expect(portal.getByRole('region', { name: 'Conflict' })).toContainText('Rúa Vella 2');
+  await saveForm(portal);
+  expect((await fetchHostel(hostel)).fields).toMatchObject({ address: 'Rúa Nova 1', bedCount: 12 });
+});
+
+test('leaving a form with unsaved changes asks first', async ({ portal }) => {
+  await portal.getByLabel('Description in Spanish').fill('Junto al río.');
+
+  await getSectionLink(portal, 'Events').click();
+
+  await expect(portal.getByRole('dialog')).toBeVisible();
+  await portal.keyboard.press('Escape');
+  await expect(portal.getByLabel('Description in Spanish')).toHaveValue('Junto al río.');
+});
+
+test('a correction can be returned to the source value', async ({ portal, hostel }) => {
+  await portal.getByLabel('Phone', { exact: true }).fill('982 000 002');
+  await saveForm(portal);
+
+  await portal.getByRole('button', { name: 'Use the source value: Phone' }).click();
+  await saveForm(portal);
+
+  expect((await fetchHostel(hostel)).fields.phones).toEqual(['+34982000001']);
+});
+
+test('a value that the server refuses is explained beside its field', async ({ portal }) => {
+  const phoneField = portal.getByLabel('Phone', { exact: true });
+  await phoneField.fill('12');
+
+  await pressSave(portal);
+
+  await expect(phoneField).toHaveAccessibleDescription("'12' is not a valid phone number");
+  await expect(phoneField).toBeFocused();
+});
+
+test('the schedule editor stores hours that end after midnight', async ({ portal, hostel }) => {
+  await portal.getByRole('button', { name: 'Add a rule' }).click();
+  await portal.getByRole('button', { name: 'Sun', exact: true }).click();
+  await portal.getByLabel('Opens', { exact: true }).fill('13:00');
+  await portal.getByLabel('Closes', { exact: true }).fill('01:00');
+  await saveForm(portal);
+
+  expect((await fetchHostel(hostel)).fields.schedule).toMatchObject([
+    { days: [0, 1, 2, 3, 4, 5], intervals: [{ startMin: 780, endMin: 1500 }] },
+  ]);
+});
+
+test('a place is created at the position clicked on the map', async ({ portal }) => {
+  await getSectionLink(portal, 'Places').click();
+  await portal.getByRole('link', { name: 'New place' }).click();
+  await portal.getByLabel('Name', { exact: true }).fill('Miradoiro de proba');
+  await portal.getByLabel('Category').selectOption('Viewpoint');
+  await portal.getByRole('group', { name: 'Map for choosing the position' }).click();
+  await saveForm(portal);
+
+  await expect(portal.getByLabel('Latitude')).toHaveValue(/^42\.\d+$/);
+  await portal.getByLabel('Hide from the guide').check();
+  await saveForm(portal);
+});
+
+test('an event takes the town of its venue, and can be cancelled', async ({ portal, hostel }) => {
+  await getSectionLink(portal, 'Events').click();
+  await portal.getByRole('link', { name: 'New event' }).click();
+  await portal.getByLabel('Title in Spanish').fill(`Fiesta en ${hostel.name}`);
+  await portal.getByLabel('All day').check();
+  await portal.getByLabel('Start date').fill('2099-07-25');
+  await portal.getByLabel('End date').fill('2099-07-25');
+  await portal.getByLabel('Venue').fill(hostel.name);
+  await portal.getByRole('button', { name: hostel.name }).click();
+  await saveForm(portal);
+  await portal.getByLabel('Cancelled').check();
+  await saveForm(portal);
+
+  await getSectionLink(portal, 'Events').click();
+  await expect(portal.getByRole('row', { name: hostel.name })).toContainText(
+    /Monforte de Lemos.*Cancelled/,
+  );
+});
+
+test('the filled-in template is imported after its dry run', async ({ portal, hostel }) => {
+  await getSectionLink(portal, 'Imports').click();
+  const download = portal.waitForEvent('download');
+  await portal.getByRole('link', { name: /CSV template/ }).click();
+  const header = (await readFile(await (await download).path(), 'utf8')).trim();
+  const row = `,${hostel.name},private_hostel,42.5218,-7.514,Rúa Importada 3`;
+
+  await chooseFile(portal, 'Choose files', buildTextFile('places.csv', `${header}\n${row}\n`));
+  await portal.getByRole('button', { name: 'Apply import' }).click({ timeout: 60_000 });
+
+  await expect(portal.getByText('The import is applied')).toBeVisible({ timeout: 60_000 });
+  expect((await fetchHostel(hostel)).fields.address).toBe('Rúa Importada 3');
+});
+
+test('feedback shows markup as text, links to its place and can be resolved', async ({
+  portal,
+  hostel,
+  request,
+}) => {
+  const { id: resourceId } = await fetchHostel(hostel);
+  const text = '<img src=x> The phone is wrong';
+  await request.post(`${API_URL}/feedback`, { data: { topic: 'content', text, resourceId } });
+  await portal.reload();
+
+  await portal.getByRole('link', { name: /1 open message/ }).click();
+  await expect(portal.getByRole('link', { name: hostel.name })).toBeVisible();
+  await expect(portal.getByText(text)).toBeVisible();
+  await portal.getByRole('button', { name: 'Resolve' }).click();
+
+  await expect(portal.getByText('No open messages')).toBeVisible();
+});
