@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  BUILD_TIMEOUT,
   buildTextFile,
   chooseFile,
   createHostel,
@@ -44,7 +45,7 @@ test('lists', async ({ page, capturePage }) => {
 
 test('forms', async ({ page, capturePage }) => {
   const forms: [name: string, path: string, heightPt?: number][] = [
-    ['resource', 'resources/demo-hostel', 3300],
+    ['resource', 'resources/demo-hostel', 3700],
     ['route', 'routes/french', 1250],
     ['stage', 'stages/french-3', 1250],
     ['event-new', 'events/new', 1700],
@@ -71,10 +72,10 @@ test('conflict and publishing', async ({ page, capturePage }) => {
 
   await page.getByRole('button', { name: 'Use theirs: Phone' }).click();
   await getSectionLink(page, 'Overview').click();
-  await expect(page.getByRole('link', { name: 'Review and publish' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Review and publish' })).toBeVisible(BUILD_TIMEOUT);
   await capturePage('overview', 1000);
   await getSectionLink(page, 'Publish').click();
-  await expect(page.getByRole('link', { name: hostel.name })).toBeVisible();
+  await expect(page.getByRole('link', { name: hostel.name })).toBeVisible(BUILD_TIMEOUT);
   await capturePage('publish', 1000);
   await updateHostel(hostel, { isHidden: true });
   await publishDraft();
@@ -83,7 +84,7 @@ test('conflict and publishing', async ({ page, capturePage }) => {
 test('imports and failures', async ({ page, capturePage }) => {
   await openPage(page, '/editor/imports');
   await chooseFile(page, 'Choose files', buildTextFile('places.csv', PLACE_LIST));
-  await expect(page.getByText('This is a dry run')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('This is a dry run')).toBeVisible(BUILD_TIMEOUT);
   await capturePage('import-report');
 
   await getSectionLink(page, 'Imports').click();

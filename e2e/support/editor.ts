@@ -17,6 +17,9 @@ interface UploadFile {
   buffer: Buffer;
 }
 
+/** A review, a publication and an import each process the whole guide. */
+export const BUILD_TIMEOUT = { timeout: 60_000 };
+
 let sharedEditor: Promise<TestAccount> | undefined;
 
 /** Creating an editor starts the operator CLI, so the tests of one run share an account. */

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '@vieiro/common/api/types';
 import { readFile } from 'node:fs/promises';
 import {
+  BUILD_TIMEOUT,
   buildTextFile,
   callEditorApi,
   chooseFile,
@@ -46,6 +47,7 @@ test('a corrected phone, a new photo and an offer reach the app after publishing
   page,
   openApp,
 }) => {
+  test.slow();
   await publishDraft();
   const phone = await openApp();
 
@@ -59,10 +61,10 @@ test('a corrected phone, a new photo and an offer reach the app after publishing
   await portal.getByLabel('Last day').fill('2099-12-31');
   await saveForm(portal);
   await getSectionLink(portal, 'Publish').click();
-  await expect(portal.getByText('+34982000001 → +34982000002')).toBeVisible();
+  await expect(portal.getByText('+34982000001 → +34982000002')).toBeVisible(BUILD_TIMEOUT);
   await portal.getByRole('button', { name: /^Publish version/ }).click();
   await portal.getByRole('button', { name: 'Publish now' }).click();
-  await expect(portal.getByText(/^Version \d+ is published/)).toBeVisible();
+  await expect(portal.getByText(/^Version \d+ is published/)).toBeVisible(BUILD_TIMEOUT);
 
   await phone.openTab('Explore');
   await openResource(page, hostel.name, 'Monforte');
@@ -168,9 +170,9 @@ test('the filled-in template is imported after its dry run', async ({ portal, ho
   const row = `,${hostel.name},private_hostel,42.5218,-7.514,Rúa Importada 3`;
 
   await chooseFile(portal, 'Choose files', buildTextFile('places.csv', `${header}\n${row}\n`));
-  await portal.getByRole('button', { name: 'Apply import' }).click({ timeout: 60_000 });
+  await portal.getByRole('button', { name: 'Apply import' }).click(BUILD_TIMEOUT);
 
-  await expect(portal.getByText('The import is applied')).toBeVisible({ timeout: 60_000 });
+  await expect(portal.getByText('The import is applied')).toBeVisible(BUILD_TIMEOUT);
   expect((await fetchHostel(hostel)).fields.address).toBe('Rúa Importada 3');
 });
 

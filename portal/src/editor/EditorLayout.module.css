@@ -34,8 +34,10 @@
     background: var(--color-accent-soft);
     color: var(--color-accent);
   }
-  & > [data-starts-group] {
-    margin-top: var(--space-md);
+  @media (width >= 60rem) {
+    & > [data-starts-group] {
+      margin-top: var(--space-md);
+    }
   }
 }
 .count {
@@ -61,7 +63,6 @@
     overflow-x: auto;
     & > a {
       gap: var(--space-sm);
-      margin-top: 0;
       border: 1px solid var(--color-border);
       background: var(--color-surface);
     }

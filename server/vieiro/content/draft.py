@@ -58,13 +58,17 @@ def review_draft(session: Session, now: dt.datetime) -> DraftReview:
     lock_content(session)
     draft = build_package(session, get_next_version(session), now)
     row = find_latest_package(session)
-    published = decompress_package(row.archive) if row else None
     draft_sha256 = compute_content_digest(draft)
+    has_changes = row is None or row.content_sha256 != draft_sha256
+    changes = []
+    if has_changes:
+        published = decompress_package(row.archive) if row else None
+        changes = [compare_lists(name, published, draft) for name in get_args(PackageList)]
     return DraftReview(
         draft_sha256=draft_sha256,
         published_version=row.version if row else None,
-        has_changes=row is None or row.content_sha256 != draft_sha256,
-        changes=[compare_lists(name, published, draft) for name in get_args(PackageList)],
+        has_changes=has_changes,
+        changes=changes,
         problems=find_problems(draft),
     )
 

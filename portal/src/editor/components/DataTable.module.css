@@ -30,6 +30,9 @@
   & th[aria-sort] {
     color: var(--color-accent);
   }
+  & time {
+    white-space: nowrap;
+  }
   & td {
     padding: 10px var(--space-lg);
   }
@@ -50,6 +53,10 @@
       align-items: center;
       gap: var(--space-xs) var(--space-md);
       padding-inline: var(--space-lg);
+    }
+    & thead tr {
+      flex-wrap: nowrap;
+      overflow-x: auto;
     }
     & tbody tr {
       padding-block: var(--space-md);

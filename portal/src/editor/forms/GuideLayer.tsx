@@ -10,6 +10,8 @@ import { queryClient } from '../../api/queryClient';
 import { useColorScheme } from '../../hooks/useColorScheme';
 
 const MIN_VILLAGE_ZOOM = 12;
+/** Below Leaflet's marker pane, so that no label covers the pin. */
+const LABEL_PANE = 'shadowPane';
 
 interface StageLine {
   id: string;
@@ -79,7 +81,7 @@ export const GuideLayer = memo(function GuideLayer(): ReactNode {
           pathOptions={dotStyle}
           interactive={false}
         >
-          <Tooltip permanent direction="top" offset={[0, -8]}>
+          <Tooltip pane={LABEL_PANE} permanent direction="top" offset={[0, -8]}>
             {name}
           </Tooltip>
         </CircleMarker>

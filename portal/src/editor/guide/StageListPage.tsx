@@ -74,13 +74,11 @@ export function StageListPage(): ReactNode {
       </FilterBar>
       <QueryView query={query}>
         {(stages) => {
-          const rows = stages
-            .filter(isListed)
-            .map((stage) => ({
-              ...stage,
-              routeName: routeNames[stage.routeId],
-              color: routes.find(({ id }) => id === stage.routeId)?.fields.color,
-            }));
+          const rows = stages.filter(isListed).map((stage) => ({
+            ...stage,
+            routeName: routeNames[stage.routeId],
+            color: routes.find(({ id }) => id === stage.routeId)?.fields.color,
+          }));
           return rows.length === 0 ? (
             <NoMatches />
           ) : (

@@ -1,10 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { publicApi, readData } from '../../api/client';
-import { hasErrorStatus } from '../../api/errors';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
+import { UnpublishedNotice } from '../components/UnpublishedNotice';
 import { TextInput } from '../forms/fields';
 import { LocalizedInput } from '../forms/LocalizedInput';
 import { ResourceInput } from '../forms/ResourceInput';
@@ -21,7 +18,11 @@ export function OfferFields(): ReactNode {
   return (
     <Card>
       <ResourceInput label="Business" isRequired />
-      {business && <UnpublishedNotice resourceId={business.id} />}
+      {business && (
+        <UnpublishedNotice resourceId={business.id}>
+          Pilgrims see its offers only once it is.
+        </UnpublishedNotice>
+      )}
       <LocalizedInput name="title" isTitle />
       <LocalizedInput name="text" rowCount={3} />
       <div className="columns">
@@ -29,22 +30,5 @@ export function OfferFields(): ReactNode {
         <TextInput name="validTo" type="date" isRequired rules={{ validate: validateLastDay }} />
       </div>
     </Card>
-  );
-}
-
-function UnpublishedNotice({ resourceId }: { resourceId: string }): ReactNode {
-  const { error } = useQuery({
-    queryKey: ['editor', 'publishedResource', resourceId],
-    queryFn: () =>
-      readData(
-        publicApi.GET('/content/resources/{resourceId}', { params: { path: { resourceId } } }),
-      ),
-  });
-  return (
-    hasErrorStatus(error, 404) && (
-      <Notice tone="warning">
-        This place is not in the published guide. Pilgrims see its offers only once it is.
-      </Notice>
-    )
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
 import { RecordTitle } from '../components/RecordLink';
+import { UnpublishedNotice } from '../components/UnpublishedNotice';
 import { formatCount } from '../labels';
 import { buildFeedbackQuery } from '../queries';
 import type { ResourceDraft } from './resourceValues';
@@ -23,6 +24,11 @@ export function ResourceNotices({ draft }: { draft: ResourceDraft }): ReactNode 
       )}
       {draft.status === 'retired' && (
         <Notice tone="warning">No source lists this place any more, so it is not published.</Notice>
+      )}
+      {draft.status === 'visible' && (
+        <UnpublishedNotice resourceId={draft.id}>
+          A new place joins the next version; an imported one only if it is within 2 km of a stage.
+        </UnpublishedNotice>
       )}
       {latestMessage && (
         <Notice>

@@ -63,10 +63,15 @@ def build_subset_condition(session: Session, query: ResourceQuery) -> ColumnElem
 
 def list_untranslated_resource_ids(session: Session) -> list[str]:
     """Returns the visible resources whose description lacks a language."""
+    # Few resources have a description; a text match finds them without parsing every row's JSON.
+    has_description = or_(
+        cast(ResourceRow.merged_fields, String).contains('"description"'),
+        cast(ResourceRow.corrections, String).contains('"description"'),
+    )
     rows = session.execute(
         select(
             ResourceRow.id, ResourceRow.merged_fields["description"], ResourceRow.corrections
-        ).where(~ResourceRow.is_retired, ~ResourceRow.is_hidden)
+        ).where(has_description, ~ResourceRow.is_retired, ~ResourceRow.is_hidden)
     )
     return [
         resource_id
