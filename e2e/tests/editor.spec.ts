@@ -70,8 +70,9 @@ test('a corrected phone, a new photo and an offer reach the app after publishing
   await openResource(page, hostel.name, 'Monforte');
   await expect(page.getByText(/982.000.002/)).toBeVisible();
   await expect(page.getByText(/Ana Seoane, CC BY 4.0/)).toBeVisible();
-  await expect(page.getByRole('img', { name: `Photo 1 of ${hostel.name}` }).first()).toBeVisible();
-  await expect(page.getByText('Desayuno incluido').last()).toBeVisible();
+  const photo = page.getByRole('button', { name: `Photo 1 of ${hostel.name}` }).locator('img');
+  await expect(photo).toHaveJSProperty('naturalWidth', 1280);
+  await expect(page.getByRole('heading', { name: 'Desayuno incluido' })).toBeVisible();
 });
 
 test('a conflict keeps the typed text and shows what the other editor saved', async ({
@@ -167,7 +168,17 @@ test('the filled-in template is imported after its dry run', async ({ portal, ho
   const download = portal.waitForEvent('download');
   await portal.getByRole('link', { name: /CSV template/ }).click();
   const header = (await readFile(await (await download).path(), 'utf8')).trim();
-  const row = `,${hostel.name},private_hostel,42.5218,-7.514,Rúa Importada 3`;
+  const cells: Record<string, string> = {
+    name: hostel.name,
+    category: 'private_hostel',
+    latitude: '42.5218',
+    longitude: '-7.514',
+    address: 'Rúa Importada 3',
+  };
+  const row = header
+    .split(',')
+    .map((column) => cells[column] ?? '')
+    .join(',');
 
   await chooseFile(portal, 'Choose files', buildTextFile('places.csv', `${header}\n${row}\n`));
   await portal.getByRole('button', { name: 'Apply import' }).click(BUILD_TIMEOUT);

@@ -23,7 +23,7 @@ function getHeadline({ hasChanges, changes }: DraftReview): string {
 
 function getDetail({ publishedVersion, problems }: DraftReview): string {
   const versionText = publishedVersion
-    ? `Pilgrims get version ${publishedVersion}.`
+    ? `The current version is ${publishedVersion}.`
     : 'Nothing has been published yet.';
   return problems.length > 0
     ? `${versionText} Fix ${formatCount(problems.length, 'problem')} before publishing.`
