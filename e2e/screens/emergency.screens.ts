@@ -13,7 +13,7 @@ test('with a position', async ({ page, openApp, captureScreen }) => {
     .first()
     .click();
   await captureScreen('centre');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).click();
 
   await phone.setPosition({ ...PERUSCALLO, ageMs: 40 * 60_000 });
   await page.getByRole('button', { name: 'More numbers' }).click();

@@ -80,7 +80,7 @@ test('resource pages', async ({ page, openApp, captureScreen }) => {
   await captureScreen('resource-with-photos');
   await photo.click();
   await captureScreen('photo-viewer');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
   await pressBack(page);
 
   await phone.setNetwork('offline');

@@ -41,7 +41,7 @@ test('SOS is one tap from every tab', async ({ page, openApp }) => {
     await phone.openTab(tabName);
     await openEmergency(page);
     await expect(page.getByRole('button', { name: /^Call 112/ })).toBeVisible();
-    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Close', exact: true }).click();
   }
 });
 
@@ -70,7 +70,7 @@ test('Emergency can still be closed when the first download finishes behind it',
   await phone.setNetwork('wifi');
   await expect(page.getByText(/^Estoy en el Camino Francés/)).toBeVisible({ timeout: 60_000 });
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await expect(page.getByRole('tab', { name: 'Routes' })).toBeVisible();
 });
