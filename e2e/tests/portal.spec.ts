@@ -102,7 +102,7 @@ test('a plan keeps its rest day when it is opened again', async ({ page }) => {
 });
 
 test('a bad GPX file names its problem and keeps the loaded line', async ({ page }) => {
-  await signInPortal(page, await createAccount(), '/routes/new');
+  await signInPortal(page, await createAccount(), '/routes/new?route=french');
   await page.getByRole('radio', { name: 'GPX' }).check();
   await page.getByLabel('Choose a GPX file').setInputFiles(buildGpxFile());
   await page

@@ -47,7 +47,7 @@ export function SaveRouteCard({
     deviceId: generateUuid(),
   }));
   const requestCount = useRef(0);
-  const { register, handleSubmit, setValue, formState } = useForm<{ name: string }>({
+  const { register, handleSubmit, reset, formState } = useForm<{ name: string }>({
     resolver: joiResolver(NAME_SCHEMA),
     defaultValues: { name: savedRoute?.name ?? '' },
   });
@@ -55,8 +55,8 @@ export function SaveRouteCard({
 
   useEffect(() => {
     if (savedRoute || isDirty) return;
-    setValue('name', [...suggestedName].slice(0, MAX_ROUTE_NAME_LENGTH).join(''));
-  }, [isDirty, savedRoute, setValue, suggestedName]);
+    reset({ name: [...suggestedName].slice(0, MAX_ROUTE_NAME_LENGTH).join('') });
+  }, [isDirty, savedRoute, reset, suggestedName]);
 
   async function returnToList(savedName?: string): Promise<void> {
     await queryClient.resetQueries(savedRoutesQuery);
