@@ -4,7 +4,7 @@ import type { PersonalRoute } from '@vieiro/common/plan/personalRoute';
 import type { SqlExecutor } from '../native/services';
 import { selectJsonRows } from './jsonRows';
 
-export type RemoteRoute = Schemas['PersonalRoute'];
+export type ServerRouteRevision = Schemas['PersonalRoute'];
 
 export interface PendingChange {
   route: PersonalRoute;
@@ -60,11 +60,11 @@ export async function reassignRouteId(
 }
 
 /** Leaves a route with a pending change alone; its upload reveals the conflict. */
-export async function applyRemoteRoute(
+export async function applyServerRevision(
   database: SqlExecutor,
-  remoteRoute: RemoteRoute,
+  serverRoute: ServerRouteRevision,
 ): Promise<void> {
-  const { userId, revision, deleted, ...route } = remoteRoute;
+  const { userId, revision, deleted, ...route } = serverRoute;
   if (deleted) {
     await database.execute(
       'DELETE FROM personal_routes WHERE id = ? AND user_id = ? AND device_revision IS NULL',

@@ -9,14 +9,14 @@ import { getDeviceId } from '../../offline/diarySync';
 import { getPersonalRoute } from '../../offline/personalRoutes';
 import {
   acknowledgeUpload,
-  applyRemoteRoute,
+  applyServerRevision,
   getRouteCursor,
   listPendingChanges,
   purgeTombstone,
   reassignRouteId,
   setRouteCursor,
   type PendingChange,
-  type RemoteRoute,
+  type ServerRouteRevision,
 } from '../../offline/personalRouteSync';
 import { selectAccount } from '../../store/accountSlice';
 import { endWalk, getSourceKey, replaceWalkSource, selectActiveWalk } from '../../store/walkSlice';
@@ -52,10 +52,10 @@ function isBeingWalked({ store }: SyncContext, routeId: string): boolean {
 async function pullChanges(context: SyncContext): Promise<void> {
   const { api, services, store, userId } = context;
   const params = { since: await getRouteCursor(services.database, userId) };
-  const { data: routes } = await api.get<RemoteRoute[]>('/personal-routes', { params });
+  const { data: routes } = await api.get<ServerRouteRevision[]>('/personal-routes', { params });
   if (routes.length === 0) return;
   await commitChange(context, async (transaction) => {
-    for (const route of routes) await applyRemoteRoute(transaction, route);
+    for (const route of routes) await applyServerRevision(transaction, route);
     await setRouteCursor(transaction, userId, Math.max(...routes.map(({ revision }) => revision)));
   });
   const walkedRoute = routes.find(({ id }) => isBeingWalked(context, id));
@@ -76,7 +76,7 @@ async function sendChange(context: SyncContext, change: PendingChange): Promise<
   }
   const { id, updatedAt, ...content } = route;
   const body: Schemas['PersonalRouteInput'] = { ...content, ...condition };
-  const { data } = await context.api.put<RemoteRoute>(path, body);
+  const { data } = await context.api.put<ServerRouteRevision>(path, body);
   await commitChange(context, (transaction) =>
     acknowledgeUpload(transaction, change, data.revision),
   );
