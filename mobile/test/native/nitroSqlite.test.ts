@@ -50,15 +50,24 @@ describe('createDatabase', () => {
 
 describe('openConnection', () => {
   it('replaces the native connection that a JavaScript reload left open', () => {
+    const connection = { execute: jest.fn() };
     const openNames = new Set(['guide']);
     const library = {
       native: { close: (name: string) => openNames.delete(name) },
       open({ name }: { name: string }) {
         if (openNames.has(name)) throw new Error(`Database ${name} is already open.`);
-        return 'connection';
+        return connection;
       },
     };
 
-    expect(openConnection(library as unknown as typeof NitroSQLite, 'guide')).toBe('connection');
+    expect(openConnection(library as unknown as typeof NitroSQLite, 'guide')).toBe(connection);
+  });
+
+  it('keeps temporary tables in memory', () => {
+    const execute = jest.fn();
+
+    openConnection({ open: () => ({ execute }) } as unknown as typeof NitroSQLite, 'guide');
+
+    expect(execute.mock.calls).toEqual([['PRAGMA temp_store = MEMORY']]);
   });
 });

@@ -2,7 +2,7 @@ import type { NitroSQLite, NitroSQLiteConnection, Transaction } from 'react-nati
 import type { Database, SqlExecutor, SqlValue } from '../services';
 
 /** The native connection outlives a JavaScript reload, and the library refuses to open it twice. */
-export function openConnection(library: typeof NitroSQLite, name: string): NitroSQLiteConnection {
+function openOrReopen(library: typeof NitroSQLite, name: string): NitroSQLiteConnection {
   try {
     return library.open({ name });
   } catch (error) {
@@ -10,6 +10,13 @@ export function openConnection(library: typeof NitroSQLite, name: string): Nitro
     library.native.close(name);
     return library.open({ name });
   }
+}
+
+export function openConnection(library: typeof NitroSQLite, name: string): NitroSQLiteConnection {
+  const connection = openOrReopen(library, name);
+  // On Android, SQLite may find no writable temporary directory, which fails VACUUM and large sorts.
+  connection.execute('PRAGMA temp_store = MEMORY');
+  return connection;
 }
 
 function createExecutor(getTarget: () => Pick<Transaction, 'executeAsync'>): SqlExecutor {
