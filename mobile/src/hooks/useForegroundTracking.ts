@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { setForeground } from '../store/deviceSlice';
 import { useAppDispatch } from './useAppStore';
 
@@ -8,11 +8,14 @@ import { useAppDispatch } from './useAppStore';
 export function useForegroundTracking(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) => {
+    function applyStatus(status: AppStateStatus): void {
       const isForeground = status !== 'background';
       dispatch(setForeground(isForeground));
       focusManager.setFocused(isForeground);
-    });
+    }
+    // The store outlives an Android activity, and a new one resumes before this effect runs.
+    applyStatus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', applyStatus);
     return () => subscription.remove();
   }, [dispatch]);
 }

@@ -1,4 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createApp } from '../../src/App';
 import { getInstalledPackage } from '../../src/offline/contentPackage';
 import { buildPackage, buildRoute } from '../support/contentFixtures';
 import { serveContent } from '../support/fakeContentApi';
@@ -44,4 +46,18 @@ it('keeps 112 reachable when the database does not open', async () => {
   await renderApp(services, {});
   fireEvent.press(await screen.findByRole('button', { name: 'Emergency: call 112' }));
   expect(services.links.openUrl).toHaveBeenCalledWith('tel:112');
+});
+
+it('syncs again when a new Android activity mounts the app after the background', async () => {
+  const { services, sockets } = await createFakeDevice();
+  const App = createApp(services);
+  render(<App />);
+  await waitFor(() => expect(sockets).toHaveLength(1));
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+  act(() => listeners.forEach(([, listener]) => listener('background')));
+  screen.unmount();
+
+  render(<App />);
+
+  await waitFor(() => expect(sockets).toHaveLength(2));
 });
