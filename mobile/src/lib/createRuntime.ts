@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { selectLanguage } from '@vieiro/common/languages';
 import type { AxiosInstance } from 'axios';
 import type { i18n as I18n } from 'i18next';
@@ -12,6 +12,7 @@ import { createDataDeletion, type DataDeletion } from './account/createDataDelet
 import { createApiClient } from './apiClient';
 import { createContentUpdater, type ContentUpdater } from './content/contentUpdater';
 import { createSectionLoader, type SectionLoader } from './content/sectionLoader';
+import { createQueryClient } from './createQueryClient';
 import { createDiarySync, type DiarySync } from './diary/createDiarySync';
 import { removeLeftoverFiles } from './diary/removeLeftoverFiles';
 import { createLiveUpdates, type LiveUpdates } from './live/liveUpdates';
@@ -34,21 +35,6 @@ export interface Runtime {
   dataDeletion: DataDeletion;
   /** Migrates the database and restores the settings. Screens render once it has resolved. */
   start(): Promise<void>;
-}
-
-/** Queries read SQLite: they need no network, and whoever writes a table invalidates them. */
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        staleTime: Infinity,
-        retry: false,
-        structuralSharing: false,
-      },
-      mutations: { networkMode: 'always' },
-    },
-  });
 }
 
 export function createRuntime(services: Services): Runtime {

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, View } from 'react-native';
 import { useRuntime } from '../../hooks/useRuntime';
+import { STARTUP_QUERY_KEY } from '../../lib/createQueryClient';
 import { defineStyles, useTheme } from '../../styles/theme';
 import { FatalErrorView } from './FatalErrorView';
 
@@ -12,7 +13,7 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { scheme } = useTheme();
   const startup = useQuery({
-    queryKey: ['startup'],
+    queryKey: [STARTUP_QUERY_KEY],
     queryFn: () => runtime.start().then(() => true),
   });
   return (

@@ -8,6 +8,7 @@ import { selectAccount, selectIsAccountDeleted } from '../../store/accountSlice'
 import { resetUserState, type AppStore } from '../../store/createAppStore';
 import { createMutex } from '../../utils/createMutex';
 import { DOWNLOAD_DIRECTORY } from '../content/packageDownload';
+import { resetDataQueries } from '../createQueryClient';
 import type { DiarySync } from '../diary/createDiarySync';
 import type { Auth } from './createAuth';
 
@@ -59,7 +60,7 @@ async function eraseDevice(dependencies: Dependencies): Promise<void> {
   await clearUserTables(services.database);
   store.dispatch(resetUserState());
   await persistor.flush();
-  void queryClient.resetQueries();
+  void resetDataQueries(queryClient);
 }
 
 export function createDataDeletion(dependencies: Dependencies): DataDeletion {
