@@ -65,6 +65,8 @@ export function HeroScreen({
         <SosButton />
       </View>
       <ScrollView
+        // It also governs the sheets among the children, whose first tap would only hide the keyboard.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsHeroHidden(nativeEvent.contentOffset.y > heroHeight - RADIUS.hero - barBottom)
