@@ -35,7 +35,7 @@ export function PhotoEditor({ photoIds, picker, onRemove }: PhotoEditorProps): R
       <View style={styles.header}>
         <AppText variant="secondaryStrong">{t('editor.photos')}</AppText>
         {picker.isAdding && (
-          <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />
+          <ActivityIndicator accessibilityLabel={t('common:loading')} color={colors.accent} />
         )}
         <AppText variant="secondary" color="textMuted">
           {photoIds.length} / {MAX_PHOTO_COUNT}

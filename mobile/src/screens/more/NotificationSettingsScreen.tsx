@@ -35,7 +35,8 @@ export function NotificationSettingsScreen(): ReactNode {
             {t('alerts.title')}
           </AppText>
           <Switch
-            aria-label={t('alerts.title')}
+            // The native Switch ignores aria-label.
+            accessibilityLabel={t('alerts.title')}
             value={offersAlerts && permission.status === 'granted'}
             onValueChange={setAlerts}
             thumbColor={colors.onHero}
