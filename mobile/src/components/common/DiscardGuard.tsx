@@ -23,7 +23,6 @@ export function DiscardGuard({ hasChanges, onDiscard }: DiscardGuardProps): Reac
       confirmLabel={t('discard.confirm')}
       onClose={() => setBlockedAction(null)}
       onConfirm={() => {
-        setBlockedAction(null);
         onDiscard?.();
         if (blockedAction) navigation.dispatch(blockedAction);
       }}

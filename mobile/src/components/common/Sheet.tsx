@@ -2,7 +2,14 @@ import { RADIUS, SPACING } from '@vieiro/common/tokens';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -19,8 +26,9 @@ export function Sheet({
   title,
   isVisible,
   onClose,
+  onDismiss,
   children,
-}: PropsWithChildren<SheetProps>): ReactNode {
+}: PropsWithChildren<SheetProps & Pick<ModalProps, 'onDismiss'>>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -33,6 +41,7 @@ export function Sheet({
       aria-label={title}
       visible={isVisible}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable

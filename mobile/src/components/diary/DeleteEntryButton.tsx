@@ -28,10 +28,7 @@ export function DeleteEntryButton({ isBusy, onConfirm }: DeleteEntryButtonProps)
         text={t('deletion.text')}
         confirmLabel={t('common:actions.delete')}
         onClose={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          onConfirm();
-        }}
+        onConfirm={onConfirm}
       />
     </>
   );

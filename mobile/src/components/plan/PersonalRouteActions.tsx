@@ -63,10 +63,7 @@ export function PersonalRouteActions({
         text={t('deleteText', { name })}
         confirmLabel={t('common:actions.delete')}
         onClose={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          deletion.mutate(id, { onSuccess: () => navigation.goBack() });
-        }}
+        onConfirm={() => deletion.mutate(id, { onSuccess: () => navigation.goBack() })}
       />
     </>
   );

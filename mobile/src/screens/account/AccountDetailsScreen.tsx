@@ -35,7 +35,6 @@ export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({
     async mutationFn() {
-      setIsConfirming(false);
       await dataDeletion.cancelDeletion();
       await auth.endSession();
     },

@@ -116,10 +116,7 @@ export function DataDeletionScreen({ navigation }: ScreenProps<'DataDeletion'>):
         text={t(hasAccount ? 'deletion.server.confirmText' : 'deletion.device.confirmText')}
         confirmLabel={t('deletion.confirm')}
         onClose={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          deletion.mutate();
-        }}
+        onConfirm={() => deletion.mutate()}
       />
     </Screen>
   );
