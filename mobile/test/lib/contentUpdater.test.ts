@@ -58,6 +58,12 @@ it('replaces the content with a newer version', async () => {
   expect(await relaunchAndUpdate()).toEqual({ failure: null, version: 8, routeIds: ['route-8'] });
 });
 
+it('installs a later publication whose version number is lower', async () => {
+  const content = buildPackage({ version: 6, publishedAt: '2030-01-01T00:00:00Z' });
+  device.http.addHandler(serveContent(content));
+  expect((await relaunchAndUpdate()).version).toBe(6);
+});
+
 it('leaves no download file after an install', async () => {
   expect(await device.services.files.listDirectory(DOWNLOAD_DIRECTORY)).toEqual([]);
 });

@@ -50,7 +50,12 @@ export function createContentUpdater({
   async function installLatestPackage(signal: AbortSignal): Promise<void> {
     const latest = await fetchContentVersion(api, signal);
     const installed = await getInstalledPackage(database);
-    if (installed && installed.version >= latest.version) return;
+    // A server that was restored from a backup uses version numbers again.
+    const isLatestInstalled =
+      installed !== null &&
+      installed.version >= latest.version &&
+      Date.parse(installed.publishedAt) >= Date.parse(latest.publishedAt);
+    if (isLatestInstalled) return;
     assertSupportedSchema(latest);
 
     reportState({ phase: 'downloading', totalBytes: latest.sizeBytes });
