@@ -2,11 +2,12 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from fastapi.testclient import TestClient
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 
 from vieiro.app import create_api
 from vieiro.content.models import EmergencyNumberRow
 from vieiro.dependencies import ServicesDependency, SessionDependency
+from vieiro.diary.schemas import DiaryEntryInput
 from vieiro.errors import ConflictError, ContentTooLargeError
 from vieiro.tasks.queue import enqueue_after_commit
 
@@ -113,3 +114,23 @@ def test_operation_ids_are_unique():
     paths = create_api().openapi()["paths"].values()
     operation_ids = [operation["operationId"] for path in paths for operation in path.values()]
     assert len(operation_ids) == len(set(operation_ids))
+
+
+def test_validation_error_of_a_schema_quotes_no_value():
+    with pytest.raises(ValidationError) as error:
+        DiaryEntryInput(text="Fog at dawn\x00")
+    assert "Fog" not in str(error.value)
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/auth/login", r'{"email": "a@example.org", "password": "\ud83d"}'),
+        ("/auth/refresh", r'{"refreshToken": "\ud83d"}'),
+        ("/editor/resources", r'{"changes": {"\ud83d": 1, "name": {"\ud83d": "a"}}}'),
+        ("/editor/resources", '{"changes": {"category": "bar", "lat": NaN, "lng": Infinity}}'),
+    ],
+)
+def test_json_with_half_an_emoji_or_nan_is_invalid_input(client, editor, path, body):
+    headers = editor.headers | {"Content-Type": "application/json"}
+    assert client.post(path, content=body, headers=headers).status_code == 422

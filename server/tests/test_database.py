@@ -1,9 +1,10 @@
 import datetime as dt
+import traceback
 
 import pytest
 from alembic import command
 from sqlalchemy import Column, MetaData, Table, create_engine, inspect, select
-from sqlalchemy.exc import StatementError
+from sqlalchemy.exc import IntegrityError, StatementError
 
 from vieiro.content.models import EmergencyNumberRow
 from vieiro.database import UtcDateTime, run_after_commit
@@ -56,3 +57,10 @@ def test_migrations_match_the_models(session):
 def test_migrations_downgrade_to_an_empty_schema(session):
     command.downgrade(create_alembic_config(session.connection()), "base")
     assert inspect(session.connection()).get_table_names() == ["alembic_version"]
+
+
+def test_traceback_of_a_database_error_quotes_no_row(database):
+    row = EmergencyNumberRow(sort_index=0, service=None, phone="982000001")
+    with pytest.raises(IntegrityError) as error, database.begin_transaction() as session:
+        session.add(row)
+    assert "982000001" not in "".join(traceback.format_exception(error.value))

@@ -16,6 +16,7 @@ from vieiro.live.hub import ChangeHub
 from vieiro.routers import ROUTERS
 from vieiro.services import Services
 from vieiro.settings import Settings
+from vieiro.weather.locator_cache import LocatorCache
 
 # A route that accepts more passes its own max_body_size to the route decorator.
 DEFAULT_MAX_BODY_SIZE_BYTES = 256 * 1024
@@ -53,7 +54,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.transaction_semaphore = anyio.Semaphore(services.database.max_concurrent_requests)
+    app.state.limit_semaphores = {}
     app.state.package_cache = PackageCache(services.database, app.state.transaction_semaphore)
+    app.state.locator_cache = LocatorCache(services.database, app.state.transaction_semaphore)
     app.state.change_hub = ChangeHub(services.cache)
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_SIZE_BYTES)

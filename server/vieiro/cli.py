@@ -10,6 +10,7 @@ from vieiro.catalog import cli as catalog_cli
 from vieiro.console import begin_command_transaction
 from vieiro.content import cli as content_cli
 from vieiro.importers import cli as import_cli
+from vieiro.media import cli as media_cli
 from vieiro.migrations import upgrade_database
 
 app = typer.Typer(
@@ -22,6 +23,7 @@ app.add_typer(catalog_cli.app)
 app.add_typer(account_cli.app)
 app.add_typer(content_cli.app)
 app.add_typer(import_cli.app)
+app.add_typer(media_cli.app)
 
 
 @app.command("migrate")

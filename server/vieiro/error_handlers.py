@@ -76,7 +76,8 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(RedisError)
     async def handle_storage_outage(request: Request, error: Exception) -> JSONResponse:
-        logger.error("%s %s failed", request.method, request.url.path, exc_info=error)
+        # One line, because an outage fails every request.
+        logger.error("%s %s failed: %r", request.method, request.url.path, error)
         return render_error(ServiceUnavailableError("The database or the cache is unavailable"))
 
     @app.exception_handler(Exception)

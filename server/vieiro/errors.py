@@ -80,3 +80,8 @@ class RateLimitError(VieiroError):
 class ServiceUnavailableError(VieiroError):
     status_code = 503
     code = "service_unavailable"
+
+
+class StorageFullError(VieiroError):
+    status_code = 507
+    code = "storage_full"

@@ -1,7 +1,13 @@
+import dataclasses
+
 import jwt
 import pytest
+from fastapi.testclient import TestClient
 
 from tests.accounts.builders import PASSWORD, create_signed_in_user
+from tests.fakes import FakeCache
+from vieiro.accounts.models import UserRow
+from vieiro.app import create_app
 
 
 def log_in(client, email, password=PASSWORD):
@@ -133,3 +139,17 @@ def test_password_change_needs_the_current_password(client, pilgrim):
 def test_invalid_request_is_refused_in_the_error_schema(client, path, body):
     response = client.post(path, content=body, headers={"Content-Type": "application/json"})
     assert response.json()["code"] in ("invalid_input", "invalid_token")
+
+
+def test_login_fails_if_the_password_changes_while_it_is_checked(
+    settings, services, clock, pilgrim
+):
+    class PasswordChangingCache(FakeCache):
+        """The attempts are reset right after a correct password."""
+
+        def delete(self, key):
+            with services.database.begin_transaction() as session:
+                session.get(UserRow, pilgrim.id).password_hash = "changed"
+
+    app = create_app(settings, dataclasses.replace(services, cache=PasswordChangingCache(clock)))
+    assert log_in(TestClient(app), pilgrim.email).status_code == 401

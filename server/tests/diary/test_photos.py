@@ -1,12 +1,18 @@
+import dataclasses
 import io
+import threading
+from concurrent.futures import ThreadPoolExecutor, wait
 
 import pytest
+from fastapi.testclient import TestClient
 from hypothesis import given, settings, strategies
 from PIL import ExifTags, Image
 
 from tests.diary.builders import ENTRY_PATH, PHOTO_IDS, draw_photo, list_media_files, upload_photo
+from vieiro.app import create_app
 from vieiro.diary.images import normalize_photo
 from vieiro.errors import VieiroError
+from vieiro.media.store import FileMediaStore
 
 
 @pytest.fixture
@@ -122,3 +128,22 @@ def test_corrupt_image_is_decoded_or_refused(image_format, replaced_bytes):
         assert normalize_photo(bytes(content)).content.startswith(b"\xff\xd8")
     except VieiroError as error:
         assert error.status_code == 422
+
+
+def test_waiting_uploads_do_not_block_other_requests(settings, services, pilgrim):
+    can_save = threading.Event()
+
+    class BlockedMediaStore(FileMediaStore):
+        async def save(self, key, content):
+            can_save.wait()
+
+    store = BlockedMediaStore(settings.media_directory)
+    app = create_app(settings, dataclasses.replace(services, media_store=store))
+    with TestClient(app, headers=pilgrim.headers) as client, ThreadPoolExecutor(13) as executor:
+        client.post(ENTRY_PATH, json={})
+        uploads = [executor.submit(upload_photo, client) for _ in range(12)]
+        wait(uploads, timeout=1)
+        try:
+            assert executor.submit(client.get, "/health").result(timeout=10).status_code == 200
+        finally:
+            can_save.set()

@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager, contextmanager
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import make_url
 from starlette.websockets import WebSocketDisconnect
 
 from tests.conftest import REDIS_URL
@@ -11,6 +12,7 @@ from tests.fakes import FakeCache
 from vieiro.app import create_app
 from vieiro.cache import RedisCache
 from vieiro.changes import announce_change
+from vieiro.database import Database, create_database_engine
 from vieiro.live.hub import ChangeHub, Subscriber
 
 ALL_TOPICS = ["content", "events", "offers", "personal_routes"]
@@ -63,6 +65,18 @@ def test_invalid_handshake_closes_the_socket(client, message):
         socket.send_text(message)
         socket.receive_json()
     assert error.value.code == 1008
+
+
+def test_handshake_without_the_database_tells_the_client_to_try_later(settings, services, pilgrim):
+    engine = create_database_engine(str(make_url(settings.database_url).set(database="missing")))
+    app = create_app(settings, dataclasses.replace(services, database=Database(engine)))
+    with (
+        TestClient(app).websocket_connect("/live") as socket,
+        pytest.raises(WebSocketDisconnect) as error,
+    ):
+        socket.send_json({"accessToken": pilgrim.access_token})
+        socket.receive_json()
+    assert error.value.code == 1013
 
 
 def test_change_crosses_server_processes_through_redis(settings, services, namespace):

@@ -1,8 +1,9 @@
 import asyncio
+import resource
 
 import pytest
 
-from vieiro.errors import NotFoundError
+from vieiro.errors import NotFoundError, ServiceUnavailableError, StorageFullError
 from vieiro.media.store import FileMediaStore
 
 
@@ -51,3 +52,20 @@ def test_content_photo_is_public_and_cacheable(client, services):
 def test_other_media_is_not_served(client, services, path):
     asyncio.run(services.media_store.save("diary/abc.jpg", b"private"))
     assert client.get(f"/media/{path}").status_code == 404
+
+
+def test_full_disk_is_reported_as_storage_full(store):
+    """A file size limit fails a write as a full disk does."""
+    limits = resource.getrlimit(resource.RLIMIT_FSIZE)
+    resource.setrlimit(resource.RLIMIT_FSIZE, (10_000_000, limits[1]))
+    try:
+        with pytest.raises(StorageFullError):
+            asyncio.run(store.save("content/a.jpg", bytes(10_000_001)))
+    finally:
+        resource.setrlimit(resource.RLIMIT_FSIZE, limits)
+
+
+def test_unusable_directory_names_the_setting(store, tmp_path):
+    (tmp_path / "media").touch()
+    with pytest.raises(ServiceUnavailableError, match="MEDIA_DIRECTORY is not writable"):
+        asyncio.run(store.save("content/a.jpg", b"photo"))

@@ -12,8 +12,8 @@ class MockProvider(ThreadingHTTPServer):
 
     request_queue_size = 64
 
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), ProviderHandler)
+    def __init__(self, port=0):
+        super().__init__(("127.0.0.1", port), ProviderHandler)
         self.url = f"http://127.0.0.1:{self.server_port}"
         self.responses = build_responses()
         self.queries = {}

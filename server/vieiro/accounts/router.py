@@ -16,12 +16,14 @@ from vieiro.accounts.schemas import (
 from vieiro.accounts.service import AccountService
 from vieiro.accounts.sessions import end_session, rotate_tokens
 from vieiro.accounts.users import delete_user
+from vieiro.concurrency_limits import ConcurrencyLimit
 from vieiro.dependencies import ServicesDependency, SessionDependency, SettingsDependency
 from vieiro.error_handlers import render_error
 from vieiro.errors import UnauthorizedError
 from vieiro.rate_limits import RateLimit, get_client_address
 
 CLIENT_ADDRESS_LIMIT = RateLimit("account-requests", max_count=1000, window_s=15 * 60)
+LOGIN_LIMIT = ConcurrencyLimit("logins", max_count=3)
 
 router = APIRouter(tags=["accounts"])
 
@@ -39,7 +41,7 @@ def create_account_service(
 AccountServiceDependency = Annotated[AccountService, Depends(create_account_service)]
 
 
-@router.post("/auth/login")
+@router.post("/auth/login", dependencies=[Depends(LOGIN_LIMIT.acquire_permit, scope="function")])
 def log_in(credentials: Credentials, accounts: AccountServiceDependency) -> TokenPair:
     return accounts.log_in(credentials)
 

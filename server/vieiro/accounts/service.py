@@ -16,7 +16,12 @@ from vieiro.accounts.schemas import (
     TokenPair,
 )
 from vieiro.accounts.sessions import end_user_sessions, start_session
-from vieiro.accounts.users import DEFAULT_LANGUAGE, create_user, find_user_by_email
+from vieiro.accounts.users import (
+    DEFAULT_LANGUAGE,
+    create_user,
+    find_user_by_email,
+    lock_unchanged_password,
+)
 from vieiro.errors import InvalidInputError, UnauthorizedError
 from vieiro.mail.tasks import enqueue_mail
 from vieiro.rate_limits import RateLimit
@@ -38,7 +43,7 @@ class AccountService:
     def log_in(self, credentials: Credentials) -> TokenPair:
         user = find_user_by_email(self.session, credentials.email)
         is_correct = self._check_password(credentials.email, credentials.password, user)
-        if user is None or not is_correct:
+        if user is None or not is_correct or not lock_unchanged_password(self.session, user):
             raise UnauthorizedError("email or password is wrong", code="invalid_credentials")
         return self._start_session(user)
 

@@ -50,6 +50,15 @@ def lock_user(session: Session, user_id: str) -> None:
         raise UnauthorizedError(f"user_id={user_id} was deleted", code="account_deleted")
 
 
+def lock_unchanged_password(session: Session, user: UserRow) -> bool:
+    """Returns False if a password change or a deletion was committed since user was loaded.
+
+    Otherwise a sign-in with the old password could outlive the reset that ends all sessions.
+    """
+    query = select(UserRow.password_hash).where(UserRow.id == user.id).with_for_update()
+    return session.scalar(query) == user.password_hash
+
+
 def delete_user(session: Session, media_store: MediaStore, user: UserRow) -> None:
     """Deletes the files before the commit: after a failure, the account remains for a retry."""
     session.execute(delete(EmailCodeRow).where(EmailCodeRow.email == user.email))

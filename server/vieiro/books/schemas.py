@@ -5,8 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from vieiro.books.models import BookFailure, BookStatus
-from vieiro.content.fields import NO_NULL_CHARACTER
-from vieiro.schemas import ApiModel, Language
+from vieiro.schemas import NO_NULL_CHARACTER, ApiModel, Language
 
 MAX_COVER_TEXT_LENGTH = 80
 MAX_ENTRY_COUNT = 300

@@ -4,15 +4,19 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy.orm import Session
 
 from vieiro.cache import RedisCache
 from vieiro.catalog.reader import CATALOG_DIRECTORY, read_catalog
-from vieiro.changes import ChangeTopic, announce_change
+from vieiro.changes import announce_change
 from vieiro.clock import SystemClock
 from vieiro.console import begin_command_transaction
 from vieiro.content.loading import load_catalog
-from vieiro.content.publishing import Publication, publish_content_package, restore_content_package
+from vieiro.content.publishing import (
+    Publication,
+    announce_publication,
+    publish_content_package,
+    restore_content_package,
+)
 from vieiro.settings import StorageSettings
 
 app = typer.Typer()
@@ -26,7 +30,8 @@ def run_load_catalog(
     with begin_command_transaction() as session:
         catalog = read_catalog(directory)
         load_catalog(session, catalog, SystemClock().now())
-        announce_if_configured(session, "events")
+        if cache := create_configured_cache():
+            announce_change(session, cache, "events")
     typer.echo(
         f"Loaded {len(catalog.routes)} routes, {len(catalog.stages)} stages, "
         f"{len(catalog.resources)} resources and {len(catalog.festivals)} festivals."
@@ -38,8 +43,8 @@ def run_publish() -> None:
     """Publish the content as a new package version, unless it is unchanged."""
     with begin_command_transaction() as session:
         publication = publish_content_package(session, SystemClock().now())
-        if publication.is_new:
-            announce_if_configured(session, "content")
+        if cache := create_configured_cache():
+            announce_publication(session, cache, publication)
     print_publication(publication)
 
 
@@ -48,14 +53,14 @@ def run_restore(version: Annotated[int, typer.Argument(min=1, max=2**31 - 1)]) -
     """Publish an earlier package again as a new version."""
     with begin_command_transaction() as session:
         publication = restore_content_package(session, version, SystemClock().now())
-        if publication.is_new:
-            announce_if_configured(session, "content")
+        if cache := create_configured_cache():
+            announce_publication(session, cache, publication)
     print_publication(publication)
 
 
-def announce_if_configured(session: Session, topic: ChangeTopic) -> None:
-    if redis_url := StorageSettings().redis_url:
-        announce_change(session, RedisCache(redis_url), topic)
+def create_configured_cache() -> RedisCache | None:
+    redis_url = StorageSettings().redis_url
+    return RedisCache(redis_url) if redis_url else None
 
 
 def print_publication(publication: Publication) -> None:

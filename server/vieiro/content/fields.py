@@ -2,22 +2,11 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field
 
 from vieiro.content import vocabulary
 from vieiro.content.corrections import EditableFields
-from vieiro.schemas import Language, LocalizedText
-
-# PostgreSQL cannot store U+0000 in text.
-NO_NULL_CHARACTER = r"^[^\x00]*$"
-
-ShortText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=200, pattern=NO_NULL_CHARACTER)
-]
-LongText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=5000, pattern=NO_NULL_CHARACTER)
-]
-PlaceName = Annotated[ShortText, Field(min_length=1)]
+from vieiro.schemas import Language, LocalizedText, LongText, PlaceName, ShortText
 
 
 def drop_blank_translations(text: LocalizedText) -> LocalizedText:

@@ -7,6 +7,8 @@ from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
+from vieiro.cache import Cache
+from vieiro.changes import announce_change
 from vieiro.content.archive import (
     compress_package,
     compute_content_digest,
@@ -58,6 +60,13 @@ def restore_content_package(session: Session, version: int, now: dt.datetime) ->
     package.events = build_events(session, package.stages, package.resources, now)
     package.public_holidays = list_public_holidays(now)
     return store_package(session, package, restored_from_version=version)
+
+
+def announce_publication(session: Session, cache: Cache, publication: Publication) -> None:
+    if publication.is_new:
+        announce_change(session, cache, "content")
+        # An offer is listed only while its business is published.
+        announce_change(session, cache, "offers")
 
 
 def get_next_version(session: Session) -> int:

@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Form, Path, Query, Response, UploadFile
 
 from vieiro.accounts.dependencies import CurrentUserDependency
+from vieiro.concurrency_limits import ConcurrencyLimit
 from vieiro.dependencies import ServicesDependency, SessionDependency
 from vieiro.diary import queries
 from vieiro.diary.images import normalize_photo
@@ -19,6 +20,8 @@ from vieiro.diary.service import DiaryWriter
 from vieiro.write_conditions import MAX_COUNTER, WriteCondition
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+# Also bounds the memory: a decoded photo can take 200 MB.
+UPLOAD_LIMIT = ConcurrencyLimit("photo-uploads", max_count=3)
 PHOTO_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
 
 router = APIRouter(prefix="/diary", tags=["diary"])
@@ -68,7 +71,11 @@ def delete_diary_entry(
     writer.delete_entry(str(entry_id), condition)
 
 
-@router.post("/{id}/photos", max_body_size=MAX_UPLOAD_BYTES)
+@router.post(
+    "/{id}/photos",
+    max_body_size=MAX_UPLOAD_BYTES,
+    dependencies=[Depends(UPLOAD_LIMIT.acquire_permit, scope="function")],
+)
 def upload_diary_photo(
     entry_id: EntryId,
     file: UploadFile,

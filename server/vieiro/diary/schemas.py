@@ -4,8 +4,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 
-from vieiro.content.fields import NO_NULL_CHARACTER, ShortText
-from vieiro.schemas import ApiModel, Latitude, Longitude
+from vieiro.schemas import NO_NULL_CHARACTER, ApiModel, Latitude, Longitude, ShortText
 from vieiro.write_conditions import WriteCondition
 
 MAX_TEXT_LENGTH = 5000

@@ -7,8 +7,7 @@ from pydantic import Field
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
-from vieiro.content.fields import NO_NULL_CHARACTER
-from vieiro.schemas import ApiModel
+from vieiro.schemas import NO_NULL_CHARACTER, ApiModel
 
 RowId = Annotated[str, Path(alias="id", max_length=200, pattern=NO_NULL_CHARACTER)]
 Revision = Annotated[

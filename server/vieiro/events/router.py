@@ -4,8 +4,8 @@ from fastapi import APIRouter, Query
 
 from vieiro.content.schemas import Event
 from vieiro.dependencies import ServicesDependency, SessionDependency
-from vieiro.events.schemas import UtcTimestamp
 from vieiro.events.service import list_changed_events, list_upcoming_events
+from vieiro.schemas import UtcTimestamp
 
 router = APIRouter(tags=["events"])
 

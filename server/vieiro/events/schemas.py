@@ -1,21 +1,12 @@
-import datetime as dt
-from typing import Annotated, Self
+from typing import Self
 
-from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from pydantic import Field, model_validator
 
 from vieiro.content.corrections import EditableFields
-from vieiro.content.fields import LocalizedProse, LocalizedTitle, PlaceName, ShortText
+from vieiro.content.fields import LocalizedProse, LocalizedTitle
 from vieiro.content.vocabulary import EventKind
 from vieiro.geo.region import REGION_BOUNDS
-
-
-def convert_to_utc(timestamp: dt.datetime) -> dt.datetime:
-    if not dt.MINYEAR < timestamp.year < dt.MAXYEAR:
-        raise ValueError(f"year={timestamp.year} is out of range")
-    return timestamp.astimezone(dt.UTC)
-
-
-UtcTimestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+from vieiro.schemas import PlaceName, ShortText, UtcTimestamp
 
 
 class EventFields(EditableFields):

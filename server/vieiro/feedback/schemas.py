@@ -4,9 +4,7 @@ from typing import Annotated, Literal
 from pydantic import EmailStr, Field, StringConstraints
 
 from vieiro.app_versions.schemas import Platform
-from vieiro.content.fields import NO_NULL_CHARACTER, ShortText
-from vieiro.events.schemas import UtcTimestamp
-from vieiro.schemas import ApiModel, Language
+from vieiro.schemas import NO_NULL_CHARACTER, ApiModel, Language, ShortText, UtcTimestamp
 
 # The order of a response's answers. common/src/feedback.ts repeats these for the clients.
 SURVEY_QUESTIONS = ("finding", "accuracy", "offline", "map", "recommendation")

@@ -11,6 +11,7 @@ import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from vieiro.accounts.sessions import authenticate_token
 from vieiro.dependencies import ServicesDependency, SettingsDependency
@@ -54,6 +55,10 @@ async def receive_handshake(
         raise WebSocketException(
             status.WS_1008_POLICY_VIOLATION, "The first message needs a valid or null accessToken"
         ) from None
+    except OperationalError as error:
+        raise WebSocketException(
+            status.WS_1013_TRY_AGAIN_LATER, "The database is unavailable"
+        ) from error
 
 
 async def send_hints(websocket: WebSocket, subscriber: Subscriber) -> None:

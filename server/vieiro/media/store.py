@@ -1,6 +1,8 @@
 """Storage of photos and other uploaded files."""
 
 import asyncio
+import errno
+import logging
 import os
 import re
 import shutil
@@ -12,8 +14,11 @@ from typing import Protocol
 import aiofiles
 import aiofiles.os
 
-from vieiro.errors import NotFoundError
+from vieiro.errors import NotFoundError, ServiceUnavailableError, StorageFullError
 
+logger = logging.getLogger(__name__)
+
+STORAGE_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 KEY_PATTERN = re.compile(r"[\w-][\w.-]{0,199}(/[\w-][\w.-]{0,199})*", re.ASCII)
 
 
@@ -33,22 +38,44 @@ class MediaStore(Protocol):
         """Deletes every file under key. Succeeds when there is none."""
 
 
+def sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+async def write_file_atomically(path: Path, content: bytes) -> None:
+    """Returns once the content and the name are on disk, because the caller then commits."""
+    temporary_path = path.with_name(f".{uuid.uuid4().hex}.tmp")
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    try:
+        async with aiofiles.open(temporary_path, "wb") as file:
+            await file.write(content)
+            await file.flush()
+            await asyncio.to_thread(os.fsync, file.fileno())
+        await aiofiles.os.replace(temporary_path, path)
+    finally:
+        temporary_path.unlink(missing_ok=True)
+    await asyncio.to_thread(sync_directory, path.parent)
+
+
 class FileMediaStore:
     def __init__(self, root_directory: Path) -> None:
         self._root_directory = root_directory
 
     async def save(self, key: str, content: bytes) -> None:
         path = self._resolve_path(key)
-        temporary_path = path.with_name(f".{uuid.uuid4().hex}.tmp")
-        await aiofiles.os.makedirs(path.parent, exist_ok=True)
         try:
-            async with aiofiles.open(temporary_path, "wb") as file:
-                await file.write(content)
-                await file.flush()
-                await asyncio.to_thread(os.fsync, file.fileno())
-            await aiofiles.os.replace(temporary_path, path)
-        finally:
-            temporary_path.unlink(missing_ok=True)
+            await write_file_atomically(path, content)
+        except OSError as error:
+            logger.error("Saving key=%s failed: %s", key, error)
+            if error.errno in STORAGE_FULL_ERRNOS:
+                raise StorageFullError("MEDIA_DIRECTORY has no space left") from error
+            raise ServiceUnavailableError(
+                f"MEDIA_DIRECTORY is not writable: {error.strerror}"
+            ) from error
 
     async def read(self, key: str) -> bytes:
         try:

@@ -3,8 +3,8 @@ from typing import Self
 
 from pydantic import Field, model_validator
 
-from vieiro.content.fields import LocalizedProse, LocalizedTitle, ShortText
-from vieiro.schemas import ApiModel, Latitude, LocalizedText, Longitude
+from vieiro.content.fields import LocalizedProse, LocalizedTitle
+from vieiro.schemas import ApiModel, Latitude, LocalizedText, Longitude, ShortText
 
 
 class OfferFields(ApiModel):

@@ -4,8 +4,7 @@ from typing import Annotated, Self
 import polyline
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
-from vieiro.content.fields import NO_NULL_CHARACTER, PlaceName
-from vieiro.schemas import ApiModel, Latitude, Longitude
+from vieiro.schemas import NO_NULL_CHARACTER, ApiModel, Latitude, Longitude, PlaceName
 from vieiro.write_conditions import WriteCondition
 
 MAX_NAME_LENGTH = 80

@@ -1,12 +1,12 @@
 from typing import Annotated, cast
 
 from fastapi import APIRouter, Depends, Query, Request
-from fastapi.concurrency import run_in_threadpool
 
 from vieiro.content.package_cache import PublishedContentDependency
 from vieiro.dependencies import ServicesDependency
 from vieiro.errors import InvalidInputError
 from vieiro.rate_limits import RateLimit, get_client_address
+from vieiro.weather.locator_cache import LocatorCache
 from vieiro.weather.places import PlaceLocator
 from vieiro.weather.schemas import WeatherSnapshot
 
@@ -21,21 +21,8 @@ def count_request(request: Request, services: ServicesDependency) -> None:
 router = APIRouter(tags=["weather"], dependencies=[Depends(count_request)])
 
 
-async def get_place_locator(
-    request: Request, content: PublishedContentDependency, services: ServicesDependency
-) -> PlaceLocator:
-    """Builds one locator per published version. No transaction stays open for the provider call."""
-
-    def build_locator() -> PlaceLocator:
-        with services.database.begin_transaction() as session:
-            return PlaceLocator(session, content.package.stages)
-
-    state = request.app.state
-    if getattr(state, "place_locator_content", None) is not content:
-        async with state.transaction_semaphore:
-            state.place_locator = await run_in_threadpool(build_locator)
-        state.place_locator_content = content
-    return cast(PlaceLocator, state.place_locator)
+async def get_place_locator(request: Request, content: PublishedContentDependency) -> PlaceLocator:
+    return await cast(LocatorCache, request.app.state.locator_cache).get_locator(content)
 
 
 @router.get("/weather")

@@ -5,11 +5,10 @@ from typing import Literal
 from pydantic import Field
 
 from vieiro.app_versions.schemas import Platform
-from vieiro.content.fields import ShortText
 from vieiro.editor.parameters import PageQuery
 from vieiro.editor.resources.schemas import ResourceSummary
 from vieiro.feedback.schemas import FeedbackTopic, InstalledVersion
-from vieiro.schemas import ApiModel, Language
+from vieiro.schemas import ApiModel, Language, ShortText
 
 
 class FeedbackQuery(PageQuery):

@@ -2,8 +2,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
-from vieiro.content.fields import ShortText
-from vieiro.schemas import ApiModel
+from vieiro.schemas import ApiModel, ShortText
 
 MAX_GALLERY_SIZE = 20
 

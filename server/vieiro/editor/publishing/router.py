@@ -1,16 +1,17 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Path
-from sqlalchemy.orm import Session
 
 from vieiro.app_versions.schemas import AppReleases, Platform
 from vieiro.app_versions.service import delete_app_release, list_app_releases, set_app_release
-from vieiro.cache import Cache
-from vieiro.changes import announce_change
 from vieiro.content.archive import list_packages
 from vieiro.content.draft import DraftReview, review_draft
 from vieiro.content.locking import lock_content
-from vieiro.content.publishing import Publication, publish_content_package, restore_content_package
+from vieiro.content.publishing import (
+    announce_publication,
+    publish_content_package,
+    restore_content_package,
+)
 from vieiro.dependencies import ServicesDependency, SessionDependency
 from vieiro.editor.publishing.schemas import (
     AppReleaseUpdate,
@@ -42,7 +43,8 @@ def publish_content_draft(
     if publication.package.content_sha256 != request.draft_sha256:
         # The exception rolls the publication back.
         raise ConflictError("The content has changed since the review with this draftSha256")
-    return announce_publication(session, services.cache, publication)
+    announce_publication(session, services.cache, publication)
+    return PublicationResult.model_validate(publication)
 
 
 @router.post("/packages/{version}/restore")
@@ -53,7 +55,8 @@ def restore_package_version(
 ) -> PublicationResult:
     """Publishes an earlier package as a new version. The working copy stays as it is."""
     publication = restore_content_package(session, version, services.clock.now())
-    return announce_publication(session, services.cache, publication)
+    announce_publication(session, services.cache, publication)
+    return PublicationResult.model_validate(publication)
 
 
 @router.put("/app-releases/{platform}", response_model_exclude_none=True)
@@ -71,13 +74,3 @@ def update_app_release(
     else:
         set_app_release(session, platform, update.release, services.clock.now())
     return list_app_releases(session)
-
-
-def announce_publication(
-    session: Session, cache: Cache, publication: Publication
-) -> PublicationResult:
-    if publication.is_new:
-        announce_change(session, cache, "content")
-        # An offer is listed only while its business is published.
-        announce_change(session, cache, "offers")
-    return PublicationResult.model_validate(publication)

@@ -4,20 +4,14 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, ConfigDict, Field
 
 from vieiro.content import vocabulary
-from vieiro.content.fields import (
-    NO_NULL_CHARACTER,
-    LocalizedProse,
-    PlaceName,
-    ShortText,
-    drop_blank_translations,
-)
+from vieiro.content.fields import LocalizedProse, drop_blank_translations
 from vieiro.content.schemas import ScheduleRule, Season, Source
 from vieiro.editor.parameters import PageQuery, Revision
 from vieiro.editor.photos.schemas import Gallery, GalleryPhoto
 from vieiro.geo.region import REGION_BOUNDS
 from vieiro.resources.phones import parse_phones
 from vieiro.resources.schemas import ResourceFields
-from vieiro.schemas import ApiModel, Language
+from vieiro.schemas import NO_NULL_CHARACTER, ApiModel, Language, PlaceName, ShortText
 
 ResourceStatus = Literal["visible", "hidden", "retired"]
 
