@@ -134,3 +134,7 @@ def test_validation_error_of_a_schema_quotes_no_value():
 def test_json_with_half_an_emoji_or_nan_is_invalid_input(client, editor, path, body):
     headers = editor.headers | {"Content-Type": "application/json"}
     assert client.post(path, content=body, headers=headers).status_code == 422
+
+
+def test_a_response_is_not_cacheable_by_default(client, pilgrim):
+    assert client.get("/diary", headers=pilgrim.headers).headers["Cache-Control"] == "no-store"

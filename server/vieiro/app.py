@@ -9,6 +9,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from vieiro.cache_control import NoStoreByDefaultMiddleware
 from vieiro.content.package_cache import PackageCache
 from vieiro.error_handlers import ContentTooLargeMiddleware, register_error_handlers
 from vieiro.errors import ErrorResponse
@@ -61,6 +62,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_SIZE_BYTES)
     app.add_middleware(ContentTooLargeMiddleware)
+    app.add_middleware(NoStoreByDefaultMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
