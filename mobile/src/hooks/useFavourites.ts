@@ -1,8 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { CONTENT_QUERY_KEY } from '../lib/content/contentUpdater';
 import { listFavouriteIds, setFavourite } from '../offline/favourites';
 import { useServices } from './useServices';
 
-const FAVOURITES_QUERY_KEY = ['favourites'];
+/** Under the content key, because a content update can redirect a favourite. */
+const FAVOURITES_QUERY_KEY = [CONTENT_QUERY_KEY, 'favourites'];
 const NO_FAVOURITES: string[] = [];
 
 export interface Favourite {

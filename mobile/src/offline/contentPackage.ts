@@ -3,6 +3,7 @@ import type { Language } from '@vieiro/common/languages';
 import type { Database, SqlBatchStatement, SqlExecutor } from '../native/services';
 import { createMutex } from '../utils/createMutex';
 import { buildContentListInserts } from './contentLists';
+import { buildFavouriteRedirect } from './favourites';
 import { buildResourceInserts, RESOURCE_TABLES } from './resources';
 import { buildRouteInserts } from './routes';
 import { buildStageInserts } from './stages';
@@ -40,6 +41,7 @@ function buildContentInserts(content: ContentPackage): SqlBatchStatement[] {
     ...buildRouteInserts(content.routes),
     ...buildStageInserts(content),
     ...buildResourceInserts(content.resources),
+    buildFavouriteRedirect(content.resources),
   ];
 }
 

@@ -1,4 +1,5 @@
-import type { SqlExecutor } from '../native/services';
+import type { Resource } from '@vieiro/common/api/types';
+import type { SqlBatchStatement, SqlExecutor } from '../native/services';
 
 export async function listFavouriteIds(database: SqlExecutor): Promise<string[]> {
   const rows = await database.execute<{ id: string }>('SELECT resource_id AS id FROM favourites');
@@ -16,4 +17,14 @@ export async function setFavourite(
       : 'DELETE FROM favourites WHERE resource_id = ?',
     [resourceId],
   );
+}
+
+/** Moves the favourite of a merged resource to the resource that replaces it. */
+export function buildFavouriteRedirect(resources: Resource[]): SqlBatchStatement {
+  return {
+    sql: 'UPDATE OR REPLACE favourites SET resource_id = ? WHERE resource_id = ?',
+    paramRows: resources.flatMap(({ id, formerIds }) =>
+      (formerIds ?? []).map((formerId) => [id, formerId]),
+    ),
+  };
 }

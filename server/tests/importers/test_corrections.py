@@ -88,6 +88,11 @@ def test_the_former_id_of_a_merged_place_still_resolves(guide, cafe_id):
         assert get_resource(session, cafe_id).id == "cafe-alba"
 
 
+def test_the_package_lists_the_former_id_of_a_merged_place(importer, guide, cafe_id):
+    add_cafe_to_catalog(guide)
+    assert importer.publish_resources()[0].former_ids == [cafe_id]
+
+
 def test_a_created_resource_keeps_its_id_when_an_import_lists_it(importer, guide):
     values = {"category": "cafe", "name": {"gl": "Café Sol"}, "lat": 42.801, "lng": -7.58}
     row = guide.run(create_resource, values)

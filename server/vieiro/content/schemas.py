@@ -135,6 +135,9 @@ class Resource(ApiModel):
     schedule: list[ScheduleRule] | None = None
     reported_closed: bool | None = None
     approximate_position: bool | None = None
+    former_ids: list[str] | None = Field(
+        default=None, description="The ids of the resources that were merged into this one."
+    )
 
 
 class StagePhoto(ApiModel):

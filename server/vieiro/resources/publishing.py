@@ -58,14 +58,31 @@ def _list_package_resources(
     rows = session.scalars(query).all()
     all_fields = [row.build_fields() for row in rows]
     all_placements = compute_placements(stages, [(item.lat, item.lng) for item in all_fields])
+    former_ids = _group_former_ids(session)
     resources = [
-        build_package_resource(row, fields, placements, photos_by_resource_id.get(row.id, []))
+        build_package_resource(
+            row, fields, placements, photos_by_resource_id.get(row.id, []), former_ids.get(row.id)
+        )
         for row, fields, placements in zip(rows, all_fields, all_placements, strict=True)
         if placements or _is_published_everywhere(row, fields)
     ]
     add_town_aliases(resources, (village for stage in stages for village in stage.villages))
     # Neighbours in this order share most of their text, which shrinks the gzipped package.
     return sorted(resources, key=lambda item: (item.category, item.town or "", item.lat, item.id))
+
+
+def _group_former_ids(session: Session) -> dict[str, list[str]]:
+    """Return the ids of merged resources by the id at the end of their chain of merges."""
+    query = select(ResourceRow.id, ResourceRow.merged_into_id).order_by(ResourceRow.id)
+    rows = session.execute(query.where(ResourceRow.merged_into_id.is_not(None)))
+    successor_ids = {row.id: row.merged_into_id for row in rows}
+    former_ids = defaultdict(list)
+    for former_id, successor_id in successor_ids.items():
+        current_id = successor_id
+        while current_id in successor_ids:
+            current_id = successor_ids[current_id]
+        former_ids[current_id].append(former_id)
+    return former_ids
 
 
 def _is_published_everywhere(row: ResourceRow, fields: ResourceFields) -> bool:
@@ -78,6 +95,7 @@ def build_package_resource(
     fields: ResourceFields,
     placements: list[Placement],
     photos: Sequence[PhotoRow],
+    former_ids: list[str] | None,
 ) -> Resource:
     phones = fields.phones or []
     source_time = dt.datetime.combine(row.source_date, dt.time(), dt.UTC)
@@ -111,4 +129,5 @@ def build_package_resource(
         schedule=fields.schedule,
         reported_closed=fields.reported_closed or None,
         approximate_position=fields.approximate_position or None,
+        former_ids=former_ids,
     )
