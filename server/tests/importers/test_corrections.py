@@ -9,6 +9,7 @@ from vieiro.resources.editing import (
     get_resource,
     set_resource_hidden,
 )
+from vieiro.resources.models import ResourceRow
 
 
 def import_cafe(importer, **values):
@@ -91,6 +92,13 @@ def test_the_former_id_of_a_merged_place_still_resolves(guide, cafe_id):
 def test_the_package_lists_the_former_id_of_a_merged_place(importer, guide, cafe_id):
     add_cafe_to_catalog(guide)
     assert importer.publish_resources()[0].former_ids == [cafe_id]
+
+
+def test_a_place_that_is_merged_twice_names_its_last_successor(guide, cafe_id):
+    add_cafe_to_catalog(guide)
+    guide.resources = [build_resource(id="cafe-nova", external_ids=["osm:node/1"])]
+    guide.load()
+    assert guide.get_row(ResourceRow, cafe_id).merged_into_id == "cafe-nova"
 
 
 def test_a_created_resource_keeps_its_id_when_an_import_lists_it(importer, guide):

@@ -38,6 +38,3 @@ async def require_editor(user: CurrentUserDependency) -> UserRow:
     if user.role != "editor":
         raise ForbiddenError(f"The operation requires role=editor; the user has role={user.role}")
     return user
-
-
-EditorDependency = Annotated[UserRow, Depends(require_editor)]
