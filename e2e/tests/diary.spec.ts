@@ -24,7 +24,7 @@ test('acceptance 2: a new install shows the empty diary with its add button', as
   await phone.openTab('Diary');
   await expect(page.getByText('Start your diary')).toBeVisible();
   await expect(getButton(phone, 'Add')).toBeVisible();
-  await expect(page.getByText('The book needs an account')).toBeVisible();
+  await expect(page.getByText('make it a book, you need an account')).toBeVisible();
 });
 
 test('acceptance 3: an offline entry with two photos is pending, then synced', async ({
