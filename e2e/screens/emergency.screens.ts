@@ -1,4 +1,5 @@
 import { expect, test } from '../support/screenshots';
+import { startWalk } from '../support/walk';
 
 const PERUSCALLO = { lat: 42.78078, lng: -7.49312, accuracyM: 6 };
 
@@ -30,6 +31,22 @@ test('on a fresh install', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Use my location' }).click();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await captureScreen('location-refused', { heightPt: 1400 });
+});
+
+test('on a fresh install with a position', async ({ page, openApp, captureScreen }) => {
+  await openApp({ hasContent: false, isOffline: true, position: PERUSCALLO });
+  await page.getByRole('button', { name: /^SOS/ }).click();
+  await expect(page.getByText(/^Estoy a/)).toBeVisible();
+  await captureScreen('fresh-install-position');
+});
+
+test('walking without location', async ({ page, openApp, captureScreen }) => {
+  await openApp({ isOffline: true, permissions: { location: 'refused' } });
+  await page.getByRole('button', { name: /^French Way/ }).click();
+  await startWalk(page, 'Portomarín');
+  await page.getByRole('button', { name: /^SOS/ }).click();
+  await expect(page.getByText('Nearest to Portomarín')).toBeVisible();
+  await captureScreen('near-village', { heightPt: 1400 });
 });
 
 test('credits', async ({ page, openApp, captureScreen }) => {

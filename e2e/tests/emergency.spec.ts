@@ -60,6 +60,14 @@ test('a fresh install that never had a network lists the nearest centres', async
   ).toBeVisible();
 });
 
+test('a fresh install names the nearest town to the operator', async ({ page, openApp }) => {
+  await openApp({ hasContent: false, isOffline: true, position: PERUSCALLO });
+
+  await openEmergency(page);
+
+  await expect(page.getByText('Estoy a 6,8 km de Sarria.')).toBeVisible();
+});
+
 test('Emergency can still be closed when the first download finishes behind it', async ({
   page,
   openApp,

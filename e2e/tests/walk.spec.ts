@@ -95,3 +95,47 @@ test('ending the walk removes the Today card', async ({ page, openApp }) => {
 
   await expect(todayCard).toBeHidden();
 });
+
+for (const [service, action] of [
+  ['Bed', 'Full or closed?'],
+  ['Food', 'Directions'],
+  ['Doctor', 'Call'],
+]) {
+  test(`the next ${service.toLowerCase()} is one tap from the Today card`, async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({ isOffline: true, position: MORGADE, time: MORNING });
+    await getButton(page, /^French Way/).click();
+    await startWalk(page);
+
+    await getButton(page, new RegExp(`^${service} \\d`)).click();
+
+    await expect(getButton(page, action).first()).toBeVisible();
+  });
+}
+
+test('without location, Emergency offers the centre nearest to the chosen village', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ isOffline: true, permissions: { location: 'refused' }, time: MORNING });
+  await getButton(page, /^Winter Way/).click();
+  await startWalk(page, 'Quiroga');
+
+  await getButton(page, /^SOS/).click();
+
+  await expect(page.getByTestId('centres-near-village')).toContainText(
+    /Nearest to Quiroga.*Centro de saúde.*Quiroga/i,
+  );
+});
+
+test('without location, Explore starts at the current stage', async ({ page, openApp }) => {
+  const phone = await openApp({ permissions: { location: 'refused' }, time: MORNING });
+  await getButton(page, /^French Way/).click();
+  await startWalk(page, 'Arzúa');
+
+  await phone.openTab('Explore');
+
+  await expect(getButton(page, /· Arzúa/).first()).toBeInViewport();
+});

@@ -1,7 +1,7 @@
 import type { Stage } from '@vieiro/common/api/types';
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { getDestination, listDayStageIds } from '@vieiro/common/walk/days';
-import type { PathVillage } from '@vieiro/common/walk/path';
+import { findNearestVillage, getLegAtKm, type PathVillage } from '@vieiro/common/walk/path';
 import { findStageAtPosition, resolveMarkKm, TOWN_AFTER_KM } from '@vieiro/common/walk/position';
 import { useCallback, useMemo } from 'react';
 import type { LoadedWalk } from '../lib/walk/loadWalk';
@@ -37,11 +37,38 @@ export function useActiveWalk(): ActiveWalkSummary | null {
   }, [walk]);
 }
 
+/** Returns the path km of the last fix on the active walk, or of the village chosen instead. */
+function useLastKm(walk: LoadedWalk | undefined): number {
+  const lastMark = useAppSelector((state) => selectActiveWalk(state)?.lastMark);
+  return walk && lastMark ? resolveMarkKm(walk.path, lastMark) : 0;
+}
+
+/** Returns the village nearest to the last known position on the active walk. */
+export function useLastVillage(): PathVillage | null {
+  const walk = useActiveWalk()?.walk;
+  const km = useLastKm(walk);
+  return (walk && findNearestVillage(walk.path.villages, km)) ?? null;
+}
+
+/** Returns the active walk's stage ids from the current stage on, followed by the walked ones. */
+export function useStageIdsAheadFirst(): string[] | null {
+  const activeWalk = useActiveWalk();
+  const km = useLastKm(activeWalk?.walk);
+  // In a stage's end town, the next stage is the one that lists that town first.
+  const currentStageId =
+    activeWalk && getLegAtKm(activeWalk.walk.path, km + TOWN_AFTER_KM).stage.id;
+  return useMemo(() => {
+    if (!activeWalk || !currentStageId) return null;
+    const { stageIds } = activeWalk;
+    const index = Math.max(0, stageIds.indexOf(currentStageId));
+    return [...stageIds.slice(index), ...stageIds.slice(0, index)];
+  }, [activeWalk, currentStageId]);
+}
+
 /** Returns the end towns of the active walk's days, from the last known position on. */
 export function useUpcomingStageTowns(): PathVillage[] {
   const walk = useActiveWalk()?.walk;
-  const lastMark = useAppSelector((state) => selectActiveWalk(state)?.lastMark);
-  const km = walk && lastMark ? resolveMarkKm(walk.path, lastMark) : 0;
+  const km = useLastKm(walk);
   const passedDayCount = walk?.days.filter((day) => day.endKm + TOWN_AFTER_KM < km).length;
   return useMemo(
     () => walk?.days.slice(passedDayCount).flatMap((day) => getDestination(day) ?? []) ?? [],

@@ -10,6 +10,7 @@ import { listRoutes } from '../offline/routes';
 import { listStages } from '../offline/stages';
 import {
   findSurroundings,
+  findSurroundingsFromCentres,
   type Geography,
   type Surroundings,
 } from '../utils/emergency/positionReport';
@@ -41,7 +42,10 @@ export function useSurroundings({ lat, lng }: Coordinate): Surroundings {
     }),
   });
   return useMemo(
-    () => findSurroundings({ lat, lng }, geography, activeRouteId),
+    () =>
+      geography.stages.length > 0
+        ? findSurroundings({ lat, lng }, geography, activeRouteId)
+        : findSurroundingsFromCentres({ lat, lng }, BUNDLED_CONTACTS.careCentres),
     [activeRouteId, geography, lat, lng],
   );
 }

@@ -14,7 +14,7 @@ import { listCategoryTexts } from '../utils/explore/categoryTexts';
 import type { ExploreListing } from '../utils/explore/listing';
 import { buildRows, filterListings, type ExploreRow } from '../utils/explore/rows';
 import { buildResourceFilter, type ExploreSelection } from '../utils/explore/selection';
-import { useActiveWalk } from './useActiveWalk';
+import { useStageIdsAheadFirst } from './useActiveWalk';
 import { useContentQuery } from './useContentQuery';
 import { useCurrentTime } from './useCurrentTime';
 import { useFavouriteIds } from './useFavourites';
@@ -68,7 +68,7 @@ export function useExploreResults(
   selection: ExploreSelection,
   origin: Coordinate | null,
 ): ExploreResults {
-  const walkStageIds = useActiveWalk()?.stageIds ?? null;
+  const walkStageIds = useStageIdsAheadFirst();
   const filter = useResourceFilter(selection, walkStageIds);
   const [pageSize, setPageSize] = usePageSize(selection);
   const query = useContentQuery({

@@ -1,6 +1,11 @@
 import { getEmergencyContacts } from '../../src/offline/emergencyContacts';
 import { migrateDatabase } from '../../src/offline/migrateDatabase';
-import { searchCareCentres, sortCareCentres } from '../../src/utils/emergency/careCentres';
+import {
+  findNearestAttendingCentre,
+  searchCareCentres,
+  selectNearestCentres,
+  sortCareCentres,
+} from '../../src/utils/emergency/careCentres';
 import { buildResource } from '../support/contentFixtures';
 import { createEmptyDatabase } from '../support/fakeServices';
 import { installContent } from '../support/installContent';
@@ -26,6 +31,30 @@ it('sorts by distance with a position', () => {
 it('finds a centre without typing its accents', () => {
   const centres = searchCareCentres(sortCareCentres(CENTRES, null), 'orr');
   expect(centres.map(({ resource }) => resource.id)).toEqual(['Órrea']);
+});
+
+describe('with a daytime centre nearer than an out-of-hours one', () => {
+  const origin = { lat: 42, lng: -8 };
+  const resources = [
+    buildResource({ id: 'daytime', category: 'health_centre', lat: 42.01, lng: -8 }),
+    buildResource({ id: 'other-daytime', category: 'health_centre', lat: 42.02, lng: -8 }),
+    buildResource({ id: 'out-of-hours', category: 'out_of_hours', lat: 42.1, lng: -8 }),
+  ];
+
+  it('selects the nearest of each', () => {
+    const centres = selectNearestCentres(resources, origin);
+    expect(centres.map(({ resource }) => resource.id)).toEqual(['daytime', 'out-of-hours']);
+  });
+
+  it.each([
+    ['a Friday morning', '2027-05-14T10:00+02:00', 'daytime'],
+    ['a Friday afternoon', '2027-05-14T15:00+02:00', 'out-of-hours'],
+    ['a Saturday morning', '2027-05-15T10:00+02:00', 'out-of-hours'],
+    ['a public holiday', '2027-05-17T10:00+02:00', 'out-of-hours'],
+  ])('finds the centre that attends on %s', (_, time, expectedId) => {
+    const centre = findNearestAttendingCentre(resources, origin, Date.parse(time), ['2027-05-17']);
+    expect(centre.resource.id).toBe(expectedId);
+  });
 });
 
 it('has numbers and centres before any download', async () => {

@@ -1,6 +1,7 @@
 import { estimateArrivalMs, type Departure } from '@vieiro/common/walk/arrival';
 import { hasBoatAhead, type WalkDay } from '@vieiro/common/walk/days';
 import type { PathResource } from '@vieiro/common/walk/placement';
+import { SERVICE_KINDS } from '@vieiro/common/walk/services';
 import { listDayWarnings } from '@vieiro/common/walk/warnings';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import { memo, useState, type ReactNode } from 'react';
@@ -31,7 +32,9 @@ const AheadLists = memo(function AheadLists({ hasArrived, ...props }: AheadLists
   const { day, items, departure } = props;
   return (
     <>
-      {!hasBoatAhead(day, departure.km) && <NextServices departure={departure} items={items} />}
+      {!hasBoatAhead(day, departure.km) && (
+        <NextServices departure={departure} items={items} kinds={SERVICE_KINDS} />
+      )}
       {!hasArrived && <DayWarnings day={day} warnings={listDayWarnings(departure, day, items)} />}
       <AheadTimeline {...props} />
     </>

@@ -28,7 +28,7 @@ export function BedOption({ arrival, onCall }: BedOptionProps): ReactNode {
   return (
     <Card testID="bed-option" style={styles.card}>
       <ResourceListItem resource={resource} timeMs={timeMs} distanceM={distanceKm * 1000} />
-      <View style={styles.footer}>
+      <View style={[styles.footer, hasLargeText && styles.stackedFooter]}>
         <AppText variant="secondary">{t('beds.arrival', { time: formatTime(timeMs) })}</AppText>
         {phones.length === 0 && (
           <AppText variant="secondary" color="textMuted">
@@ -54,6 +54,7 @@ export function BedOption({ arrival, onCall }: BedOptionProps): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, paddingHorizontal: SPACING.md },
   phone: { marginLeft: 'auto' },
+  stackedFooter: { paddingVertical: SPACING.sm },
   footer: {
     minHeight: 44,
     flexDirection: 'row',

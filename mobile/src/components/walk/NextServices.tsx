@@ -1,90 +1,94 @@
 import { useNavigation } from '@react-navigation/native';
-import { adaptColor, SPACING, type ColorName } from '@vieiro/common/tokens';
+import { SPACING } from '@vieiro/common/tokens';
 import { findNextService } from '@vieiro/common/walk/ahead';
 import type { Arrival, Departure } from '@vieiro/common/walk/arrival';
+import { getPathCoordinate } from '@vieiro/common/walk/path';
 import type { PathResource } from '@vieiro/common/walk/placement';
-import { SERVICE_KINDS, type ServiceKind } from '@vieiro/common/walk/services';
-import type { ReactNode } from 'react';
+import type { ServiceKind } from '@vieiro/common/walk/services';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useEmergencyContacts } from '../../hooks/useEmergency';
 import { useFormat } from '../../hooks/useFormat';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useTheme } from '../../styles/theme';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
+import { findNearestAttendingCentre, hasOutOfHoursCare } from '../../utils/emergency/careCentres';
+import { CATEGORY_ICONS, TYPE_STYLES } from '../resource/resourceStyle';
 import { SERVICE_STYLES } from './serviceStyle';
+import { ServiceTile, type TileStatus } from './ServiceTile';
 
-function ServiceTile({ kind, arrival }: { kind: ServiceKind; arrival: Arrival | null }): ReactNode {
-  const { t } = useTranslation('walk');
+function ArrivalTile({ kind, arrival }: { kind: ServiceKind; arrival: Arrival | null }): ReactNode {
+  const { t } = useTranslation(['walk', 'resource']);
   const navigation = useNavigation();
-  const { formatProximity, formatMinuteOfDay } = useFormat();
-  const { scheme, colors } = useTheme();
-  const hasLargeText = useHasLargeText();
-  const { Icon, color } = SERVICE_STYLES[kind];
+  const { formatMinuteOfDay } = useFormat();
 
-  function describeStatus({ status }: Arrival): { text: string; color: ColorName } | null {
+  function describeStatus({ status }: Arrival): TileStatus | null {
     if (status.kind === 'open') return { text: t('next.open'), color: 'success' };
     if (status.kind === 'closed' && status.opensAt) {
       const time = formatMinuteOfDay(status.opensAt.minuteOfDay);
       return { text: t('next.opensAt', { time }), color: 'warning' };
     }
-    return kind === 'water' ? null : { text: t('next.unknown'), color: 'textMuted' };
+    return kind === 'water' ? null : { text: t('resource:status.unknown'), color: 'textMuted' };
   }
 
-  const status = arrival && describeStatus(arrival);
   const resourceId = arrival?.resource.id;
   return (
-    <Card
-      accessible
+    <ServiceTile
+      {...SERVICE_STYLES[kind]}
+      label={t(`services.${kind}`)}
+      distanceM={arrival && arrival.distanceKm * 1000}
+      status={arrival && describeStatus(arrival)}
       onPress={resourceId ? () => navigation.navigate('Resource', { resourceId }) : undefined}
-      style={[styles.tile, hasLargeText && styles.wideTile]}
-    >
-      <View style={styles.name}>
-        <Icon size={16} color={arrival ? adaptColor(color, scheme) : colors.textMuted} />
-        <AppText variant="caption" color="textMuted">
-          {t(`services.${kind}`)}
-        </AppText>
-      </View>
-      <AppText
-        variant={arrival ? 'bodyStrong' : 'secondary'}
-        color={arrival ? 'text' : 'textMuted'}
-      >
-        {arrival ? formatProximity(arrival.distanceKm * 1000) : t('noneKnown')}
-      </AppText>
-      {status && (
-        <AppText variant="caption" color={status.color}>
-          {status.text}
-        </AppText>
-      )}
-    </Card>
+    />
+  );
+}
+
+/** The nearest centre that attends now, in any direction and by straight-line distance. */
+function DoctorTile({ departure }: { departure: Departure }): ReactNode {
+  const { t } = useTranslation(['walk', 'emergency']);
+  const navigation = useNavigation();
+  const { careCentres } = useEmergencyContacts();
+  const { path, km, timeMs, publicHolidays } = departure;
+  const origin = getPathCoordinate(path, km);
+  const centre = findNearestAttendingCentre(careCentres, origin, timeMs, publicHolidays);
+  if (!centre) return null;
+  const resourceId = centre.resource.id;
+  return (
+    <ServiceTile
+      Icon={CATEGORY_ICONS.health_centre}
+      color={TYPE_STYLES.emergency.color}
+      label={t('services.doctor')}
+      distanceM={centre.distanceM}
+      status={
+        hasOutOfHoursCare(centre.resource)
+          ? { text: t('next.outOfHours'), color: 'success' }
+          : { text: t('emergency:centres.daytime'), color: 'textMuted' }
+      }
+      onPress={() => navigation.navigate('Resource', { resourceId })}
+    />
   );
 }
 
 interface NextServicesProps {
   departure: Departure;
   items: PathResource[];
+  kinds: readonly ServiceKind[];
 }
 
-/** The next service of each kind, with its status on arrival. */
-export function NextServices({ departure, items }: NextServicesProps): ReactNode {
+/** The next service of each of `kinds`, with its status on arrival, and the nearest doctor. */
+export const NextServices = memo(function NextServices({
+  departure,
+  items,
+  kinds,
+}: NextServicesProps): ReactNode {
   return (
     <View testID="next-services" style={styles.grid}>
-      {SERVICE_KINDS.map((kind) => (
-        <ServiceTile key={kind} kind={kind} arrival={findNextService(departure, items, kind)} />
+      {kinds.map((kind) => (
+        <ArrivalTile key={kind} kind={kind} arrival={findNextService(departure, items, kind)} />
       ))}
+      <DoctorTile departure={departure} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: {
-    flexGrow: 1,
-    flexBasis: '30%',
-    paddingVertical: SPACING.sm,
-    paddingLeft: 10,
-    paddingRight: SPACING.xs,
-  },
-  wideTile: { flexBasis: '100%' },
-  name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

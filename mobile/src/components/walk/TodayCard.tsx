@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { clampValue } from '@vieiro/common/geo/plane';
 import { RADIUS, SPACING } from '@vieiro/common/tokens';
-import { estimateArrivalMs, type Arrival, type Departure } from '@vieiro/common/walk/arrival';
+import { estimateArrivalMs, type Departure } from '@vieiro/common/walk/arrival';
 import { hasBoatAhead, type WalkDay } from '@vieiro/common/walk/days';
 import { measureEffort } from '@vieiro/common/walk/effort';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -25,30 +25,25 @@ interface TodayCardProps {
   hasArrived: boolean;
   /** The day is planned for a later date and has not been started. */
   isUpcoming: boolean;
-  nextFood: Arrival | null;
 }
 
-function useDetailLines(props: TodayCardProps): string[] {
-  const { walk, day, departure, hasArrived, isUpcoming, nextFood } = props;
+function useDetailText({ walk, day, departure, hasArrived, isUpcoming }: TodayCardProps): string {
   const { t } = useTranslation(['walk', 'guide']);
-  const { formatDistance, formatElevation, formatProximity, formatTime } = useFormat();
+  const { formatDistance, formatElevation, formatTime } = useFormat();
   const formatFromTo = useFormatFromTo();
   if (hasArrived) {
     const nextDay = walk.days[walk.days.indexOf(day) + 1];
-    if (!nextDay) return [t('today.finished')];
-    return [`${t('today.next', { name: formatFromTo(nextDay) })} · ${formatDistance(nextDay.km)}`];
+    if (!nextDay) return t('today.finished');
+    return `${t('today.next', { name: formatFromTo(nextDay) })} · ${formatDistance(nextDay.km)}`;
   }
-  if (hasBoatAhead(day, departure.km)) return [t('guide:byBoat')];
+  if (hasBoatAhead(day, departure.km)) return t('guide:byBoat');
   const { ascentM } = measureEffort(walk.path, { startKm: departure.km, endKm: day.endKm });
   const time = formatTime(estimateArrivalMs(departure, day.endKm));
   const facts = [
     day.climb && t('today.climbLeft', { elevation: formatElevation(ascentM) }),
     !isUpcoming && t('today.arriveAbout', { time }),
   ];
-  const foodDistance = nextFood && !isUpcoming && formatProximity(nextFood.distanceKm * 1000);
-  const foodKey = nextFood?.status.kind === 'open' ? 'today.nextFoodOpen' : 'today.nextFoodUnknown';
-  const foodLine = foodDistance ? t(foodKey, { distance: foodDistance }) : '';
-  return [facts.filter(Boolean).join(' · '), foodLine].filter(Boolean);
+  return facts.filter(Boolean).join(' · ');
 }
 
 export function TodayCard(props: TodayCardProps): ReactNode {
@@ -60,7 +55,7 @@ export function TodayCard(props: TodayCardProps): ReactNode {
   const { formatDistance, formatDateWithWeekday } = useFormat();
   const hasLargeText = useHasLargeText();
   const name = useFormatFromTo()(day);
-  const detailLines = useDetailLines(props);
+  const detailText = useDetailText(props);
   const dayIndex = walk.days.indexOf(day);
   const lengthKm = day.endKm - day.startKm;
   const labels = [
@@ -103,11 +98,11 @@ export function TodayCard(props: TodayCardProps): ReactNode {
             </AppText>
             {!hasArrived && ` ${t('today.toGo')}`}
           </AppText>
-          {detailLines.map((line) => (
-            <AppText key={line} variant="secondary" color="onHero">
-              {line}
+          {detailText !== '' && (
+            <AppText variant="secondary" color="onHero">
+              {detailText}
             </AppText>
-          ))}
+          )}
         </View>
         {!hasLargeText && (
           <View style={styles.arrow}>

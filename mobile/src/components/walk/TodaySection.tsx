@@ -1,6 +1,6 @@
 import { toMadridTime } from '@vieiro/common/time/madrid';
 import { SPACING } from '@vieiro/common/tokens';
-import { findNextService } from '@vieiro/common/walk/ahead';
+import { hasBoatAhead } from '@vieiro/common/walk/days';
 import { TOWN_AFTER_KM } from '@vieiro/common/walk/position';
 import { listDayWarnings } from '@vieiro/common/walk/warnings';
 import { useMemo, type ReactNode } from 'react';
@@ -16,10 +16,13 @@ import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { TodayWeatherWarning } from '../weather/TodayWeatherWarning';
 import { DayWarnings } from './DayWarnings';
+import { NextServices } from './NextServices';
 import { OffRouteNotice } from './OffRouteNotice';
 import { TodayCard } from './TodayCard';
 import { VillageCheckIn } from './VillageCheckIn';
 import { WalkSettingsButton } from './WalkSettingsButton';
+
+const TODAY_SERVICE_KINDS = ['bed', 'food'] as const;
 
 function ActiveDay({ walk }: { walk: LoadedWalk }): ReactNode {
   const { t } = useTranslation('walk');
@@ -31,19 +34,18 @@ function ActiveDay({ walk }: { walk: LoadedWalk }): ReactNode {
     day.date !== null && day.date > toMadridTime(timeMs).date && km < day.startKm + TOWN_AFTER_KM;
   const departure = useDeparture(walk.path, km, timeMs);
   const { items } = useDayResources(walk.path, day);
-  const { nextFood, warnings } = useMemo(() => {
-    if (!items || hasArrived || isUpcoming) return { nextFood: null, warnings: [] };
-    const dayWarnings = listDayWarnings(departure, day, items);
-    return {
-      nextFood: findNextService(departure, items, 'food'),
-      warnings: dayWarnings.filter(({ kind }) => kind !== 'noConfirmedFood'),
-    };
+  const warnings = useMemo(() => {
+    if (!items || hasArrived || isUpcoming) return [];
+    return listDayWarnings(departure, day, items).filter(({ kind }) => kind !== 'noConfirmedFood');
   }, [day, departure, hasArrived, isUpcoming, items]);
 
   return (
     <View style={styles.section}>
-      <TodayCard {...{ walk, day, departure, hasArrived, isUpcoming, nextFood }} />
+      <TodayCard {...{ walk, day, departure, hasArrived, isUpcoming }} />
       <OffRouteNotice cue={location?.offRouteCue} />
+      {items && !isFarAway && !hasBoatAhead(day, km) && (
+        <NextServices departure={departure} items={items} kinds={TODAY_SERVICE_KINDS} />
+      )}
       <TodayWeatherWarning day={day} />
       {isFarAway ? (
         <AppText variant="secondary" color="textMuted">

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Resource } from '@vieiro/common/api/types';
+import { shortenTownName } from '@vieiro/common/routes/routeStages';
 import { SPACING } from '@vieiro/common/tokens';
-import { useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -14,6 +15,7 @@ import { EmergencyCallButton } from '../../components/emergency/EmergencyCallBut
 import { EmergencyNumbers } from '../../components/emergency/EmergencyNumbers';
 import { PositionCard } from '../../components/emergency/PositionCard';
 import { LinkFailureSheet } from '../../components/resource/LinkFailureSheet';
+import { useLastVillage } from '../../hooks/useActiveWalk';
 import { useEmergencyContacts } from '../../hooks/useEmergency';
 import { usePosition } from '../../hooks/usePosition';
 import { useResourceLinks } from '../../hooks/useResourceLinks';
@@ -21,6 +23,7 @@ import { useStableOrigin } from '../../hooks/useStableOrigin';
 import {
   hasOutOfHoursCare,
   searchCareCentres,
+  selectNearestCentres,
   sortCareCentres,
   type CareCentre,
 } from '../../utils/emergency/careCentres';
@@ -33,6 +36,7 @@ export function EmergencyScreen(): ReactNode {
   const { emergencyNumbers, careCentres } = useEmergencyContacts();
   const position = usePosition();
   const origin = useStableOrigin(position.fix);
+  const lastVillage = useLastVillage();
   const links = useResourceLinks();
   const [query, setQuery] = useState('');
   const [openResource, setOpenResource] = useState<Resource | null>(null);
@@ -60,6 +64,16 @@ export function EmergencyScreen(): ReactNode {
       {nearestOutOfHours &&
         centres.indexOf(nearestOutOfHours) >= VISIBLE_ROW_COUNT &&
         renderCentre(nearestOutOfHours)}
+      {!origin && lastVillage && (
+        <View testID="centres-near-village">
+          <AppText role="heading" variant="heading">
+            {t('centres.nearVillage', { name: shortenTownName(lastVillage.name) })}
+          </AppText>
+          {selectNearestCentres(careCentres, lastVillage).map((centre) => (
+            <Fragment key={centre.resource.id}>{renderCentre(centre)}</Fragment>
+          ))}
+        </View>
+      )}
       <AppText role="heading" variant="heading">
         {t(origin ? 'centres.byDistance' : 'centres.byName')}
       </AppText>

@@ -2,7 +2,13 @@ import type { Resource } from '@vieiro/common/api/types';
 import { computeDistanceM, type Coordinate } from '@vieiro/common/geo/coordinates';
 import { localizeText } from '@vieiro/common/languages';
 import { foldText } from '@vieiro/common/text/foldText';
+import { getWeekdayIndex, toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
 import { buildResourceSearchText, listSearchPrefixes } from '../searchText';
+
+/** On working days, Galicia's out-of-hours points take over from 15:00 to 08:00. */
+const SURGERY_START_MINUTE = 8 * 60;
+const SURGERY_END_MINUTE = 15 * 60;
+const SATURDAY_INDEX = 5;
 
 export interface CareCentre {
   resource: Resource;
@@ -28,6 +34,30 @@ export function sortCareCentres(resources: Resource[], origin: Coordinate | null
         Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey),
     )
     .map(({ resource }) => ({ resource, distanceM: null }));
+}
+
+/** Returns the centre nearest to `origin` and, if that is daytime only, the nearest that is not. */
+export function selectNearestCentres(resources: Resource[], origin: Coordinate): CareCentre[] {
+  const centres = sortCareCentres(resources, origin);
+  const outOfHoursCentre = centres.find(({ resource }) => hasOutOfHoursCare(resource));
+  return centres.filter((centre, index) => index === 0 || centre === outOfHoursCentre);
+}
+
+/** Returns the nearest centre, or outside surgery hours the nearest with out-of-hours care. */
+export function findNearestAttendingCentre(
+  resources: Resource[],
+  origin: Coordinate,
+  timeMs: number,
+  publicHolidays: IsoDate[],
+): CareCentre | null {
+  const { date, minuteOfDay } = toMadridTime(timeMs);
+  const isSurgeryTime =
+    getWeekdayIndex(date) < SATURDAY_INDEX &&
+    !publicHolidays.includes(date) &&
+    minuteOfDay >= SURGERY_START_MINUTE &&
+    minuteOfDay < SURGERY_END_MINUTE;
+  const candidates = isSurgeryTime ? resources : resources.filter(hasOutOfHoursCare);
+  return sortCareCentres(candidates, origin)[0] ?? null;
 }
 
 export function searchCareCentres(centres: CareCentre[], query: string): CareCentre[] {

@@ -1,9 +1,10 @@
 /** Describes a position to an emergency operator, in Spanish whatever the app's language. */
-import type { ContentPackage, Stage, Village } from '@vieiro/common/api/types';
+import type { ContentPackage, Resource, Stage, Village } from '@vieiro/common/api/types';
 import { computeDistanceM, decodeGeometry, type Coordinate } from '@vieiro/common/geo/coordinates';
 import { localizeText } from '@vieiro/common/languages';
 import { MINUTE_MS } from '@vieiro/common/time/madrid';
 import type { PositionFix } from '../../native/services';
+import { sortCareCentres } from './careCentres';
 
 export type Geography = Pick<ContentPackage, 'routes' | 'stages' | 'municipalities'>;
 
@@ -20,6 +21,7 @@ const MAX_TRACK_DISTANCE_M = { surveyed: 250, approximate: 1500 };
 /** Only stages with a village this near are decoded. */
 const STAGE_SEARCH_RADIUS_M = 15_000;
 const MAX_VILLAGE_DISTANCE_M = 5000;
+const MAX_TOWN_DISTANCE_M = 20_000;
 const CLOSE_VILLAGE_DISTANCE_M = 1000;
 
 function isOnStage(position: Coordinate, stage: Stage): boolean {
@@ -94,6 +96,21 @@ export function findSurroundings(
     routeName: findRouteName(position, geography, activeRouteId),
     village: village && { name: village.name, distanceM: village.distanceM },
     municipalityName: findMunicipalityName(position, geography, village),
+  };
+}
+
+/** Before the guide is downloaded, the bundled care centres are the only known locations. */
+export function findSurroundingsFromCentres(
+  position: Coordinate,
+  centres: Resource[],
+): Surroundings {
+  const [nearest] = sortCareCentres(centres, position);
+  const name = nearest?.resource.town;
+  const distanceM = nearest?.distanceM ?? Infinity;
+  return {
+    routeName: null,
+    village: name && distanceM <= MAX_TOWN_DISTANCE_M ? { name, distanceM } : null,
+    municipalityName: null,
   };
 }
 
