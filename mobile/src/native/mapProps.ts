@@ -21,6 +21,8 @@ export interface MapPin extends Coordinate {
   label: string;
   color: string;
   Icon: LucideIcon;
+  /** Set on all of a map's pins or none. A cluster takes the icon of its lowest-ranked pin. */
+  rank?: number;
 }
 
 export interface MapInsets {

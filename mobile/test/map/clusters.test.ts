@@ -25,6 +25,14 @@ it('clusters pins that would overlap', () => {
   expect(describeSymbols(listSymbols(new PinIndex(NEIGHBOURS), 10))).toEqual([2]);
 });
 
+it('leads a cluster with its lowest-ranked pin', () => {
+  const pins = [
+    { ...createPin('cafe'), rank: 1 },
+    { ...createPin('hostel', 0.002), rank: 0 },
+  ];
+  expect(listSymbols(new PinIndex(pins), 10)[0].leadingPin.id).toBe('hostel');
+});
+
 it('splits a cluster at its expanded camera', () => {
   const index = new PinIndex(NEIGHBOURS);
   const { zoom } = computeExpandedCamera(listSymbols(index, 10)[0], 10);

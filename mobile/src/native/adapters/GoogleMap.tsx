@@ -140,9 +140,10 @@ function GoogleViewport(props: MapProps & { size: Size }) {
       {symbols.map((symbol) => {
         const isSelected = symbol.kind === 'pin' && symbol.pin === selectedPin;
         const label = getSymbolLabel(symbol);
+        const leadingPinId = symbol.kind === 'cluster' && symbol.leadingPin?.id;
         return (
           <ViewMarker
-            key={`${symbol.key}-${label}-${isSelected}-${scheme}`}
+            key={`${symbol.key}-${label}-${leadingPinId}-${isSelected}-${scheme}`}
             coordinate={symbol}
             accessibilityLabel={label}
             zIndex={isSelected ? Z_INDEX.selectedPin : Z_INDEX.symbol}

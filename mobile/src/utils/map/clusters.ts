@@ -17,6 +17,7 @@ import type { MapPin } from '../../native/mapProps';
 import { MAX_ZOOM, type Camera } from './camera';
 
 export const MAX_SYMBOL_COUNT = 90;
+export const PIN_RADIUS_PX = 14;
 
 const CLUSTER_RADIUS_PX = 44;
 /** A level is indexed this far beyond the requested area, so that a pan can reuse it. */
@@ -37,6 +38,8 @@ export interface ClusterSymbol extends Coordinate {
   kind: 'cluster';
   key: string;
   pinCount: number;
+  /** The pin whose icon stands for the cluster; null if the pins have no rank. */
+  leadingPin: MapPin | null;
   listPins: () => MapPin[];
 }
 
@@ -91,14 +94,16 @@ export class PinIndex {
       .map(({ geometry, properties }) => {
         if (!('cluster_id' in properties)) return createPinSymbol(properties.pin);
         const clusterId = properties.cluster_id;
+        const listPins = () =>
+          clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.pin);
         return {
           kind: 'cluster',
           key: `cluster-${clusterId}`,
           lat: geometry.coordinates[1]!,
           lng: geometry.coordinates[0]!,
           pinCount: properties.point_count,
-          listPins: () =>
-            clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.pin),
+          leadingPin: this.pins[0]?.rank === undefined ? null : findLeadingPin(listPins()),
+          listPins,
         };
       });
   }
@@ -125,6 +130,10 @@ export class PinIndex {
     this.indexesByLevel.set(level, { worldRect, clusters });
     return { worldRect, clusters };
   }
+}
+
+function findLeadingPin(pins: MapPin[]): MapPin {
+  return pins.reduce((leading, pin) => ((pin.rank ?? 0) < (leading.rank ?? 0) ? pin : leading));
 }
 
 function createPinSymbol(pin: MapPin, { lat, lng }: Coordinate = pin): PinSymbol {
@@ -163,6 +172,7 @@ export function computeExpandedCamera(cluster: ClusterSymbol, currentZoom: numbe
 }
 
 export function getSymbolRadius(symbol: MapSymbol, isSelected: boolean): number {
-  if (symbol.kind === 'pin') return isSelected ? 21 : 14;
+  if (symbol.kind === 'pin') return isSelected ? 21 : PIN_RADIUS_PX;
+  if (symbol.leadingPin) return 21;
   return 13 + 2 * String(symbol.pinCount).length;
 }
