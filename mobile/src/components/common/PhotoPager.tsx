@@ -8,6 +8,7 @@ interface PhotoPagerProps<Photo> {
   /** Changing it from outside, as a button does, scrolls to that page. */
   index: number;
   onIndexChange: (index: number) => void;
+  isScrollEnabled?: boolean;
   renderPhoto: (photo: Photo, index: number) => ReactElement;
 }
 
@@ -16,6 +17,7 @@ export function PhotoPager<Photo>({
   photos,
   index,
   onIndexChange,
+  isScrollEnabled = true,
   renderPhoto,
 }: PhotoPagerProps<Photo>): ReactNode {
   const [size, handleLayout] = useViewSize();
@@ -36,6 +38,7 @@ export function PhotoPager<Photo>({
           ref={listRef}
           horizontal
           pagingEnabled
+          scrollEnabled={isScrollEnabled}
           showsHorizontalScrollIndicator={false}
           tabIndex={0}
           data={photos}

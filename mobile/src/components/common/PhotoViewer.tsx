@@ -5,11 +5,13 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { PhotoPager } from './PhotoPager';
+import { ZoomableView } from './ZoomableView';
 
 export interface ViewerPhoto {
   uri: string;
@@ -34,6 +36,7 @@ function OpenPhotoViewer({
   const { ImageView } = useServices();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
   const hasSeveral = photos.length > 1;
   return (
     <Modal
@@ -44,7 +47,10 @@ function OpenPhotoViewer({
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
-      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <View style={styles.bar}>
           <IconButton Icon={X} color="onHero" label={t('common:actions.close')} onPress={onClose} />
           {hasSeveral && (
@@ -57,13 +63,16 @@ function OpenPhotoViewer({
           photos={photos}
           index={index}
           onIndexChange={setIndex}
-          renderPhoto={({ uri, label }) => (
-            <ImageView
-              uri={uri}
-              accessibilityLabel={label}
-              resizeMode="contain"
-              style={styles.photo}
-            />
+          isScrollEnabled={!isZoomed}
+          renderPhoto={({ uri, label }, pageIndex) => (
+            <ZoomableView isActive={pageIndex === index} onZoomChange={setIsZoomed}>
+              <ImageView
+                uri={uri}
+                accessibilityLabel={label}
+                resizeMode="contain"
+                style={styles.photo}
+              />
+            </ZoomableView>
           )}
         />
         <View style={styles.bar}>
@@ -89,7 +98,7 @@ function OpenPhotoViewer({
             />
           )}
         </View>
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
