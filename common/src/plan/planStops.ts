@@ -12,7 +12,8 @@ export const MAX_DAY_COUNT = 60;
 
 /** In km². Moving a stop 1 km from the even split costs 2 km², and moving it 2 km costs 8 km². */
 const NO_HOSTEL_COST = 8;
-const SINGLE_LODGING_COST = 4;
+/** Divided by the number of lodgings. */
+const SINGLE_LODGING_COST = 12;
 /** A day that is longer than asked for is worse than one that is as much shorter. */
 const LONG_DAY_WEIGHT = 3;
 
@@ -55,10 +56,10 @@ function extendBestSplit(splits: Split[], village: PathVillage, footKm: number):
   return previous && { village, footKm, cost, previous };
 }
 
-/** A village with a hostel, and with a second lodging to fall back on, is the safer stop. */
+/** A village with a hostel, and with more lodgings to fall back on, is the safer stop. */
 function getStopCost(beds: Resource[]): number {
   const hasHostel = beds.some(({ type }) => type === 'hostel');
-  return (hasHostel ? 0 : NO_HOSTEL_COST) + (beds.length > 1 ? 0 : SINGLE_LODGING_COST);
+  return (hasHostel ? 0 : NO_HOSTEL_COST) + SINGLE_LODGING_COST / beds.length;
 }
 
 /** Returns the most even split for 1, 2, ... days, up to `maxDayCount` or until the beds run out. */
