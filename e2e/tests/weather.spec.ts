@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@vieiro/common/time/madrid';
 import { expect, test } from '../support/fixtures';
 import { API_URL } from '../support/stack';
+import { startWalk } from '../support/walk';
 
 const MORGADE = { lat: 42.78224, lng: -7.52131 };
 const MADRID = { lat: 40.4168, lng: -3.7038 };
@@ -92,4 +93,19 @@ test('warns on the Today card and prefetches the next towns', async ({ page, ope
   await phone.openTab('Weather');
   await page.getByRole('radio', { name: 'Palas de Rei' }).click();
   await expect(page.getByRole('heading', { name: 'Palas de Rei' })).toBeVisible();
+});
+
+test("opens on today's town offline when the position has no stored forecast", async ({
+  page,
+  openApp,
+}) => {
+  const phone = await openApp({ position: MORGADE });
+  await page.getByRole('button', { name: /^French Way/ }).click();
+  await startWalk(page);
+  await expect(page.getByText('Portomarín · Tomorrow 15:00 to 21:00')).toBeVisible();
+
+  await phone.setNetwork('offline');
+  await phone.openTab('Weather');
+
+  await expect(page.getByRole('heading', { name: 'Portomarín', exact: true })).toBeVisible();
 });

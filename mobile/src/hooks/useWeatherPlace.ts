@@ -7,6 +7,7 @@ import type { WeatherPlace } from '../lib/weather/weatherSource';
 import { getCachedValue, REMOTE_CACHE_QUERY_KEY } from '../offline/remoteCache';
 import { updateSettings } from '../store/settingsSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useNetworkState } from './useNetworkState';
 import { usePosition, type PositionState } from './usePosition';
 import { useServices } from './useServices';
 import { useNextTownNames } from './useWeather';
@@ -44,6 +45,7 @@ function useLastForecastPosition(): WeatherPlace | null {
 export function useWeatherPlace(): WeatherPlaceChoice {
   const dispatch = useAppDispatch();
   const position = usePosition();
+  const { isConnected } = useNetworkState();
   const nextTowns = useNextTownNames();
   const recentTowns = useAppSelector((state) => state.settings.weatherTowns);
   const lastPosition = useLastForecastPosition();
@@ -52,7 +54,9 @@ export function useWeatherPlace(): WeatherPlaceChoice {
   const fix = position.fix && isNearGalicia(position.fix) ? position.fix : null;
   const isAwaitingFix = position.permission.status === 'granted' && !position.fix;
   const coordinate = isAwaitingFix ? lastPosition : fix;
-  const defaultTown = fix ? null : (nextTowns[0] ?? recentTowns[0] ?? null);
+  // Offline, a position without a stored forecast has none, whereas the next towns are prefetched.
+  const canUsePosition = fix !== null && (isConnected || lastPosition !== null);
+  const defaultTown = canUsePosition ? null : (nextTowns[0] ?? recentTowns[0] ?? null);
   const selectedTown = choice ? choice.town : defaultTown;
   const towns = [...new Set([...recentTowns, ...nextTowns])];
   return {
