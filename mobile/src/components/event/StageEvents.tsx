@@ -1,18 +1,29 @@
+import { addDays, toMadridTime } from '@vieiro/common/time/madrid';
 import { listDayStageIds, type WalkDay } from '@vieiro/common/walk/days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useUpcomingEvents } from '../../hooks/useEvents';
 import { useEventListings } from '../../hooks/useLiveListings';
+import { isEventInRange } from '../../utils/eventDates';
 import { ListGroup } from '../common/ListGroup';
 import { ListingRow } from '../explore/ListingRow';
 
 const MAX_EVENT_COUNT = 4;
+/** Without a planned date, the pilgrim is taken to walk the stage within this many days. */
+const UNPLANNED_RANGE_DAYS = 60;
 
-/** The next events within 2 km of the day's stages. Renders nothing when there are none. */
+/** The events within 2 km of the day's stages when it is walked. Renders nothing without any. */
 export function StageEvents({ day }: { day: WalkDay }): ReactNode {
   const { t } = useTranslation('listings');
   const stageIds = listDayStageIds([day]);
-  const listings = useEventListings(useUpcomingEvents().events)
+  const today = toMadridTime(useCurrentTime()).date;
+  const range =
+    day.date && day.date >= today
+      ? { first: addDays(day.date, -1), last: addDays(day.date, 1) }
+      : { first: today, last: addDays(today, UNPLANNED_RANGE_DAYS) };
+  const events = useUpcomingEvents().events.filter((event) => isEventInRange(event, range));
+  const listings = useEventListings(events)
     .filter((listing) => listing.stageIds.some((stageId) => stageIds.includes(stageId)))
     .slice(0, MAX_EVENT_COUNT);
   if (listings.length === 0) return null;

@@ -32,10 +32,12 @@ interface VillageResourceListProps {
   timeMs: number;
 }
 
-/** Official hostels first, then what is beside the path, each in walking order. */
+/** Official hostels first, then other hostels, then what is beside the path; closed places last. */
 function getListRank({ resource, offsetM }: PathResource): number {
+  if (resource.reportedClosed) return 4;
   if (resource.official) return 0;
-  return offsetM < MIN_SHOWN_DETOUR_M ? 1 : 2;
+  if (resource.type === 'hostel') return 1;
+  return offsetM < MIN_SHOWN_DETOUR_M ? 2 : 3;
 }
 
 export const VillageResourceList = memo(function VillageResourceList({
