@@ -27,6 +27,8 @@ export interface Switches {
   permissions: Record<PermissionName, PermissionStatus>;
   /** What the user answers when the app requests a `requestable` permission. */
   permissionAnswer: 'granted' | 'refused';
+  /** `stalled` holds every database operation until the switch changes; `failing` rejects it. */
+  database: 'working' | 'stalled' | 'failing';
   /** Added to the real time. */
   clockOffsetMs: number;
   textScale: number;
@@ -47,6 +49,7 @@ export const DEFAULT_SWITCHES: Switches = {
     notifications: 'requestable',
   },
   permissionAnswer: 'granted',
+  database: 'working',
   clockOffsetMs: 0,
   textScale: 1,
   platform: 'ios',

@@ -104,3 +104,24 @@ test('conflict', async ({ page, openApp, captureScreen }) => {
   await getButton(phone, /Second version/).click();
   await captureScreen('entry-second-version');
 });
+
+test('storage faults', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ hasContent: false });
+  await phone.setSwitches({ database: 'stalled' });
+  await phone.openTab('Diary');
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await captureScreen('loading');
+
+  await phone.setSwitches({ database: 'failing' });
+  await expect(getButton(phone, 'Try again')).toBeVisible();
+  await captureScreen('storage-error');
+
+  await phone.setSwitches({ database: 'working' });
+  await getButton(phone, 'Try again').click();
+  await openEditor(phone);
+  await getEntryTextInput(phone).fill(FIRST_DAY);
+  await phone.setSwitches({ database: 'failing' });
+  await getButton(phone, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('editor-save-failed');
+});

@@ -66,3 +66,50 @@ test('preferences and content update', async ({ page, openApp, captureScreen }) 
     await page.getByRole('button', { name: 'Back' }).click();
   }
 });
+
+test('route map with location refused', async ({ page, openApp, captureScreen }) => {
+  await openApp({ permissions: { location: 'refused' } });
+  await page.getByRole('button', { name: /^Winter Way/ }).click();
+  await page.getByRole('button', { name: 'Show my position' }).click();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await captureScreen('route-location-refused');
+});
+
+test('failed content update', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp();
+  await page.route(`${API_URL}/content/version`, (route) =>
+    route.fulfill({ status: 503, json: {} }),
+  );
+  await phone.openTab('More');
+  await page.getByRole('button', { name: 'Content update' }).click();
+  await page.getByRole('button', { name: 'Check for updates' }).click();
+  await expect(page.getByText('Our server is having trouble')).toBeVisible();
+  await captureScreen('content-update-failed');
+});
+
+test('online without the guide', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ hasContent: false });
+  await expect(page.getByRole('button', { name: /^French Way/ })).toBeVisible();
+  await captureScreen('routes-online');
+
+  await phone.setSwitches({ database: 'stalled' });
+  await page.getByRole('button', { name: /^French Way/ }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen('route-loading');
+
+  await phone.setSwitches({ database: 'working', network: 'offline' });
+  await expect(page.getByText('There is no connection')).toBeVisible();
+  await captureScreen('route-offline');
+
+  await phone.openTab('More');
+  await page.getByRole('button', { name: 'Content update' }).click();
+  await captureScreen('content-update-not-downloaded');
+});
+
+test('fatal error', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ hasContent: false });
+  await phone.setSwitches({ database: 'failing' });
+  await phone.relaunch();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen('fatal-error');
+});

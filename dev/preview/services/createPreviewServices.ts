@@ -2,6 +2,7 @@ import type { Services } from '../../../mobile/src/native/services';
 import { getSafeAreaMetrics } from '../phone/safeArea';
 import { appendLogEntry, getSimulatedTimeMs, switches } from '../sharedState';
 import { API_URL, PORTAL_URL } from '../urls';
+import { addDatabaseFaults } from './databaseFaults';
 import { clearImageCaches, ImageView } from './ImageView';
 import { notifications } from './notifications';
 import {
@@ -22,7 +23,7 @@ export async function createPreviewServices(): Promise<Services> {
   return {
     apiUrl: API_URL,
     portalUrl: PORTAL_URL,
-    database,
+    database: addDatabaseFaults(database),
     files,
     settingsStorage,
     secureStorage,

@@ -3,7 +3,13 @@ import { switches } from '../sharedState';
 import { ChoiceField, Section } from './fields';
 import { LogSection } from './LogSection';
 import { PositionSection } from './PositionSection';
-import { ClockSection, InstallSection, NetworkSection, PermissionSection } from './switchSections';
+import {
+  ClockSection,
+  InstallSection,
+  NetworkSection,
+  PermissionSection,
+  StorageSection,
+} from './switchSections';
 
 const SCREEN_SIZES = [
   [{ width: 320, height: 568 }, '320'],
@@ -35,6 +41,7 @@ export function Shell() {
         <PositionSection />
         <PermissionSection />
         <ClockSection />
+        <StorageSection />
         <Section title="Display">
           <ChoiceField
             label="Width (pt)"

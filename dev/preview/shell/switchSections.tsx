@@ -106,6 +106,26 @@ export function PermissionSection() {
   );
 }
 
+export function StorageSection() {
+  const { database } = useSyncExternalStore(switches.subscribe, switches.get);
+  return (
+    <Section title="Storage">
+      <ChoiceField
+        label="Database"
+        value={database}
+        options={
+          [
+            ['working', 'Working'],
+            ['stalled', 'Stalled'],
+            ['failing', 'Failing'],
+          ] as const
+        }
+        onChange={(value) => switches.update({ database: value })}
+      />
+    </Section>
+  );
+}
+
 export function ClockSection() {
   // Swedish formats local time in the ISO order that the input needs.
   const localTime = useSimulatedMinute().toLocaleString('sv').replace(' ', 'T').slice(0, 16);

@@ -1,6 +1,7 @@
 import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 
@@ -14,11 +15,12 @@ const CELL_PADDING = 10;
 /** Key figures side by side. They wrap when the text is large. */
 export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
   const styles = useStyles();
+  const isGrid = useHasLargeText() && figures.length === 4;
   return (
     <View style={styles.clip}>
       <View style={styles.row}>
         {figures.map(({ value, label }) => (
-          <View key={label} accessible style={styles.cell}>
+          <View key={label} accessible style={[styles.cell, isGrid && styles.gridCell]}>
             <AppText variant="figure">{value}</AppText>
             <AppText variant="secondary" color="textMuted">
               {label}
@@ -39,6 +41,7 @@ const useStyles = defineStyles((colors) => ({
     rowGap: SPACING.sm,
     marginLeft: -CELL_PADDING - 1,
   },
+  gridCell: { minWidth: '50%' },
   cell: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -6,6 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -32,6 +33,7 @@ interface NoticeProps {
 
 export function Notice({ text, title, tone = 'info', Icon, action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { background, foreground } = TONES[tone];
   const NoticeIcon = Icon ?? TONES[tone].Icon;
   return (
@@ -40,7 +42,7 @@ export function Notice({ text, title, tone = 'info', Icon, action }: NoticeProps
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <NoticeIcon size={19} color={colors[foreground]} />
+      {!hasLargeText && <NoticeIcon size={19} color={colors[foreground]} />}
       <View style={styles.texts}>
         {title && <AppText variant="secondaryStrong">{title}</AppText>}
         <AppText variant="secondary">{text}</AppText>

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Signpost from 'lucide-react-native/icons/signpost';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
@@ -14,11 +15,12 @@ export function QueryFallback({ query }: { query: UseQueryResult<unknown> }): Re
   const getFailureMessage = useFailureMessage();
   if (query.isPending || query.isFetching) return <Skeleton />;
   if (!query.isError) return <EmptyState Icon={Signpost} title={t('removed')} />;
+  const failure = classifyContentFailure(query.error);
   return (
     <EmptyState
-      Icon={CloudOff}
+      Icon={failure === 'device' ? Smartphone : CloudOff}
       title={t('failure.title')}
-      text={getFailureMessage(classifyContentFailure(query.error))}
+      text={getFailureMessage(failure)}
       action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
     />
   );

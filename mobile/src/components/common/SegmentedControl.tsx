@@ -1,6 +1,7 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -29,7 +31,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasLargeText && styles.wideSegment,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant={isSelected ? 'secondaryStrong' : 'secondary'}
@@ -62,5 +68,7 @@ const useStyles = defineStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.surfaceVariant,
   },
+  // At most three a line, so that five options wrap evenly.
+  wideSegment: { minWidth: '26%' },
   selected: { backgroundColor: colors.surface },
 }));

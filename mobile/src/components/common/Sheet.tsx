@@ -72,6 +72,8 @@ const useStyles = defineStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.background,
+    // In the dark scheme the scrim alone does not set the sheet apart.
+    boxShadow: `0 -1px 0 ${colors.border}`,
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
   },

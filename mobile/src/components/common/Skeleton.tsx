@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { defineStyles } from '../../styles/theme';
 
+const CARD_HEIGHTS = [176, 100, 156];
+
 /** Stands in for a list while it loads. */
 export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
@@ -23,10 +25,25 @@ export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   );
 }
 
+/** Stands in for a column of cards while they load. */
+export function CardSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.cards}>
+      {CARD_HEIGHTS.map((height) => (
+        <View key={height} style={[styles.card, { height }]} />
+      ))}
+    </View>
+  );
+}
+
 const useStyles = defineStyles((colors) => ({
   list: { gap: SPACING.xl, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   block: { backgroundColor: colors.surfaceVariant, borderRadius: RADIUS.tile },
+  cards: { gap: SPACING.lg },
+  card: { backgroundColor: colors.surfaceVariant, borderRadius: RADIUS.card },
   tile: { width: 56, height: 56 },
   lines: { flex: 1, gap: SPACING.md },
   title: { height: 16, width: '70%' },

@@ -2,7 +2,7 @@ import { SPACING } from '@vieiro/common/tokens';
 import type { WalkDay } from '@vieiro/common/walk/days';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePositionFocus } from '../../hooks/usePositionFocus';
@@ -12,6 +12,7 @@ import { useTheme } from '../../styles/theme';
 import { buildDayMapLayers } from '../../utils/routeMapLayers';
 import { IconButton } from '../common/IconButton';
 import { LocationNotice } from '../common/LocationNotice';
+import { Sheet } from '../common/Sheet';
 import { GuideMap } from '../map/GuideMap';
 
 interface RouteMapProps extends Pick<MapProps, 'pins' | 'selectedPinId' | 'onPressPin' | 'marker'> {
@@ -38,6 +39,8 @@ export function RouteMap({
     [day, scheme, walk],
   );
   const { position, focusPoints, isRequested, showPosition } = usePositionFocus(layers.focusPoints);
+  const [canShowRefusal, setCanShowRefusal] = useState(false);
+  const isRefused = position.permission.status === 'refused';
   return (
     <View style={styles.container}>
       <GuideMap
@@ -49,7 +52,9 @@ export function RouteMap({
         accessibilityLabel={t('map.label', { name })}
       />
       <View style={[styles.controls, { bottom: insets.bottom + SPACING.md }]}>
-        <View style={styles.notice}>{isRequested && <LocationNotice position={position} />}</View>
+        <View style={styles.notice}>
+          {isRequested && !isRefused && <LocationNotice position={position} />}
+        </View>
         <View style={styles.buttons}>
           {onExpand && (
             <IconButton
@@ -63,10 +68,20 @@ export function RouteMap({
             variant="floating"
             Icon={LocateFixed}
             label={t('map.showPosition')}
-            onPress={showPosition}
+            onPress={() => {
+              setCanShowRefusal(true);
+              showPosition();
+            }}
           />
         </View>
       </View>
+      <Sheet
+        title={t('map.showPosition')}
+        isVisible={canShowRefusal && isRefused}
+        onClose={() => setCanShowRefusal(false)}
+      >
+        <LocationNotice position={position} />
+      </Sheet>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useWeatherFormat } from '../../hooks/useWeatherFormat';
 import { useTheme } from '../../styles/theme';
 import type { Forecast } from '../../utils/weather/forecast';
@@ -17,6 +18,7 @@ import { Card } from '../common/Card';
 import { WeatherIcon } from './WeatherIcon';
 
 export function CurrentWeatherCard({ forecast }: { forecast: Forecast }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const { t } = useTranslation('weather');
   const { colors } = useTheme();
   const { formatTime } = useFormat();
@@ -62,7 +64,7 @@ export function CurrentWeatherCard({ forecast }: { forecast: Forecast }): ReactN
             accessible
             role="img"
             aria-label={`${label}: ${value}`}
-            style={styles.figure}
+            style={[styles.figure, hasLargeText && styles.gridFigure]}
           >
             <Icon size={17} color={colors.onHero} />
             <AppText variant="secondary" color="onHero" maxFontSizeMultiplier={1.6}>
@@ -81,4 +83,5 @@ const styles = StyleSheet.create({
   temperature: { fontSize: 64, lineHeight: 80 },
   figures: { flexWrap: 'wrap', gap: SPACING.sm },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  gridFigure: { minWidth: '45%' },
 });

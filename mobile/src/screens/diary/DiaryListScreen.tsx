@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
+import { CardSkeleton } from '../../components/common/Skeleton';
 import { BookCard } from '../../components/diary/BookCard';
 import { DiaryListItem } from '../../components/diary/DiaryListItem';
 import { DiaryNotices } from '../../components/diary/DiaryNotices';
@@ -53,7 +54,7 @@ export function DiaryListScreen({ navigation }: ScreenProps<'DiaryList'>): React
   if (!entries) {
     return (
       <Screen kind="tab" title={title}>
-        <QueryFallback query={query} />
+        {query.isPending ? <CardSkeleton /> : <QueryFallback query={query} />}
       </Screen>
     );
   }

@@ -34,6 +34,9 @@ export function ContentUpdateScreen(): ReactNode {
         />
       }
     >
+      {isTransferring && <DownloadProgress />}
+      {phase === 'upToDate' && <Notice tone="success" text={t('update.upToDate')} />}
+      <UpdateFailureNotice />
       {installedPackage ? (
         <EmptyState
           Icon={MapPinCheck}
@@ -50,9 +53,6 @@ export function ContentUpdateScreen(): ReactNode {
           text={t('update.onlineOnly')}
         />
       )}
-      {isTransferring && <DownloadProgress />}
-      {phase === 'upToDate' && <Notice tone="success" text={t('update.upToDate')} />}
-      <UpdateFailureNotice />
       <AppText variant="secondary" color="textMuted" isCentered>
         {t('update.automatic')}
       </AppText>

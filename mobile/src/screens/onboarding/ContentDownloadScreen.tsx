@@ -13,6 +13,7 @@ import { UpdateFailureNotice } from '../../components/content/UpdateFailureNotic
 import { GaliciaSketch } from '../../components/map/GaliciaSketch';
 import { ROUTE_SKETCH_LINES } from '../../components/map/routeSketchLines';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNetworkState } from '../../hooks/useNetworkState';
 import { useRuntime } from '../../hooks/useRuntime';
 import { updateSettings } from '../../store/settingsSlice';
@@ -30,6 +31,7 @@ export function ContentDownloadScreen(): ReactNode {
     () => ROUTE_SKETCH_LINES.map((line) => ({ ...line, color: adaptColor(line.color, scheme) })),
     [scheme],
   );
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const hasFailed = phase === 'failed';
 
@@ -48,6 +50,13 @@ export function ContentDownloadScreen(): ReactNode {
     dispatch(updateSettings({ isOnboarded: true }));
   }
 
+  // With large text it replaces the sketch, since below the texts it would be out of view.
+  const status = (
+    <>
+      {(!hasFailed || receivedBytes > 0) && <DownloadProgress />}
+      <UpdateFailureNotice />
+    </>
+  );
   return (
     <Screen
       footer={
@@ -65,12 +74,16 @@ export function ContentDownloadScreen(): ReactNode {
       <SosButton style={styles.sosButton} />
       <View style={styles.content}>
         <BrandMark />
-        <View style={styles.sketch}>
-          <GaliciaSketch
-            lines={sketchLines}
-            size={Math.min(width - 56, height * (hasFailed ? 0.28 : 0.38))}
-          />
-        </View>
+        {hasLargeText ? (
+          status
+        ) : (
+          <View style={styles.sketch}>
+            <GaliciaSketch
+              lines={sketchLines}
+              size={Math.min(width - 56, height * (hasFailed ? 0.28 : 0.38))}
+            />
+          </View>
+        )}
         <View style={styles.texts}>
           <AppText role="heading" variant="title" isCentered>
             {t('download.title')}
@@ -79,8 +92,7 @@ export function ContentDownloadScreen(): ReactNode {
             {t('download.body')}
           </AppText>
         </View>
-        {(!hasFailed || receivedBytes > 0) && <DownloadProgress />}
-        <UpdateFailureNotice />
+        {!hasLargeText && status}
       </View>
     </Screen>
   );

@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LocationNotice } from '../../components/common/LocationNotice';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton } from '../../components/common/Skeleton';
+import { CardSkeleton } from '../../components/common/Skeleton';
 import { TownPicker } from '../../components/weather/TownPicker';
 import { WeatherReport } from '../../components/weather/WeatherReport';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
@@ -41,7 +41,7 @@ export function WeatherScreen(): ReactNode {
       );
     }
     if (forecast) return <WeatherReport forecast={forecast} error={error} retry={retry} />;
-    if (isLoading) return <Skeleton />;
+    if (isLoading) return <CardSkeleton />;
     return (
       <EmptyState
         Icon={CloudOff}
