@@ -2,11 +2,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { PersonalRoute } from '@vieiro/common/plan/personalRoute';
 import { CONTENT_QUERY_KEY } from '../lib/content/contentUpdater';
+import { savePlanEdit, type PlanEdit } from '../lib/personalRoutes/planEditing';
 import {
   deletePersonalRoute,
   getPersonalRouteSummary,
   listPersonalRoutes,
-  savePersonalRoute,
   type PersonalRouteSummary,
 } from '../offline/personalRoutes';
 import { selectAccount } from '../store/accountSlice';
@@ -43,18 +43,12 @@ export function usePersonalRouteSummary(): PersonalRouteSummary | undefined {
   }).data;
 }
 
-export function useSavePersonalRoute(): UseMutationResult<
-  void,
-  Error,
-  Omit<PersonalRoute, 'updatedAt'>
-> {
+/** The mutation's data is the saved route's id. */
+export function useSavePlanEdit(): UseMutationResult<string, Error, PlanEdit> {
   const { services, queryClient } = useRuntime();
   const userId = useAppSelector(selectAccount)?.id ?? null;
   return useMutation({
-    mutationFn: (personalRoute) => {
-      const updatedAt = new Date(services.clock.getTimeMs()).toISOString();
-      return savePersonalRoute(services.database, userId, { ...personalRoute, updatedAt });
-    },
+    mutationFn: (edit) => savePlanEdit(services.database, userId, edit),
     onSuccess: () => invalidatePersonalRoutes(queryClient),
   });
 }

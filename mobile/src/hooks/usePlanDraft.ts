@@ -17,7 +17,7 @@ export interface PlanDraft {
   setStops: (stops: PathStop[]) => void;
 }
 
-/** The plan being edited. Its stops are resolved again if the content is updated meanwhile. */
+/** The plan being edited. */
 export function usePlanDraft({ path, personalRoute }: LoadedWalk): PlanDraft {
   const today = toMadridTime(useCurrentTime()).date;
   const [initial] = useState(

@@ -48,27 +48,25 @@ export async function getPersonalRouteSummary(
 }
 
 /** A new route belongs to `userId`. An anonymous one stays anonymous until it is adopted. */
-export function savePersonalRoute(
-  database: Database,
+export async function putPersonalRoute(
+  transaction: SqlExecutor,
   userId: string | null,
   route: PersonalRoute,
 ): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    await transaction.execute(
-      `INSERT INTO personal_routes (id, user_id, device_revision, updated_at, data)
+  await transaction.execute(
+    `INSERT INTO personal_routes (id, user_id, device_revision, updated_at, data)
        VALUES (?, ?, ?, ?, ?)
        ON CONFLICT (id) DO UPDATE SET
          device_revision = excluded.device_revision, is_deleted = 0,
          updated_at = excluded.updated_at, data = excluded.data`,
-      [
-        route.id,
-        userId,
-        await incrementDeviceRevision(transaction),
-        route.updatedAt,
-        JSON.stringify(route),
-      ],
-    );
-  });
+    [
+      route.id,
+      userId,
+      await incrementDeviceRevision(transaction),
+      route.updatedAt,
+      JSON.stringify(route),
+    ],
+  );
 }
 
 /** An account's route remains as a tombstone until the server has deleted it. */

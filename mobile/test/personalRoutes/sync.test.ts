@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { savePlanEdit } from '../../src/lib/personalRoutes/planEditing';
 import { syncPersonalRoutes } from '../../src/lib/personalRoutes/syncPersonalRoutes';
 import * as routeTable from '../../src/offline/personalRoutes';
 import { selectActiveWalk, startWalk } from '../../src/store/walkSlice';
@@ -28,8 +29,14 @@ async function createRouteDevice(account?: TestAccount) {
     },
     async saveRoute(name: string, id: string = randomUUID()) {
       const route = { id, name, stageIds: ['french-1'], updatedAt: '2027-05-18T10:00:00Z' };
-      await routeTable.savePersonalRoute(database, device.getUserId(), route);
+      await routeTable.putPersonalRoute(database, device.getUserId(), route);
       return id;
+    },
+    /** Opens the only route in the editor, and returns the function that saves it as `name`. */
+    async openEditor() {
+      const [base] = await listRoutes();
+      return (name: string) =>
+        savePlanEdit(database, device.getUserId(), { base: base!, content: { ...base!, name } });
     },
     deleteRoute: (id: string) => routeTable.deletePersonalRoute(database, id),
     adoptRoutes: () => routeTable.adoptAnonymousRoutes(database, device.getUserId()!),
@@ -163,4 +170,35 @@ it('uploads an anonymous route only after its adoption', async () => {
   await phone.adoptRoutes();
   await phone.syncRoutes();
   expect(await listServerNames(account)).toEqual(['Spring']);
+});
+
+describe('while a route is open in the editor', () => {
+  it('keeps both versions when an edit arrives from the other device', async () => {
+    const { phone, tablet, id } = await createSyncedDevices();
+    const saveAs = await phone.openEditor();
+    await tablet.saveRoute('Summer', id);
+    await tablet.syncRoutes();
+    await phone.syncRoutes();
+    await saveAs('Autumn');
+    expect(await phone.listNames()).toEqual(['Autumn (2)', 'Summer']);
+  });
+
+  it('keeps the edit when the other device deletes the route', async () => {
+    const { account, phone, tablet, id } = await createSyncedDevices();
+    const saveAs = await phone.openEditor();
+    await tablet.deleteRoute(id);
+    await tablet.syncRoutes();
+    await phone.syncRoutes();
+    await saveAs('Autumn');
+    await phone.syncRoutes();
+    expect(await listServerNames(account)).toEqual(['Autumn']);
+  });
+
+  it("makes no copy when the server echoes the device's own upload", async () => {
+    const { phone } = await createSyncedDevices();
+    const saveAs = await phone.openEditor();
+    await phone.syncRoutes();
+    await saveAs('Autumn');
+    expect(await phone.listNames()).toEqual(['Autumn']);
+  });
 });

@@ -5,9 +5,10 @@ import { strFromU8 } from 'fflate';
 import { buildLineStage, getCoordinate } from '../../../common/test/walk/fixtures';
 import { installPackage } from '../../src/offline/contentPackage';
 import { migrateDatabase } from '../../src/offline/migrateDatabase';
-import { savePersonalRoute } from '../../src/offline/personalRoutes';
+import { putPersonalRoute } from '../../src/offline/personalRoutes';
 import { buildPackage, buildRoute } from '../support/contentFixtures';
 import { createFakeDevice } from '../support/fakeServices';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const CONTENT = buildPackage({
@@ -30,14 +31,10 @@ async function createOfflineDevice() {
   return device;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openSavedRoute(fields: Partial<PersonalRoute>) {
   const { services } = await createOfflineDevice();
   const defaults = { id: 'id', name: 'May', stageIds: [], updatedAt: '2027-05-01T00:00:00Z' };
-  await savePersonalRoute(services.database, null, { ...defaults, ...fields });
+  await putPersonalRoute(services.database, null, { ...defaults, ...fields });
   await renderApp(services, {});
   await pressButton(/^May/);
   return services;

@@ -7,10 +7,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { useFormatFromTo } from '../../hooks/useFormatFromTo';
-import { useSavePersonalRoute } from '../../hooks/usePersonalRoutes';
+import { useSavePlanEdit } from '../../hooks/usePersonalRoutes';
 import { usePlanDraft } from '../../hooks/usePlanDraft';
+import { useServices } from '../../hooks/useServices';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { Button } from '../common/Button';
 import { DiscardGuard } from '../common/DiscardGuard';
@@ -26,13 +26,13 @@ import { PlanSetup } from './PlanSetup';
 import { StartDateRow } from './StartDateRow';
 
 /** Closes the editor onto the saved route. It runs after the render that lifts DiscardGuard. */
-function useOpenSavedRoute(personalRouteId: string, isSaved: boolean): void {
+function useOpenSavedRoute(personalRouteId: string | undefined): void {
   const navigation = useNavigation();
   useEffect(() => {
-    if (!isSaved) return;
+    if (!personalRouteId) return;
     const params = { screen: 'PersonalRoute', params: { personalRouteId } } as const;
     navigation.navigate('Tabs', { screen: 'RoutesTab', params }, { pop: true });
-  }, [isSaved, navigation, personalRouteId]);
+  }, [navigation, personalRouteId]);
 }
 
 interface PlanEditorProps {
@@ -46,13 +46,13 @@ export function PlanEditor({ walk, choice, bedVillages }: PlanEditorProps): Reac
   const formatFromTo = useFormatFromTo();
   const draft = usePlanDraft(walk);
   const { stops, days } = draft;
-  const [id] = useState(() => walk.personalRoute?.id ?? createUuid());
+  const { clock } = useServices();
   const [isReplanning, setIsReplanning] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: walk.personalRoute?.name ?? '' },
   });
-  const saving = useSavePersonalRoute();
-  useOpenSavedRoute(id, saving.isSuccess);
+  const saving = useSavePlanEdit();
+  useOpenSavedRoute(saving.data);
   const defaultName = formatFromTo({
     fromName: stops[0]?.name ?? '',
     toName: stops.at(-1)?.name ?? '',
@@ -60,10 +60,13 @@ export function PlanEditor({ walk, choice, bedVillages }: PlanEditorProps): Reac
 
   const save = handleSubmit(({ name }) =>
     saving.mutate({
-      id,
-      name: name.trim() || defaultName,
-      stageIds: listDayStageIds(days),
-      plan: createDayPlan(choice, draft.startDate, stops),
+      base: walk.personalRoute,
+      content: {
+        name: name.trim() || defaultName,
+        stageIds: listDayStageIds(days),
+        plan: createDayPlan(choice, draft.startDate, stops),
+        updatedAt: new Date(clock.getTimeMs()).toISOString(),
+      },
     }),
   );
 

@@ -1,7 +1,6 @@
 /** Exchanges an account's personal routes with the server. A conflict keeps both versions. */
 import { getErrorStatus } from '@vieiro/common/api/errors';
 import type { Schemas } from '@vieiro/common/api/types';
-import { MAX_ROUTE_NAME_LENGTH } from '@vieiro/common/plan/personalRoute';
 import { HttpStatusCode, type AxiosInstance } from 'axios';
 import { v4 as generateUuid } from 'uuid';
 import type { SqlExecutor } from '../../native/services';
@@ -22,8 +21,7 @@ import { selectAccount } from '../../store/accountSlice';
 import { endWalk, getSourceKey, replaceWalkSource, selectActiveWalk } from '../../store/walkSlice';
 import { classifyRequestFailure } from '../apiClient';
 import type { Runtime } from '../createRuntime';
-
-const COPY_SUFFIX = ' (2)';
+import { buildCopyName } from './planEditing';
 
 interface SyncContext extends Pick<Runtime, 'services' | 'store'> {
   userId: string;
@@ -86,16 +84,14 @@ async function sendChange(context: SyncContext, change: PendingChange): Promise<
 async function resolveConflict(
   context: SyncContext,
   routeId: string,
-  suffix: string,
+  isRemoteDeleted: boolean,
 ): Promise<void> {
   const newId = generateUuid();
   await commitChange(context, async (transaction) => {
     const route = await getPersonalRoute(transaction, context.userId, routeId);
     if (route) {
-      const name = Array.from(route.name)
-        .slice(0, MAX_ROUTE_NAME_LENGTH - suffix.length)
-        .join('');
-      await reassignRouteId(transaction, routeId, newId, name + suffix);
+      const name = isRemoteDeleted ? route.name : buildCopyName(route.name);
+      await reassignRouteId(transaction, routeId, newId, name);
     }
     await purgeTombstone(transaction, routeId);
     // An earlier pull has skipped the server's version, so the next one starts over.
@@ -115,11 +111,7 @@ async function pushChanges(context: SyncContext): Promise<boolean> {
       if (classifyRequestFailure(error) !== 'refused') throw error;
       const status = getErrorStatus(error);
       if (status !== HttpStatusCode.Conflict && status !== HttpStatusCode.Gone) continue;
-      await resolveConflict(
-        context,
-        change.route.id,
-        status === HttpStatusCode.Gone ? '' : COPY_SUFFIX,
-      );
+      await resolveConflict(context, change.route.id, status === HttpStatusCode.Gone);
       hasConflict = true;
     }
   }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { PlanEditor } from '../../components/plan/PlanEditor';
 import { useBedVillages } from '../../hooks/useBedVillages';
@@ -16,6 +16,9 @@ function LoadedPlanEditor({ walk }: { walk: LoadedWalk }): ReactNode {
 /** Makes a plan for an official route, or edits a saved one. */
 export function PlanEditorScreen({ route: { params } }: ScreenProps<'PlanEditor'>): ReactNode {
   const walkQuery = useWalk(params.source);
-  if (!walkQuery.data?.days.length) return <FallbackScreen kind="modal" query={walkQuery} />;
-  return <LoadedPlanEditor walk={walkQuery.data} />;
+  // The editor keeps the version that it opened, whatever a sync or an update brings meanwhile.
+  const [walk, setWalk] = useState<LoadedWalk | null>(null);
+  if (!walk && walkQuery.data?.days.length) setWalk(walkQuery.data);
+  if (!walk) return <FallbackScreen kind="modal" query={walkQuery} />;
+  return <LoadedPlanEditor walk={walk} />;
 }
