@@ -1,5 +1,8 @@
+from concurrent.futures import ThreadPoolExecutor
+
 from tests.content.builders import build_festival, build_first_stage, build_resource
 from vieiro.content.draft import review_draft
+from vieiro.content.locking import lock_content
 
 
 def summarize_changes(review):
@@ -36,3 +39,11 @@ def test_review_publishes_nothing(guide, client):
 
 def test_review_reports_problems_instead_of_failing(guide):
     assert guide.run(review_draft).problems == ["routes: there is none; run `vieiro load-catalog`"]
+
+
+def test_review_does_not_wait_for_the_content_lock(guide, database):
+    guide.festivals = [build_festival()]
+    guide.load_and_publish()
+    with ThreadPoolExecutor() as executor, database.begin_transaction() as session:
+        lock_content(session)
+        assert executor.submit(guide.run, review_draft).result(timeout=10).has_changes is False

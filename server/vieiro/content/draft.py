@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 from vieiro.content.archive import compute_content_digest, decompress_package, find_latest_package
 from vieiro.content.building import build_package
 from vieiro.content.corrections import JsonObject
-from vieiro.content.locking import lock_content
 from vieiro.content.publishing import get_next_version
 from vieiro.content.schemas import ContentPackage
 from vieiro.content.validation import find_problems
@@ -54,8 +53,11 @@ class DraftReview(ApiModel):
 
 
 def review_draft(session: Session, now: dt.datetime) -> DraftReview:
-    """Builds the next package without publishing it, and compares it with the latest version."""
-    lock_content(session)
+    """Builds the next package without publishing it, and compares it with the latest version.
+
+    It reads without the content lock, so editors can save meanwhile. If one does, the digest no
+    longer matches and publishing asks for a new review.
+    """
     draft = build_package(session, get_next_version(session), now)
     row = find_latest_package(session)
     draft_sha256 = compute_content_digest(draft)

@@ -45,11 +45,15 @@ def get_row_at_revision(
     return row
 
 
+def find_changed_values(row: RevisedRow, values: Mapping[str, object]) -> dict[str, object]:
+    return {name: value for name, value in values.items() if getattr(row, name) != value}
+
+
 def save_row(
     session: Session, row: RevisedRow, values: Mapping[str, object], now: dt.datetime
 ) -> bool:
     """Returns whether anything changed. Equal values keep the revision and updated_at."""
-    changed_values = {name: value for name, value in values.items() if getattr(row, name) != value}
+    changed_values = find_changed_values(row, values)
     if not changed_values:
         return False
     for name, value in changed_values.items():

@@ -10,8 +10,8 @@ from sqlalchemy.orm import Session
 from vieiro.catalog.entries import FestivalEntry
 from vieiro.catalog.festivals import expand_rule
 from vieiro.clock import LOCAL_TIME_ZONE
-from vieiro.content.corrections import merge_catalog_fields
-from vieiro.content.revisions import save_row
+from vieiro.content.corrections import JsonObject, merge_catalog_fields
+from vieiro.content.revisions import find_changed_values, save_row
 from vieiro.content.schemas import Stage
 from vieiro.events.models import EventRow, FestivalRow
 from vieiro.events.schemas import EventFields
@@ -30,8 +30,23 @@ def replace_festivals(session: Session, festivals: list[FestivalEntry]) -> None:
 
 
 def refresh_events(session: Session, stages: list[Stage], now: dt.datetime) -> None:
-    """Brings the festival events, and the stages of all upcoming events, up to date."""
+    """Brings the festival events, and the stages of all upcoming events, up to date.
+
+    Takes the content lock only if there is something to write.
+    """
+    if not any(find_changed_values(*update) for update in iterate_updates(session, stages, now)):
+        return
     changed_at = begin_event_change(session, now)
+    # The previous holder of the lock may have changed the rows that were just read.
+    session.expire_all()
+    for row, values in iterate_updates(session, stages, now):
+        save_row(session, row, values, changed_at)
+
+
+def iterate_updates(
+    session: Session, stages: list[Stage], now: dt.datetime
+) -> Iterator[tuple[EventRow, JsonObject]]:
+    """Yields rows with their expected values. It is lazy, so saved festivals get their stages."""
     rows = {row.id: row for row in session.scalars(select(EventRow))}
     occurrences = {
         event_id: fields
@@ -45,12 +60,12 @@ def refresh_events(session: Session, stages: list[Stage], now: dt.datetime) -> N
                 occurrences[row.id] = withdrawn_fields
     for event_id, fields in occurrences.items():
         row = rows.get(event_id) or EventRow(id=event_id)
-        save_row(session, row, merge_catalog_fields(row, fields), changed_at)
+        yield row, merge_catalog_fields(row, fields)
 
     events = list_upcoming_events(session, now)
     stage_id_lists = find_stage_ids(stages, [(event.lat, event.lng) for event in events])
     for event, stage_ids in zip(events, stage_id_lists, strict=True):
-        save_row(session, event, {"stage_ids": stage_ids}, changed_at)
+        yield event, {"stage_ids": stage_ids}
 
 
 def expand_festival(festival: FestivalEntry, now: dt.datetime) -> Iterator[tuple[str, EventFields]]:

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 import numpy as np
 import polyline
@@ -76,11 +76,16 @@ def join_tracks(tracks: Sequence[Track]) -> Track:
 
 def densify_track(track: Track, max_spacing_m: float) -> Track:
     """Insert evenly spaced vertices so that no segment is longer than `max_spacing_m`."""
-    rows = [track.points[:1]]
     part_counts = np.ceil(np.diff(track.distances_m) / max_spacing_m).astype(int)
-    for start, end, count in zip(track.points[:-1], track.points[1:], part_counts, strict=True):
-        rows.append(np.linspace(start, end, count + 1)[1:])
-    return Track(np.vstack(rows))
+    # A position is a fractional vertex index: 2.5 is halfway between vertices 2 and 3.
+    positions = [
+        index + part / part_count
+        for index, part_count in enumerate(part_counts.tolist())
+        for part in range(1, part_count + 1)
+    ]
+    indexes = np.arange(len(track.points))
+    columns = [np.interp([0, *positions], indexes, column) for column in track.points.T]
+    return Track(np.column_stack(columns))
 
 
 def simplify_track(track: Track, tolerance_m: float) -> Track:
@@ -95,5 +100,9 @@ def encode_track(track: Track) -> str:
     return str(polyline.encode(track.coordinates.tolist()))
 
 
+@lru_cache(maxsize=256)
 def decode_track(geometry: str) -> Track:
-    return Track.from_points(polyline.decode(geometry))
+    """Building a package needs each stage's track five times. The points are read-only."""
+    track = Track.from_points(polyline.decode(geometry))
+    track.points.flags.writeable = False
+    return track

@@ -72,16 +72,11 @@ def _list_package_resources(
 
 
 def _group_former_ids(session: Session) -> dict[str, list[str]]:
-    """Return the ids of merged resources by the id at the end of their chain of merges."""
+    """Return the ids of merged resources by the id of their successor."""
     query = select(ResourceRow.id, ResourceRow.merged_into_id).order_by(ResourceRow.id)
-    rows = session.execute(query.where(ResourceRow.merged_into_id.is_not(None)))
-    successor_ids = {row.id: row.merged_into_id for row in rows}
     former_ids = defaultdict(list)
-    for former_id, successor_id in successor_ids.items():
-        current_id = successor_id
-        while current_id in successor_ids:
-            current_id = successor_ids[current_id]
-        former_ids[current_id].append(former_id)
+    for row in session.execute(query.where(ResourceRow.merged_into_id.is_not(None))):
+        former_ids[row.merged_into_id].append(row.id)
     return former_ids
 
 

@@ -129,7 +129,7 @@ def _retire_resources(
             # An editor who hid one of two visible duplicates meant to keep the other.
             if row.is_hidden and successor.id not in rows:
                 successor.is_hidden = True
-    # Offers and feedback follow merged_into_id only once, so it names the last successor.
+    # Readers follow merged_into_id only once, so it names the last successor.
     for row in rows.values():
         while (earlier := rows.get(row.merged_into_id or "")) and earlier.merged_into_id:
             row.merged_into_id = earlier.merged_into_id
