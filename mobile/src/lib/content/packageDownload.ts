@@ -1,7 +1,8 @@
 import type { ContentPackage, ContentVersion } from '@vieiro/common/api/types';
 import type { AxiosInstance } from 'axios';
-import { gunzipSync, strFromU8 } from 'fflate';
+import { gunzipSync } from 'fflate';
 import type { FileStore } from '../../native/services';
+import { decodeUtf8 } from '../../utils/decodeUtf8';
 import { CorruptPackageError } from './contentErrors';
 
 export const DOWNLOAD_DIRECTORY = 'content-download';
@@ -62,7 +63,7 @@ async function readVerifiedPackage(
   }
   const bytes = await files.readBytes(path);
   try {
-    return JSON.parse(strFromU8(gunzipSync(bytes))) as ContentPackage;
+    return JSON.parse(decodeUtf8(gunzipSync(bytes))) as ContentPackage;
   } catch (error) {
     throw new CorruptPackageError(`path=${path} is not gzipped JSON: ${String(error)}`);
   }
