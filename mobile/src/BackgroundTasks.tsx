@@ -1,7 +1,7 @@
 import { useAppReleaseSync } from './hooks/useAppRelease';
 import { useContentRefresh } from './hooks/useContentRefresh';
 import { useDeletionResumption } from './hooks/useDataDeletion';
-import { useDiarySync } from './hooks/useDiary';
+import { useDiarySync } from './hooks/useDiarySync';
 import { useEventSync } from './hooks/useEvents';
 import { useForegroundTracking } from './hooks/useForegroundTracking';
 import { useLiveConnection } from './hooks/useLiveConnection';

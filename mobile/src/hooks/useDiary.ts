@@ -1,5 +1,4 @@
 import { useMutation, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
 import { DIARY_PHOTO_QUERY_KEY, DIARY_QUERY_KEY } from '../lib/diary/context';
 import { retryFailedEntries } from '../lib/diary/editing';
 import { resolvePhotoUri } from '../lib/diary/photoFiles';
@@ -10,22 +9,14 @@ import {
   listVisibleEntries,
   type DiarySummary,
 } from '../offline/diaryEntries';
-import { getDeviceRevision } from '../offline/diarySync';
-import { selectAccount, selectSignedInAccount } from '../store/accountSlice';
 import { hasUnsavedChanges, type DiaryDraft, type DiaryEntry } from '../utils/diary/entry';
-import { useAppSelector } from './useAppStore';
-import { useSyncTask } from './useRemoteSync';
+import { useAccountId } from './useAccountId';
 import { useRuntime } from './useRuntime';
 import { useServices } from './useServices';
 
-/** The account whose diary shows, also when its session has expired. */
-export function useDiaryUserId(): string | null {
-  return useAppSelector(selectAccount)?.id ?? null;
-}
-
 export function useDiaryEntries(maxCount: number): UseQueryResult<DiaryEntry[]> {
   const { database } = useServices();
-  const userId = useDiaryUserId();
+  const userId = useAccountId();
   return useQuery({
     queryKey: [DIARY_QUERY_KEY, userId, 'entries', maxCount],
     queryFn: () => listVisibleEntries(database, userId, maxCount),
@@ -39,7 +30,7 @@ export function useDiaryEntries(maxCount: number): UseQueryResult<DiaryEntry[]> 
 
 export function useDiaryEntry(entryId: string): UseQueryResult<DiaryEntry | null> {
   const { database } = useServices();
-  const userId = useDiaryUserId();
+  const userId = useAccountId();
   return useQuery({
     queryKey: [DIARY_QUERY_KEY, userId, 'entry', entryId],
     queryFn: () => getVisibleEntry(database, userId, entryId),
@@ -49,7 +40,7 @@ export function useDiaryEntry(entryId: string): UseQueryResult<DiaryEntry | null
 
 export function useDiarySummary(): UseQueryResult<DiarySummary> {
   const { database } = useServices();
-  const userId = useDiaryUserId();
+  const userId = useAccountId();
   return useQuery({
     queryKey: [DIARY_QUERY_KEY, userId, 'summary'],
     queryFn: () => getDiarySummary(database, userId),
@@ -59,7 +50,7 @@ export function useDiarySummary(): UseQueryResult<DiarySummary> {
 /** Returns a draft that a kill left unsaved. */
 export function useUnsavedDraft(): DiaryDraft | undefined {
   const { database } = useServices();
-  const userId = useDiaryUserId();
+  const userId = useAccountId();
   return useQuery({
     queryKey: [DIARY_QUERY_KEY, userId, 'drafts'],
     queryFn: () => listDrafts(database, userId),
@@ -77,34 +68,9 @@ export function usePhotoUris(photoIds: string[]): (string | null | undefined)[] 
   }).map((query) => query.data);
 }
 
-/** Syncs on sign-in, on reconnection, in the foreground and after each local change. */
-export function useDiarySync(): void {
-  const { diarySync, services } = useRuntime();
-  const userId = useAppSelector(selectSignedInAccount)?.id;
-  const requestSync = useSyncTask(
-    useCallback(async () => {
-      // The rejection makes the task run again, with backoff.
-      if (userId && !(await diarySync.syncAccount(userId))) {
-        throw new Error(`The diary of userId=${userId} needs another attempt`);
-      }
-    }, [diarySync, userId]),
-  );
-  const { data: deviceRevision } = useQuery({
-    queryKey: [DIARY_QUERY_KEY, 'deviceRevision'],
-    queryFn: () => getDeviceRevision(services.database),
-  });
-  const syncedRevision = useRef(deviceRevision);
-  useEffect(() => {
-    if (syncedRevision.current !== undefined && syncedRevision.current !== deviceRevision) {
-      requestSync();
-    }
-    syncedRevision.current = deviceRevision;
-  }, [deviceRevision, requestSync]);
-}
-
 export function useRetryFailedEntries(): () => void {
   const runtime = useRuntime();
-  const userId = useDiaryUserId();
+  const userId = useAccountId();
   // If the write fails, the entries still show as failed.
   const retry = useMutation({ mutationFn: (id: string) => retryFailedEntries(runtime, id) });
   return () => {

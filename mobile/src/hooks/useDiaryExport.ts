@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { writeDiaryArchive } from '../lib/diary/exportDiary';
-import { useDiaryUserId } from './useDiary';
+import { useAccountId } from './useAccountId';
 import { useFormat } from './useFormat';
 import { useLanguage } from './useLanguage';
 import { useServices } from './useServices';
@@ -18,7 +18,7 @@ export interface DiaryExport {
 export function useDiaryExport(): DiaryExport {
   const { t } = useTranslation('diary');
   const services = useServices();
-  const userId = useDiaryUserId();
+  const userId = useAccountId();
   const language = useLanguage();
   const { formatDateWithYear } = useFormat();
   const [percent, setPercent] = useState(0);

@@ -1,7 +1,6 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { toMadridTime } from '@vieiro/common/time/madrid';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CONTENT_QUERY_KEY } from '../lib/content/contentUpdater';
 import { getStoredOffers, isOfferActive, syncOffers, type Offer } from '../lib/offers/offerSync';
@@ -61,21 +60,5 @@ export function useFormatOfferEnd(): (offer: Offer) => string {
     ({ validTo }) =>
       validTo === today ? t('offers.lastDay') : t('offers.until', { date: formatDate(validTo) }),
     [formatDate, t, today],
-  );
-}
-
-/** Opens an alert's offer in the Explore tab when it is pressed, also if that launched the app. */
-export function useOfferAlertNavigation(): void {
-  const { notifications } = useRuntime().services;
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      notifications.subscribeToPress((offerId) => {
-        const params = { screen: 'Offer', params: { offerId }, initial: false };
-        navigation.dispatch(
-          CommonActions.navigate('Tabs', { screen: 'ExploreTab', params }, { pop: true }),
-        );
-      }),
-    [navigation, notifications],
   );
 }

@@ -9,9 +9,8 @@ import {
   listPersonalRoutes,
   type PersonalRouteSummary,
 } from '../offline/personalRoutes';
-import { selectAccount } from '../store/accountSlice';
 import { endWalk, getSourceKey, selectActiveWalk } from '../store/walkSlice';
-import { useAppSelector } from './useAppStore';
+import { useAccountId } from './useAccountId';
 import { useRuntime } from './useRuntime';
 import { WALK_QUERY_KEY } from './useWalk';
 
@@ -27,7 +26,7 @@ export async function invalidatePersonalRoutes(queryClient: QueryClient): Promis
 
 export function usePersonalRoutes(): UseQueryResult<PersonalRoute[]> {
   const { database } = useRuntime().services;
-  const userId = useAppSelector(selectAccount)?.id ?? null;
+  const userId = useAccountId();
   return useQuery({
     queryKey: [...LIST_QUERY_KEY, userId],
     queryFn: () => listPersonalRoutes(database, userId),
@@ -36,7 +35,7 @@ export function usePersonalRoutes(): UseQueryResult<PersonalRoute[]> {
 
 export function usePersonalRouteSummary(): PersonalRouteSummary | undefined {
   const { database } = useRuntime().services;
-  const userId = useAppSelector(selectAccount)?.id ?? null;
+  const userId = useAccountId();
   return useQuery({
     queryKey: [...LIST_QUERY_KEY, userId, 'summary'],
     queryFn: () => getPersonalRouteSummary(database, userId),
@@ -46,7 +45,7 @@ export function usePersonalRouteSummary(): PersonalRouteSummary | undefined {
 /** The mutation's data is the saved route's id. */
 export function useSavePlanEdit(): UseMutationResult<string, Error, PlanEdit> {
   const { services, queryClient } = useRuntime();
-  const userId = useAppSelector(selectAccount)?.id ?? null;
+  const userId = useAccountId();
   return useMutation({
     mutationFn: (edit) => savePlanEdit(services.database, userId, edit),
     onSuccess: () => invalidatePersonalRoutes(queryClient),

@@ -3,9 +3,8 @@ import type { Resource, ResourceType } from '@vieiro/common/api/types';
 import type { Leg } from '@vieiro/common/walk/path';
 import { loadWalk, type LoadedWalk } from '../lib/walk/loadWalk';
 import { listResourcesNearStages } from '../offline/walkResources';
-import { selectAccount } from '../store/accountSlice';
 import { getSourceKey, type WalkSource } from '../store/walkSlice';
-import { useAppSelector } from './useAppStore';
+import { useAccountId } from './useAccountId';
 import { useContentQuery } from './useContentQuery';
 import { useRuntime } from './useRuntime';
 
@@ -16,7 +15,7 @@ const BED_TYPES: ResourceType[] = ['hostel', 'lodging'];
 /** The data is null if the walk no longer exists. A null `source` loads nothing. */
 export function useWalk(source: WalkSource | null): UseQueryResult<LoadedWalk | null> {
   const { sectionLoader } = useRuntime();
-  const userId = useAppSelector(selectAccount)?.id ?? null;
+  const userId = useAccountId();
   return useContentQuery({
     key: [WALK_QUERY_KEY, source && getSourceKey(source), userId],
     sections: [],

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../native/services';
 import type { DiaryDraft } from '../utils/diary/entry';
-import { IS_VISIBLE_TO_USER } from './diaryEntries';
 import { selectJsonRow, selectJsonRows } from './jsonRows';
+import { IS_VISIBLE_TO_USER } from './visibility';
 
 export function getDraft(database: SqlExecutor, id: string): Promise<DiaryDraft | null> {
   return selectJsonRow(database, 'SELECT data FROM diary_drafts WHERE id = ?', [id]);

@@ -1,9 +1,7 @@
 import type { SqlExecutor } from '../native/services';
 import type { DiaryEntry, SyncState } from '../utils/diary/entry';
 import { selectJsonRow, selectJsonRows } from './jsonRows';
-
-/** An account sees its own rows and the anonymous ones, and never another account's. */
-export const IS_VISIBLE_TO_USER = '(user_id IS NULL OR user_id = ?)';
+import { IS_VISIBLE_TO_USER } from './visibility';
 
 export interface DiarySummary {
   entryCount: number;

@@ -1,9 +1,9 @@
 /** `userId` is the account whose data the device shows, or null when there is none. */
 import type { PersonalRoute } from '@vieiro/common/plan/personalRoute';
 import type { Database, SqlExecutor } from '../native/services';
-import { IS_VISIBLE_TO_USER } from './diaryEntries';
-import { incrementDeviceRevision } from './diarySync';
+import { incrementDeviceRevision } from './deviceRevision';
 import { selectJsonRow, selectJsonRows } from './jsonRows';
+import { IS_VISIBLE_TO_USER } from './visibility';
 
 const SELECT_VISIBLE = `SELECT data FROM personal_routes WHERE NOT is_deleted AND ${IS_VISIBLE_TO_USER}`;
 

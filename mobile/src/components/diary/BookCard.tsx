@@ -6,7 +6,8 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useDiarySummary, useDiaryUserId } from '../../hooks/useDiary';
+import { useAccountId } from '../../hooks/useAccountId';
+import { useDiarySummary } from '../../hooks/useDiary';
 import type { DiaryExport } from '../../hooks/useDiaryExport';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenPortal } from '../../hooks/useOpenPortal';
@@ -20,7 +21,7 @@ export function BookCard({ diaryExport }: { diaryExport: DiaryExport }): ReactNo
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { formatDistance } = useFormat();
-  const hasAccount = useDiaryUserId() !== null;
+  const hasAccount = useAccountId() !== null;
   const { entryCount = 0, photoCount = 0, lengthKm = 0 } = useDiarySummary().data ?? {};
   const portal = useOpenPortal('/book');
   const { percent, missingPhotoCount } = diaryExport;

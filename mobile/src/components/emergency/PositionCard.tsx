@@ -15,9 +15,9 @@ import type { PositionFix } from '../../native/services';
 import {
   buildPositionMessage,
   buildPositionSentence,
-  formatCoordinates,
   STALE_FIX_AGE_MS,
 } from '../../utils/emergency/positionReport';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -2,8 +2,8 @@ import { getErrorStatus } from '@vieiro/common/api/errors';
 import type { Schemas } from '@vieiro/common/api/types';
 import { HttpStatusCode, type AxiosInstance } from 'axios';
 import type { Services } from '../../native/services';
+import { getDeviceId } from '../../offline/deviceRevision';
 import type { PhotoReference } from '../../offline/diaryPhotos';
-import { getDeviceId } from '../../offline/diarySync';
 import type { DiaryEntry } from '../../utils/diary/entry';
 import { getPhotoPath } from './photoFiles';
 

@@ -1,6 +1,7 @@
 /** The user's changes to the diary. Each is committed on the device before any request. */
 import { v4 as generateUuid } from 'uuid';
 import type { SqlExecutor } from '../../native/services';
+import { incrementDeviceRevision } from '../../offline/deviceRevision';
 import { deleteDraft, getDraft, listDrafts, putDraft } from '../../offline/diaryDrafts';
 import {
   getEntry,
@@ -10,7 +11,6 @@ import {
   putEntry,
 } from '../../offline/diaryEntries';
 import { filterStoredPhotos } from '../../offline/diaryPhotos';
-import { incrementDeviceRevision } from '../../offline/diarySync';
 import {
   buildEntry,
   EMPTY_CONTENT,

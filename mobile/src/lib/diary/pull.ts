@@ -6,7 +6,7 @@ import {
   insertStoredPhoto,
   type PhotoReference,
 } from '../../offline/diaryPhotos';
-import { getCursor, setCursor } from '../../offline/diarySync';
+import { getCursor, setCursor } from '../../offline/diaryCursors';
 import { buildEntry, isSameContent, type DiaryEntry } from '../../utils/diary/entry';
 import { classifyRequestFailure } from '../apiClient';
 import { DIARY_PHOTO_QUERY_KEY, invalidateDiary, type DiaryContext } from './context';

@@ -4,7 +4,7 @@ import type { Schemas } from '@vieiro/common/api/types';
 import { HttpStatusCode, type AxiosInstance } from 'axios';
 import { v4 as generateUuid } from 'uuid';
 import type { SqlExecutor } from '../../native/services';
-import { getDeviceId } from '../../offline/diarySync';
+import { getDeviceId } from '../../offline/deviceRevision';
 import { getPersonalRoute } from '../../offline/personalRoutes';
 import {
   acknowledgeUpload,

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { Screen } from '../../components/common/Screen';
 import { EntryForm } from '../../components/diary/EntryForm';
-import { useDiaryUserId } from '../../hooks/useDiary';
+import { useAccountId } from '../../hooks/useAccountId';
 import { useRuntime } from '../../hooks/useRuntime';
 import { openEntryDraft, openNewDraft } from '../../lib/diary/editing';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../navigation/screenParams';
 export function DiaryEditorScreen({ route }: ScreenProps<'DiaryEditor'>): ReactNode {
   const { t } = useTranslation('diary');
   const runtime = useRuntime();
-  const userId = useDiaryUserId();
+  const userId = useAccountId();
   const entryId = route.params?.entryId;
   const query = useQuery({
     queryKey: ['diaryEditor', route.key],

@@ -15,7 +15,7 @@ import { EntryPhotoList } from '../../components/diary/EntryPhotoList';
 import { RetryButton } from '../../components/diary/RetryButton';
 import { useDiaryEntry } from '../../hooks/useDiary';
 import type { ScreenProps } from '../../navigation/screenParams';
-import { formatCoordinates } from '../../utils/emergency/positionReport';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 
 export function DiaryEntryScreen({ navigation, route }: ScreenProps<'DiaryEntry'>): ReactNode {
   const { t } = useTranslation('diary');

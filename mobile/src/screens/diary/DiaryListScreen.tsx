@@ -15,7 +15,8 @@ import { CardSkeleton } from '../../components/common/Skeleton';
 import { BookCard } from '../../components/diary/BookCard';
 import { DiaryListItem } from '../../components/diary/DiaryListItem';
 import { DiaryNotices } from '../../components/diary/DiaryNotices';
-import { useDiaryEntries, useDiaryUserId } from '../../hooks/useDiary';
+import { useAccountId } from '../../hooks/useAccountId';
+import { useDiaryEntries } from '../../hooks/useDiary';
 import { useDiaryExport } from '../../hooks/useDiaryExport';
 import { useSignInPrompt } from '../../hooks/useSignInPrompt';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -41,7 +42,7 @@ export function DiaryListScreen({ navigation }: ScreenProps<'DiaryList'>): React
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const query = useDiaryEntries(maxCount);
   const entries = query.data;
-  const isAnonymous = useDiaryUserId() === null;
+  const isAnonymous = useAccountId() === null;
   const diaryExport = useDiaryExport();
   useSignInPrompt();
   const title = t('common:tabs.diary');

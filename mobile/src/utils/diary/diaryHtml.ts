@@ -1,7 +1,7 @@
 import type { IsoDate } from '@vieiro/common/time/madrid';
 import { PALETTES } from '@vieiro/common/tokens';
 import { escapeXml } from '@vieiro/common/text/escapeXml';
-import { formatCoordinates } from '../emergency/positionReport';
+import { formatCoordinates } from '../formatCoordinates';
 import type { DiaryEntry } from './entry';
 
 export interface DiaryHtmlLabels {

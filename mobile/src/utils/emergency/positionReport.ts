@@ -4,6 +4,7 @@ import { computeDistanceM, decodeGeometry, type Coordinate } from '@vieiro/commo
 import { localizeText } from '@vieiro/common/languages';
 import { MINUTE_MS } from '@vieiro/common/time/madrid';
 import type { PositionFix } from '../../native/services';
+import { formatCoordinates } from '../formatCoordinates';
 import { sortCareCentres } from './careCentres';
 
 export type Geography = Pick<ContentPackage, 'routes' | 'stages' | 'municipalities'>;
@@ -112,11 +113,6 @@ export function findSurroundingsFromCentres(
     village: name && distanceM <= MAX_TOWN_DISTANCE_M ? { name, distanceM } : null,
     municipalityName: null,
   };
-}
-
-export function formatCoordinates({ lat, lng }: Coordinate): string {
-  const latitude = `${Math.abs(lat).toFixed(5)}\u00A0${lat < 0 ? 'S' : 'N'}`;
-  return `${latitude}, ${Math.abs(lng).toFixed(5)}\u00A0${lng < 0 ? 'W' : 'E'}`;
 }
 
 function describeVillage({ name, distanceM }: NonNullable<Surroundings['village']>): string {

@@ -1,3 +1,4 @@
+/** Numbers this device's edits of diary entries and personal routes. */
 import { v4 as generateUuid } from 'uuid';
 import type { SqlExecutor } from '../native/services';
 
@@ -18,20 +19,4 @@ export async function incrementDeviceRevision(transaction: SqlExecutor): Promise
   if (revision > 1) await transaction.execute('UPDATE diary_device SET revision = ?', [revision]);
   else await transaction.execute('INSERT INTO diary_device VALUES (?, 1)', [generateUuid()]);
   return revision;
-}
-
-export async function getCursor(database: SqlExecutor, userId: string): Promise<number> {
-  const [row] = await database.execute<{ cursor: number }>(
-    'SELECT cursor FROM diary_cursors WHERE user_id = ?',
-    [userId],
-  );
-  return row?.cursor ?? 0;
-}
-
-export async function setCursor(
-  database: SqlExecutor,
-  userId: string,
-  cursor: number,
-): Promise<void> {
-  await database.execute('INSERT OR REPLACE INTO diary_cursors VALUES (?, ?)', [userId, cursor]);
 }
