@@ -4,8 +4,8 @@ import { countCodePoints, countUtf8Bytes } from '../text/codePoints';
 
 export const MIN_PASSWORD_LENGTH = 8;
 /** The limit of bcrypt. */
-export const MAX_PASSWORD_BYTES = 72;
-export const CODE_LENGTH = 6;
+const MAX_PASSWORD_BYTES = 72;
+const CODE_LENGTH = 6;
 
 export type AccountRuleError =
   'emailInvalid' | 'passwordRequired' | 'passwordTooShort' | 'passwordTooLong' | 'codeInvalid';

@@ -7,6 +7,8 @@ export interface Coordinate {
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 
+export const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_M);
+
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
@@ -27,6 +29,14 @@ export function toUnitVector({ lat, lng }: Coordinate): [x: number, y: number, z
     radius * Math.sin(toRadians(lng)),
     Math.sin(toRadians(lat)),
   ];
+}
+
+/** Returns two opposite corners of the area that extends `radiusDegrees` from `center`. */
+export function listCornersAround(center: Coordinate, radiusDegrees: number): Coordinate[] {
+  return [-radiusDegrees, radiusDegrees].map((offset) => ({
+    lat: center.lat + offset,
+    lng: center.lng + offset,
+  }));
 }
 
 export function decodeGeometry(geometry: string): Coordinate[] {

@@ -12,7 +12,7 @@ export type OutlineLayer = keyof typeof encodedOutline;
 export const SANTIAGO_CATHEDRAL: Coordinate = { lat: 42.8806, lng: -8.5446 };
 
 /** The south-west and north-east corners of Galicia's bounding box. */
-export const GALICIA_CORNERS: Coordinate[] = [
+export const GALICIA_CORNERS: [Coordinate, Coordinate] = [
   { lat: 41.8, lng: -9.31 },
   { lat: 43.8, lng: -6.73 },
 ];
@@ -35,4 +35,11 @@ export const OUTLINE_CREDITS = [
 /** Decodes on every call; callers keep the result. */
 export function decodeOutline(layer: OutlineLayer): Coordinate[][] {
   return encodedOutline[layer].map(decodeGeometry);
+}
+
+export function isInGaliciaBounds({ lat, lng }: Coordinate): boolean {
+  const [southWest, northEast] = GALICIA_CORNERS;
+  return (
+    lat >= southWest.lat && lat <= northEast.lat && lng >= southWest.lng && lng <= northEast.lng
+  );
 }

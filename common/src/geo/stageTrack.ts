@@ -20,7 +20,7 @@ interface Anchor {
 }
 
 /** Returns the index of the first point from `startIndex` on that is nearest to `target`. */
-export function findNearestIndex(points: Coordinate[], target: Coordinate, startIndex = 0): number {
+function findNearestIndex(points: Coordinate[], target: Coordinate, startIndex = 0): number {
   const distancesM = points.slice(startIndex).map((point) => computeDistanceM(point, target));
   return startIndex + distancesM.indexOf(Math.min(...distancesM));
 }

@@ -35,7 +35,7 @@ export interface OffRouteCue {
 
 const indexesByPath = new WeakMap<WalkPath, TrackIndex>();
 
-export function projectOntoPath(
+function projectOntoPath(
   path: WalkPath,
   position: Coordinate,
   previousKm?: number,

@@ -1,10 +1,9 @@
 /** Position to km mark. A grid answers positions near the line, and an R-tree all others. */
 import Flatbush from 'flatbush';
 
-import { EARTH_RADIUS_M, toRadians, type Coordinate } from '../geo/coordinates';
+import { METERS_PER_DEGREE, toRadians, type Coordinate } from '../geo/coordinates';
 import type { StageTrack } from '../geo/stageTrack';
 
-const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 const CELL_SIZE_M = 60;
 /** A cell lists every segment that passes within this distance of it. */
 const CELL_MARGIN_M = 60;

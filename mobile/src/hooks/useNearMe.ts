@@ -1,5 +1,5 @@
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
-import { GALICIA_CORNERS } from '@vieiro/common/geo/outline';
+import { isInGaliciaBounds } from '@vieiro/common/geo/outline';
 import { useState } from 'react';
 import { usePosition, type PositionState } from './usePosition';
 import { useStableOrigin } from './useStableOrigin';
@@ -14,20 +14,13 @@ export interface NearMe {
   toggle: () => void;
 }
 
-function isInGalicia({ lat, lng }: Coordinate): boolean {
-  const [southWest, northEast] = GALICIA_CORNERS as [Coordinate, Coordinate];
-  return (
-    lat >= southWest.lat && lat <= northEast.lat && lng >= southWest.lng && lng <= northEast.lng
-  );
-}
-
 /** Selected by default on the way, but not for a pilgrim who is still planning at home. */
 export function useNearMe(): NearMe {
   const [choice, setChoice] = useState<boolean | null>(null);
   const position = usePosition(choice !== false);
   const { fix, permission } = position;
   const isAvailable = permission.status === 'granted' || permission.status === 'requestable';
-  const isSelected = isAvailable && (choice ?? (fix !== null && isInGalicia(fix)));
+  const isSelected = isAvailable && (choice ?? (fix !== null && isInGaliciaBounds(fix)));
   return {
     isAvailable,
     isSelected,

@@ -1,4 +1,8 @@
-import { computeDistanceM, type Coordinate } from '@vieiro/common/geo/coordinates';
+import {
+  computeDistanceM,
+  listCornersAround,
+  type Coordinate,
+} from '@vieiro/common/geo/coordinates';
 import { useMemo, useState } from 'react';
 import { useCurrentPosition } from './useCurrentPosition';
 import type { PositionState } from './usePosition';
@@ -28,10 +32,7 @@ function listFocusPoints({ defaultPoints, target }: FocusRequest): Coordinate[] 
     (point) => computeDistanceM(point, target) < NEARBY_DISTANCE_M,
   );
   if (!isNearby) return [...defaultPoints, target];
-  return [-CLOSE_UP_DEGREES, CLOSE_UP_DEGREES].map((offset) => ({
-    lat: target.lat + offset,
-    lng: target.lng + offset,
-  }));
+  return listCornersAround(target, CLOSE_UP_DEGREES);
 }
 
 /** "Show my position" for a map that frames `defaultPoints` until then. */

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Resource, ResourceType } from '@vieiro/common/api/types';
 import type { Leg } from '@vieiro/common/walk/path';
+import { LODGING_TYPES } from '@vieiro/common/walk/services';
 import { loadWalk, type LoadedWalk } from '../lib/walk/loadWalk';
 import { listResourcesNearStages } from '../offline/walkResources';
 import { getSourceKey, type WalkSource } from '../store/walkSlice';
@@ -9,8 +10,6 @@ import { useContentQuery } from './useContentQuery';
 import { useRuntime } from './useRuntime';
 
 export const WALK_QUERY_KEY = 'walk';
-
-const BED_TYPES: ResourceType[] = ['hostel', 'lodging'];
 
 /** The data is null if the walk no longer exists. A null `source` loads nothing. */
 export function useWalk(source: WalkSource | null): UseQueryResult<LoadedWalk | null> {
@@ -38,5 +37,5 @@ export function useLegResources(
 }
 
 export function useLegBeds(legs: Leg[]): UseQueryResult<Resource[]> {
-  return useLegResources(legs, BED_TYPES);
+  return useLegResources(legs, LODGING_TYPES);
 }

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@vieiro/common/text/capitalizeText';
 import { addDays, getWeekdayIndex, toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
 import { useTranslation } from 'react-i18next';
 import type { WeatherWarning } from '../utils/weather/forecast';
@@ -27,7 +28,7 @@ export function useWeatherFormat(): WeatherFormatter {
     if (date === today) return t('today');
     if (date === addDays(today, 1)) return t('tomorrow');
     const weekday = format.formatWeekday(getWeekdayIndex(date));
-    return weekday.charAt(0).toUpperCase() + weekday.slice(1);
+    return capitalizeText(weekday);
   }
 
   return {

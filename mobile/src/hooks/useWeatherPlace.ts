@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Coordinate } from '@vieiro/common/geo/coordinates';
-import { GALICIA_CORNERS } from '@vieiro/common/geo/outline';
+import { isInGaliciaBounds } from '@vieiro/common/geo/outline';
 import { useState } from 'react';
 import { POSITION_CACHE_KEY, type StoredWeather } from '../lib/weather/weatherCache';
 import type { WeatherPlace } from '../lib/weather/weatherSource';
@@ -26,11 +25,6 @@ export interface WeatherPlaceChoice {
   selectTown: (town: string) => void;
 }
 
-function isNearGalicia({ lat, lng }: Coordinate): boolean {
-  const [southWest, northEast] = GALICIA_CORNERS as [Coordinate, Coordinate];
-  return lat > southWest.lat && lat < northEast.lat && lng > southWest.lng && lng < northEast.lng;
-}
-
 /** The rounded position of the last forecast, which serves until a fix arrives. */
 function useLastForecastPosition(): WeatherPlace | null {
   const { database } = useServices();
@@ -51,7 +45,7 @@ export function useWeatherPlace(): WeatherPlaceChoice {
   const lastPosition = useLastForecastPosition();
   const [choice, setChoice] = useState<{ town: string | null } | null>(null);
 
-  const fix = position.fix && isNearGalicia(position.fix) ? position.fix : null;
+  const fix = position.fix && isInGaliciaBounds(position.fix) ? position.fix : null;
   const isAwaitingFix = position.permission.status === 'granted' && !position.fix;
   const coordinate = isAwaitingFix ? lastPosition : fix;
   // Offline, a position without a stored forecast has none, whereas the next towns are prefetched.

@@ -13,7 +13,7 @@ const NETWORK_AUTHENTICATION_REQUIRED = 511;
 export type RequestFailure = 'offline' | 'timeout' | 'server' | 'refused' | 'device';
 
 /** The request did not reach the API: there is no network, or a captive portal answered. */
-export class OfflineError extends Error {}
+class OfflineError extends Error {}
 
 /** The API never sends HTML. A reverse proxy may, but only with a 413 or 5xx status. */
 function isCaptivePortalResponse({ status, headers }: AxiosResponse): boolean {

@@ -1,8 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../styles/theme';
+import { ChoiceMark } from './ChoiceMark';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 
@@ -26,7 +24,6 @@ export function OptionList<Value extends string>({
   value,
   onChange,
 }: OptionListProps<Value>): ReactNode {
-  const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label}>
       <ListGroup>
@@ -38,13 +35,7 @@ export function OptionList<Value extends string>({
             title={option.label}
             detail={option.detail}
             onPress={() => onChange(option.value)}
-            trailing={
-              option.value === value ? (
-                <CircleCheck size={24} color={colors.accent} />
-              ) : (
-                <Circle size={24} strokeWidth={1.25} color={colors.textMuted} />
-              )
-            }
+            trailing={<ChoiceMark isChecked={option.value === value} />}
           />
         ))}
       </ListGroup>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { usePhotoUris } from '../../hooks/useDiary';
 import type { EntryPhotoPicker } from '../../hooks/useEntryPhotoPicker';
-import { useServices } from '../../hooks/useServices';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { defineStyles, useTheme } from '../../styles/theme';
 import { MAX_PHOTO_COUNT } from '../../utils/diary/entry';
 import { AppText } from '../common/AppText';
@@ -25,7 +25,7 @@ interface PhotoEditorProps {
 
 export function PhotoEditor({ photoIds, picker, onRemove }: PhotoEditorProps): ReactNode {
   const { t } = useTranslation(['diary', 'common']);
-  const { permissions } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const { colors } = useTheme();
   const styles = useStyles();
   const uris = usePhotoUris(photoIds);
@@ -80,10 +80,7 @@ export function PhotoEditor({ photoIds, picker, onRemove }: PhotoEditorProps): R
         <Notice
           Icon={CameraOff}
           text={t(`editor.refused.${picker.refusedSource}`)}
-          action={{
-            label: t('common:actions.openSettings'),
-            onPress: () => void permissions.openSettings(),
-          }}
+          action={openSettingsAction}
         />
       )}
     </View>

@@ -1,6 +1,4 @@
 import type { Stage } from '@vieiro/common/api/types';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState, type ReactNode } from 'react';
@@ -8,9 +6,9 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEntryPosition } from '../../hooks/useEntryPosition';
 import { useFormatFromTo } from '../../hooks/useFormatFromTo';
-import { useTheme } from '../../styles/theme';
 import type { EntryContent } from '../../utils/diary/entry';
 import { formatCoordinates } from '../../utils/formatCoordinates';
+import { ChoiceMark } from '../common/ChoiceMark';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { LocationNotice } from '../common/LocationNotice';
@@ -24,7 +22,6 @@ interface PlaceEditorProps {
 
 export function PlaceEditor({ form, fillsStage }: PlaceEditorProps): ReactNode {
   const { t } = useTranslation('diary');
-  const { colors } = useTheme();
   const formatFromTo = useFormatFromTo();
   const { control, setValue, getValues } = form;
   const [lat, lng, stageId, stageName] = useWatch({
@@ -67,13 +64,7 @@ export function PlaceEditor({ form, fillsStage }: PlaceEditorProps): ReactNode {
           Icon={MapPin}
           title={t('editor.position')}
           detail={hasPosition ? formatCoordinates({ lat, lng }) : t('editor.noPosition')}
-          trailing={
-            hasPosition ? (
-              <CircleCheck size={24} color={colors.accent} />
-            ) : (
-              <Circle size={24} strokeWidth={1.25} color={colors.textMuted} />
-            )
-          }
+          trailing={<ChoiceMark isChecked={hasPosition} />}
           onPress={() =>
             hasPosition ? setPosition(null) : position.setRequested(!position.isRequested)
           }

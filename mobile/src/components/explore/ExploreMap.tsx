@@ -62,7 +62,7 @@ export function ExploreMap({ results, origin, resetKey, onShowList }: ExploreMap
   );
 
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
-  const [frame, setFrame] = useState({ resetKey: '', points: GALICIA_CORNERS });
+  const [frame, setFrame] = useState({ resetKey: '', points: GALICIA_CORNERS as Coordinate[] });
   const isSettled = !query.isFetching && !pointsQuery.isFetching;
   if (frame.resetKey !== resetKey && isSettled && rows && pins.length > 0) {
     setFrame({ resetKey, points: listFramedPoints(pins, rows, origin) });

@@ -2,6 +2,7 @@ import type { Resource } from '@vieiro/common/api/types';
 import { listWeekHours } from '@vieiro/common/schedule/openingHours';
 import { MINUTES_PER_DAY } from '@vieiro/common/schedule/status';
 import { toMadridTime } from '@vieiro/common/time/madrid';
+import { LODGING_TYPES } from '@vieiro/common/walk/services';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -18,7 +19,7 @@ export function ResourceFigures({ resource }: { resource: Resource }): ReactNode
   const { type, bedCount, priceEur, reportedClosed } = resource;
   const [admission, ...laterIntervals] = today?.intervals ?? [];
   const hasAdmissionHours = type === 'hostel' && !reportedClosed && laterIntervals.length === 0;
-  const isAccommodation = type === 'hostel' || type === 'lodging';
+  const isAccommodation = LODGING_TYPES.includes(type);
 
   const figures: Figure[] = [];
   if (bedCount) {

@@ -1,6 +1,7 @@
 import type { Resource } from '@vieiro/common/api/types';
 import { listWeekHours, type DayHours } from '@vieiro/common/schedule/openingHours';
 import { MINUTES_PER_DAY } from '@vieiro/common/schedule/status';
+import { capitalizeText } from '@vieiro/common/text/capitalizeText';
 import { toMadridTime } from '@vieiro/common/time/madrid';
 import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
@@ -43,7 +44,7 @@ function useHoursRows(resource: Resource): HoursRow[] {
 
   const dayRows = days.map((day, index) => {
     const weekday = formatWeekday(day.weekdayIndex);
-    const label = weekday.charAt(0).toUpperCase() + weekday.slice(1);
+    const label = capitalizeText(weekday);
     return {
       label: day.isHoliday ? t('hours.holiday', { weekday: label }) : label,
       value: formatHours(day),

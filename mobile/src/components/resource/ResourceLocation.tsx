@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Resource } from '@vieiro/common/api/types';
+import { listCornersAround, METERS_PER_DEGREE } from '@vieiro/common/geo/coordinates';
 import { adaptColor, SPACING } from '@vieiro/common/tokens';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useMemo, type ReactNode } from 'react';
@@ -19,7 +20,6 @@ import { GuideMap } from '../map/GuideMap';
 import { buildResourcePin } from './resourceStyle';
 
 const ON_ROUTE_DISTANCE_M = 60;
-const METRES_PER_DEGREE = 111_000;
 /** The map shows at least this much around the resource, and always the nearest track. */
 const MAP_MARGIN_M = 500;
 /** Without a track, the frame is wide enough to show borders or coast. */
@@ -37,15 +37,12 @@ function ResourceMap({ resource, name, resourceStage }: ResourceLocationProps): 
   const { fix } = usePosition();
   const layers = useMemo(() => {
     const offsetM = resourceStage?.placement.distanceFromTrackM ?? NO_TRACK_OFFSET_M;
-    const radiusDegrees = (offsetM + MAP_MARGIN_M) / METRES_PER_DEGREE;
+    const radiusDegrees = (offsetM + MAP_MARGIN_M) / METERS_PER_DEGREE;
     const { route, stages } = resourceStage?.routeWithStages ?? {};
     return {
       ...(route && stages && buildRouteMapLayers(stages, adaptColor(route.color, scheme))),
       pins: [buildResourcePin(resource, name)],
-      focusPoints: [-radiusDegrees, radiusDegrees].map((offset) => ({
-        lat: resource.lat + offset,
-        lng: resource.lng + offset,
-      })),
+      focusPoints: listCornersAround(resource, radiusDegrees),
     };
   }, [name, resource, resourceStage, scheme]);
   return (

@@ -1,11 +1,12 @@
 import type { ResourceType } from '@vieiro/common/api/types';
 import type { PathResource } from '@vieiro/common/walk/placement';
+import { LODGING_TYPES } from '@vieiro/common/walk/services';
 
 export const RESOURCE_TABS = ['sleep', 'eat', 'visit'] as const;
 export type ResourceTab = (typeof RESOURCE_TABS)[number];
 
 const TYPES_BY_TAB: Record<ResourceTab, ResourceType[]> = {
-  sleep: ['hostel', 'lodging'],
+  sleep: LODGING_TYPES,
   eat: ['food'],
   visit: ['attraction'],
 };

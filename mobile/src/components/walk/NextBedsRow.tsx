@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Resource } from '@vieiro/common/api/types';
+import { LODGING_TYPES } from '@vieiro/common/walk/services';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { ListRow } from '../common/ListRow';
 export function NextBedsRow({ resource }: { resource: Resource }): ReactNode {
   const { t } = useTranslation('walk');
   const navigation = useNavigation();
-  const isLodging = resource.type === 'hostel' || resource.type === 'lodging';
+  const isLodging = LODGING_TYPES.includes(resource.type);
   if (!isLodging || resource.placements.length === 0) return null;
   return (
     <ListGroup>

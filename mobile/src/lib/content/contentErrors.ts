@@ -1,12 +1,12 @@
 import { classifyRequestFailure, type RequestFailure } from '../apiClient';
 
 /** The newest content package schema that this build can read. */
-export const SUPPORTED_SCHEMA_VERSION = 1;
+const SUPPORTED_SCHEMA_VERSION = 1;
 
 export type ContentFailure = RequestFailure | 'corrupt' | 'unsupportedSchema';
 
 export class CorruptPackageError extends Error {}
-export class UnsupportedSchemaError extends Error {}
+class UnsupportedSchemaError extends Error {}
 
 export function assertSupportedSchema({ schemaVersion }: { schemaVersion: number }): void {
   if (schemaVersion > SUPPORTED_SCHEMA_VERSION) {

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { FileStore } from '../../native/services';
 
-export const CONTENT_PHOTO_DIRECTORY = 'content-photos';
+const CONTENT_PHOTO_DIRECTORY = 'content-photos';
 
 const PHOTO_TIMEOUT_MS = 60_000;
 

@@ -1,5 +1,6 @@
+import { getErrorStatus } from '@vieiro/common/api/errors';
 import type { ContentPackage, Resource } from '@vieiro/common/api/types';
-import { isAxiosError, type AxiosInstance } from 'axios';
+import type { AxiosInstance } from 'axios';
 import type { SqlExecutor } from '../../native/services';
 import { getResource } from '../../offline/resources';
 import { assertSupportedSchema } from './contentErrors';
@@ -21,7 +22,7 @@ export async function loadResource(
     assertSupportedSchema(data);
     return data.resources[0] ?? null;
   } catch (error) {
-    if (isAxiosError(error) && error.response?.status === 404) return null;
+    if (getErrorStatus(error) === 404) return null;
     throw error;
   }
 }

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { getErrorStatus } from '@vieiro/common/api/errors';
 import type { ContentPackage } from '@vieiro/common/api/types';
-import { isAxiosError, type AxiosInstance } from 'axios';
+import type { AxiosInstance } from 'axios';
 import type { Database } from '../../native/services';
 import { getInstalledPackage, getSectionVersion, storeSection } from '../../offline/contentPackage';
 import { assertSupportedSchema } from './contentErrors';
@@ -41,8 +42,7 @@ export function createSectionLoader(
       if (hasReplacedVersion) void queryClient.invalidateQueries({ queryKey: [CONTENT_QUERY_KEY] });
     } catch (error) {
       // A record that left the guide is reported by the read that finds no row.
-      const isRecordGone =
-        section.includes('/') && isAxiosError(error) && error.response?.status === 404;
+      const isRecordGone = section.includes('/') && getErrorStatus(error) === 404;
       if (!isRecordGone) throw error;
     } finally {
       pendingFetches.delete(section);

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { getErrorStatus } from '@vieiro/common/api/errors';
 import { v4 as createUuid } from 'uuid';
 import {
   insertOutboxItem,
@@ -37,7 +37,7 @@ async function sendItem({ api }: Runtime, { id, kind, body }: OutboxItem): Promi
     await api.post(`/${kind}`, { ...body, id });
     return 'sent';
   } catch (error) {
-    const status = isAxiosError(error) ? error.response?.status : undefined;
+    const status = getErrorStatus(error);
     if (status && INVALID_BODY_STATUSES.includes(status)) return 'rejected';
     throw error;
   }

@@ -1,4 +1,5 @@
 import type { GuideEvent } from '@vieiro/common/api/types';
+import { listCornersAround } from '@vieiro/common/geo/coordinates';
 import { SPACING } from '@vieiro/common/tokens';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -46,10 +47,7 @@ function EventMap({ event, insets }: { event: GuideEvent } & Pick<MapProps, 'ins
     return {
       ...(stages && buildRouteMapLayers(stages, colors.accent)),
       pins: [{ id, lat, lng, label: town, ...TYPE_STYLES.event }],
-      focusPoints: [-MAP_RADIUS_DEGREES, MAP_RADIUS_DEGREES].map((offset) => ({
-        lat: lat + offset,
-        lng: lng + offset,
-      })),
+      focusPoints: listCornersAround(event, MAP_RADIUS_DEGREES),
     };
   }, [colors.accent, event, stages]);
   return (

@@ -8,15 +8,15 @@ import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { usePermission } from '../../hooks/usePermission';
-import { useServices } from '../../hooks/useServices';
 import { updateSettings } from '../../store/settingsSlice';
 import { useTheme } from '../../styles/theme';
 
 export function NotificationSettingsScreen(): ReactNode {
-  const { t } = useTranslation(['listings', 'common']);
+  const { t } = useTranslation('listings');
   const { colors } = useTheme();
-  const { permissions } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const dispatch = useAppDispatch();
   const permission = usePermission('notifications');
   const offersAlerts = useAppSelector((state) => state.settings.offersAlerts);
@@ -52,10 +52,7 @@ export function NotificationSettingsScreen(): ReactNode {
           Icon={BellOff}
           tone="warning"
           text={t('alerts.refused')}
-          action={{
-            label: t('common:actions.openSettings'),
-            onPress: () => void permissions.openSettings(),
-          }}
+          action={openSettingsAction}
         />
       )}
     </Screen>

@@ -16,7 +16,7 @@ import Supercluster from 'supercluster';
 import type { MapPin } from '../../native/mapProps';
 import { MAX_ZOOM, type Camera } from './camera';
 
-export const MAX_SYMBOL_COUNT = 90;
+const MAX_SYMBOL_COUNT = 90;
 export const PIN_RADIUS_PX = 14;
 
 const CLUSTER_RADIUS_PX = 44;

@@ -15,9 +15,9 @@ import type { MapTown } from '../../native/mapProps';
 import { projectOntoFrame, type Frame } from './frame';
 import { LineGrid } from './lineGrid';
 
-export const MAX_TOWN_COUNT = 40;
-export const STAGE_END_STYLE = { radius: 6.5, fontSize: 13 };
-export const VILLAGE_STYLE = { radius: 4, fontSize: 11.5 };
+const MAX_TOWN_COUNT = 40;
+const STAGE_END_STYLE = { radius: 6.5, fontSize: 13 };
+const VILLAGE_STYLE = { radius: 4, fontSize: 11.5 };
 
 const MIN_VILLAGE_ZOOM = 10;
 const LABEL_GAP_PX = 4;
