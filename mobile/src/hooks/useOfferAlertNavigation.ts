@@ -1,6 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Offer } from '../lib/offers/offerSync';
 import { useRuntime } from './useRuntime';
 
 /** Opens an alert's offer in the Explore tab when it is pressed, also if that launched the app. */
