@@ -41,6 +41,9 @@ test('account', async ({ page, openApp, captureScreen }) => {
   await signInPhone(phone, account);
   await getButton(phone, /^Account/).click();
   await captureScreen('details');
+  await getButton(phone, 'Sign out').click();
+  await captureScreen('sign-out');
+  await getButton(phone, 'Cancel').click();
   await getButton(phone, 'Change password').click();
   await page.getByLabel('Current password').fill('not-the-password');
   await page.getByLabel('New password').fill('a-new-password');

@@ -34,6 +34,10 @@ test('offers', async ({ page, openApp, captureScreen }) => {
   await phone.pressNotification('demo-laundry');
   await expect(page.getByRole('heading', { name: 'Free laundry' })).toBeVisible();
   await captureScreen('offer');
+
+  await phone.pressNotification('expired-offer');
+  await expect(page.getByText('This offer has ended')).toBeVisible();
+  await captureScreen('offer-ended');
 });
 
 test('no offers', async ({ page, openApp, captureScreen }) => {
@@ -49,4 +53,12 @@ test('no offers', async ({ page, openApp, captureScreen }) => {
   await phone.setNetwork('cellular');
   await expect(page.getByText('No offers today')).toBeVisible();
   await captureScreen('offers-empty');
+});
+
+test('events without content', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ hasContent: false, isOffline: true });
+  await phone.openTab('More');
+  await page.getByRole('button', { name: 'Events', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen('events-error');
 });

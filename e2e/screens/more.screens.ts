@@ -35,6 +35,11 @@ test('survey and feedback', async ({ page, openApp, captureScreen }) => {
   await captureScreen('survey-queued');
   await page.getByRole('button', { name: 'Done' }).click();
 
+  await page.getByRole('button', { name: 'Survey' }).click();
+  await expect(page.getByText('Thank you, already answered')).toBeVisible();
+  await captureScreen('survey-answered');
+  await page.getByRole('button', { name: 'Done' }).click();
+
   const message = page.getByRole('textbox', { name: 'Your message' });
   await page.getByRole('button', { name: 'Help us improve' }).click();
   await message.fill('The fountain before Morgade is dry.');
@@ -47,4 +52,8 @@ test('survey and feedback', async ({ page, openApp, captureScreen }) => {
   await sendButton.click();
   await expect(page.getByText('Write at least 10 characters')).toBeVisible();
   await captureScreen('feedback-invalid');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Discard this?')).toBeVisible();
+  await captureScreen('discard');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { fetchPublishedPackage, getExploreRows, openResource, pressBack } from '../support/explore';
 import { expect, test } from '../support/fixtures';
+import { dragFingers, pinchFingers } from '../support/touchscreen';
 
 const GONZAR_HOSTEL_AREA = { lat: 42.8254, lng: -7.6958 };
 
@@ -195,4 +196,51 @@ test('reporting a problem opens the form with the place attached', async ({ page
 
   await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeVisible();
   await expect(page.getByText(/Casa Inventada/).filter({ visible: true })).toHaveCount(1);
+});
+
+test.describe('the photo viewer', () => {
+  const CENTER = { x: 195, y: 420 };
+  const SWIPE_LEFT: Parameters<typeof dragFingers>[1] = [
+    [
+      { x: 350, y: 420 },
+      { x: 40, y: 420 },
+    ],
+  ];
+
+  test.beforeEach(async ({ page, openApp }) => {
+    const phone = await openApp();
+    await phone.openTab('Explore');
+    await openResource(page, 'Albergue Imaxinario (demo)');
+    await page.getByRole('button', { name: /^Photo 1 of/ }).click();
+    await expect(getViewedPhoto(page)).toBeInViewport();
+  });
+
+  function getViewedPhoto(page: Page) {
+    return page
+      .getByRole('dialog')
+      .getByRole('img', { name: /^Photo 1 of/ })
+      .first();
+  }
+
+  test('enlarges the photo on a pinch', async ({ page }) => {
+    await pinchFingers(page, CENTER, 60, 300);
+
+    expect((await getViewedPhoto(page).boundingBox())?.width).toBeGreaterThan(780);
+  });
+
+  test('turns the page on a swipe', async ({ page }) => {
+    await dragFingers(page, SWIPE_LEFT);
+
+    await expect(page.getByRole('dialog').getByText('2 / 3')).toBeVisible();
+  });
+
+  test('pans an enlarged photo on a swipe', async ({ page }) => {
+    await pinchFingers(page, CENTER, 60, 300);
+    const boxBefore = await getViewedPhoto(page).boundingBox();
+
+    await dragFingers(page, SWIPE_LEFT);
+
+    expect((await getViewedPhoto(page).boundingBox())!.x).toBeLessThan(boxBefore!.x - 200);
+    await expect(page.getByRole('dialog').getByText('1 / 3')).toBeVisible();
+  });
 });

@@ -1,11 +1,14 @@
 import { SPACING } from '@vieiro/common/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { Action } from './Notice';
 import { WaymarkDrawing } from './WaymarkDrawing';
+
+/** Per unit of font scale. In a lower window the drawing would push the message out of view. */
+const MIN_DRAWING_WINDOW_HEIGHT = 500;
 
 interface EmptyStateProps {
   Icon: LucideIcon;
@@ -15,9 +18,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ Icon, title, text, action }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForDrawing = height / fontScale >= MIN_DRAWING_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <WaymarkDrawing Icon={Icon} />
+      {hasRoomForDrawing && <WaymarkDrawing Icon={Icon} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="title" isCentered>
           {title}

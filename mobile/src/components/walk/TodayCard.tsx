@@ -58,9 +58,11 @@ export function TodayCard(props: TodayCardProps): ReactNode {
   const detailText = useDetailText(props);
   const dayIndex = walk.days.indexOf(day);
   const lengthKm = day.endKm - day.startKm;
+  const walkName = useWalkName()(walk);
+  // With large text the card leaves out what it can, so that the services below stay in view.
   const labels = [
     isUpcoming && day.date ? formatDateWithWeekday(day.date) : t('today.label'),
-    useWalkName()(walk),
+    !hasLargeText && walkName,
     t(day.date ? 'today.day' : 'today.stage', { order: dayIndex + 1 }),
   ];
   return (
@@ -72,13 +74,13 @@ export function TodayCard(props: TodayCardProps): ReactNode {
     >
       <View>
         <AppText variant="label" color="onHeroMuted">
-          {labels.join(' · ')}
+          {labels.filter(Boolean).join(' · ')}
         </AppText>
         <AppText variant="title" color="onHero">
           {name}
         </AppText>
       </View>
-      {day.mode === 'foot' && (
+      {day.mode === 'foot' && !hasLargeText && (
         <View aria-hidden>
           <ElevationProfile
             elevationsM={day.elevationsM}
