@@ -6,7 +6,7 @@ from typing import NoReturn
 
 import typer
 from psycopg.errors import UndefinedTable
-from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlalchemy.exc import ArgumentError, OperationalError, ProgrammingError
 from sqlalchemy.orm import Session
 
 from vieiro.database import Database, create_database_engine
@@ -22,7 +22,10 @@ def exit_with_error(message: str) -> NoReturn:
 @contextmanager
 def begin_command_transaction() -> Iterator[Session]:
     """Runs a command in one transaction and prints an expected failure without a traceback."""
-    engine = create_database_engine(StorageSettings().database_url)
+    try:
+        engine = create_database_engine(StorageSettings().database_url)
+    except (ArgumentError, ValueError):
+        exit_with_error("DATABASE_URL is not a URL such as postgresql://user@host/vieiro")
     try:
         with Database(engine).begin_transaction() as session:
             yield session

@@ -44,3 +44,8 @@ def test_missing_database_names_the_setting(monkeypatch, database_url):
     monkeypatch.setenv("DATABASE_URL", missing_url.render_as_string(hide_password=False))
     result = run_command("publish")
     assert (result.exit_code, "DATABASE_URL is unavailable" in result.output) == (1, True)
+
+
+def test_malformed_database_url_prints_one_line(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "vieiro")
+    assert run_command("publish").output.startswith("Error: DATABASE_URL is not a URL")
