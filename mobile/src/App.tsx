@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { BackgroundTasks } from './BackgroundTasks';
 import { StartupGate } from './components/startup/StartupGate';
-import { FormatterProvider } from './hooks/useFormat';
+import { FormatterProvider } from './hooks/format/useFormat';
 import { RuntimeContext } from './hooks/useRuntime';
 import { createRuntime } from './lib/createRuntime';
 import type { Services } from './native/services';

@@ -1,15 +1,15 @@
-import { useAppReleaseSync } from './hooks/useAppRelease';
-import { useContentRefresh } from './hooks/useContentRefresh';
-import { useDeletionResumption } from './hooks/useDataDeletion';
-import { useDiarySync } from './hooks/useDiarySync';
-import { useEventSync } from './hooks/useEvents';
-import { useForegroundTracking } from './hooks/useForegroundTracking';
-import { useLiveConnection } from './hooks/useLiveConnection';
-import { useOfferSync } from './hooks/useOffers';
-import { useOutboxDelivery } from './hooks/useOutbox';
-import { usePersonalRouteSync } from './hooks/usePersonalRouteSync';
-import { useLiveHint } from './hooks/useRemoteSync';
-import { useWeatherPrefetch } from './hooks/useWeather';
+import { useDeletionResumption } from './hooks/account/useDataDeletion';
+import { useContentRefresh } from './hooks/content/useContentRefresh';
+import { useForegroundTracking } from './hooks/device/useForegroundTracking';
+import { useDiarySync } from './hooks/diary/useDiarySync';
+import { useAppReleaseSync } from './hooks/live/useAppRelease';
+import { useEventSync } from './hooks/live/useEvents';
+import { useLiveConnection } from './hooks/live/useLiveConnection';
+import { useOfferSync } from './hooks/live/useOffers';
+import { useOutboxDelivery } from './hooks/live/useOutbox';
+import { useLiveHint } from './hooks/live/useRemoteSync';
+import { usePersonalRouteSync } from './hooks/plan/usePersonalRouteSync';
+import { useWeatherPrefetch } from './hooks/weather/useWeather';
 
 /** Runs the work that belongs to no screen. It is a component so that it re-renders alone. */
 export function BackgroundTasks(): null {

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
-import { useOfferAlertNavigation } from '../hooks/useOfferAlertNavigation';
+import { useOfferAlertNavigation } from '../hooks/live/useOfferAlertNavigation';
 import { defineStyles, useTheme } from '../styles/theme';
 import type { TabParams } from './screenParams';
 import { TabStack } from './TabStack';

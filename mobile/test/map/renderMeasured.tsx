@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { FormatterProvider } from '../../src/hooks/useFormat';
+import { FormatterProvider } from '../../src/hooks/format/useFormat';
 import { updateSettings } from '../../src/store/settingsSlice';
 import { createFakeDevice } from '../support/fakeServices';
 import { startRuntime } from '../support/startRuntime';

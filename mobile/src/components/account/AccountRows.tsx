@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePendingDeletion } from '../../hooks/account/useDataDeletion';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { usePendingDeletion } from '../../hooks/useDataDeletion';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 

@@ -2,8 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiarySummary } from '../../hooks/useDiary';
-import { invalidatePersonalRoutes, usePersonalRouteSummary } from '../../hooks/usePersonalRoutes';
+import { useDiarySummary } from '../../hooks/diary/useDiary';
+import {
+  invalidatePersonalRoutes,
+  usePersonalRouteSummary,
+} from '../../hooks/plan/usePersonalRoutes';
 import { useRuntime } from '../../hooks/useRuntime';
 import { adoptAnonymousEntries } from '../../lib/diary/editing';
 import type { Account } from '@vieiro/common/accounts/authClient';

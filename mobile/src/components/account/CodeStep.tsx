@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccountFailureMessage, useAccountResolver } from '../../hooks/useAccountForms';
+import { useAccountFailureMessage, useAccountResolver } from '../../hooks/account/useAccountForms';
 import { useRuntime } from '../../hooks/useRuntime';
 import { confirmCode, requestCode, type CodeChallenge } from '../../lib/account/accountApi';
 import { Button } from '../common/Button';

@@ -12,8 +12,8 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAccountFailureMessage, useAccountResolver } from '../../hooks/useAccountForms';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useAccountFailureMessage, useAccountResolver } from '../../hooks/account/useAccountForms';
+import { useLanguage } from '../../hooks/format/useLanguage';
 import { useRuntime } from '../../hooks/useRuntime';
 import {
   logIn,

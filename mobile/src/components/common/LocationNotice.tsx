@@ -2,8 +2,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
-import type { PositionState } from '../../hooks/usePosition';
+import { useOpenSettingsAction } from '../../hooks/device/useOpenSettingsAction';
+import type { PositionState } from '../../hooks/device/usePosition';
 import { Notice } from './Notice';
 
 /** Says why there is no position. Renders nothing when there is one, or before the prompt. */

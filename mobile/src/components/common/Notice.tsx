@@ -6,7 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/device/useHasLargeText';
 import { useTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';

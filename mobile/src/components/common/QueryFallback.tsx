@@ -4,7 +4,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useFailureMessage } from '../../hooks/format/useFailureMessage';
 import { classifyContentFailure } from '../../lib/content/contentErrors';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';

@@ -1,7 +1,7 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/device/useHasLargeText';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';

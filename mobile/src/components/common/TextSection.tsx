@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@vieiro/common/languages';
 import type { ReactNode } from 'react';
-import { useLocalizeText } from '../../hooks/useLanguage';
+import { useLocalizeText } from '../../hooks/format/useLanguage';
 import { AppText } from './AppText';
 import { Section } from './Section';
 

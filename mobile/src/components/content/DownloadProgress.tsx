@@ -2,8 +2,8 @@ import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 

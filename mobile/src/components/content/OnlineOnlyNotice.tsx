@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInstalledPackage } from '../../hooks/useInstalledPackage';
+import { useInstalledPackage } from '../../hooks/content/useInstalledPackage';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Notice } from '../common/Notice';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useFailureMessage } from '../../hooks/format/useFailureMessage';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { Notice } from '../common/Notice';
 
 export function UpdateFailureNotice(): ReactNode {

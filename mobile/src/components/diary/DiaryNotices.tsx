@@ -4,9 +4,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePendingDeletion } from '../../hooks/account/useDataDeletion';
+import {
+  useDiarySummary,
+  useRetryFailedEntries,
+  useUnsavedDraft,
+} from '../../hooks/diary/useDiary';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { usePendingDeletion } from '../../hooks/useDataDeletion';
-import { useDiarySummary, useRetryFailedEntries, useUnsavedDraft } from '../../hooks/useDiary';
 import { selectSignedInAccount } from '../../store/accountSlice';
 import { AdoptionNotice } from '../account/AdoptionNotice';
 import { SessionNotice } from '../account/SessionNotice';

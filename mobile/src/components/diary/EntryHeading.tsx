@@ -2,7 +2,7 @@ import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatEntryDate } from '../../hooks/useFormatEntryDate';
+import { useFormatEntryDate } from '../../hooks/diary/useFormatEntryDate';
 import type { DiaryEntry } from '../../utils/diary/entry';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

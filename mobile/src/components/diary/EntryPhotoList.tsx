@@ -2,7 +2,7 @@ import { RADIUS, SPACING } from '@vieiro/common/tokens';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUris } from '../../hooks/useDiary';
+import { usePhotoUris } from '../../hooks/diary/useDiary';
 import { PhotoViewer } from '../common/PhotoViewer';
 import { Touchable } from '../common/Touchable';
 import { EntryPhoto } from './EntryPhoto';

@@ -2,7 +2,7 @@ import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUris } from '../../hooks/useDiary';
+import { usePhotoUris } from '../../hooks/diary/useDiary';
 import { Badge } from '../common/Badge';
 import { EntryPhoto } from './EntryPhoto';
 

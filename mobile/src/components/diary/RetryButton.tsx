@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useRetryFailedEntries } from '../../hooks/useDiary';
+import { useRetryFailedEntries } from '../../hooks/diary/useDiary';
 import { Button } from '../common/Button';
 
 export function RetryButton({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {

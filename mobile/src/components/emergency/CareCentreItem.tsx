@@ -1,8 +1,8 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-import { useResourceName } from '../../hooks/useResourceName';
+import { useResourceName } from '../../hooks/explore/useResourceName';
+import { useFormat } from '../../hooks/format/useFormat';
 import { hasOutOfHoursCare, type CareCentre } from '../../utils/emergency/careCentres';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

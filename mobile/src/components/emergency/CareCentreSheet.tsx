@@ -1,7 +1,7 @@
 import type { Resource } from '@vieiro/common/api/types';
 import type { ReactNode } from 'react';
-import { useResourceLinks } from '../../hooks/useResourceLinks';
-import { useResourceName } from '../../hooks/useResourceName';
+import { useResourceLinks } from '../../hooks/explore/useResourceLinks';
+import { useResourceName } from '../../hooks/explore/useResourceName';
 import { Sheet } from '../common/Sheet';
 import { LinkFailureSheet } from '../resource/LinkFailureSheet';
 import { ResourceActions } from '../resource/ResourceActions';

@@ -5,12 +5,12 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useSurroundings } from '../../hooks/useEmergency';
-import { useFormat } from '../../hooks/useFormat';
-import type { PositionState } from '../../hooks/usePosition';
+import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import type { PositionState } from '../../hooks/device/usePosition';
+import { useStableOrigin } from '../../hooks/device/useStableOrigin';
+import { useSurroundings } from '../../hooks/explore/useEmergency';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useServices } from '../../hooks/useServices';
-import { useStableOrigin } from '../../hooks/useStableOrigin';
 import type { PositionFix } from '../../native/services';
 import {
   buildPositionMessage,

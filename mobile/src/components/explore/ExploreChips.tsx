@@ -1,7 +1,7 @@
 import { adaptColor } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useResourceCategories } from '../../hooks/useExplore';
+import { useResourceCategories } from '../../hooks/explore/useExplore';
 import { useTheme } from '../../styles/theme';
 import type { ExploreType } from '../../utils/explore/listing';
 import {

@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFavouriteIds } from '../../hooks/useFavourites';
+import { useFavouriteIds } from '../../hooks/explore/useFavourites';
 import { EMPTY_SELECTION } from '../../utils/explore/selection';
 import { EmptyState } from '../common/EmptyState';
 import type { SelectionProps } from './ExploreChips';

@@ -4,7 +4,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useActiveWalk } from '../../hooks/useActiveWalk';
+import { useActiveWalk } from '../../hooks/walk/useActiveWalk';
 import { defineStyles, useTheme } from '../../styles/theme';
 import { EMPTY_SELECTION, EXPLORE_TOGGLES, toggleItem } from '../../utils/explore/selection';
 import { Button } from '../common/Button';

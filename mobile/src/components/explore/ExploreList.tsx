@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { SPACING } from '@vieiro/common/tokens';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCurrentTime } from '../../hooks/device/useCurrentTime';
 import type { ExploreRow } from '../../utils/explore/rows';
 import { ExploreRowItem } from './ExploreRowItem';
 

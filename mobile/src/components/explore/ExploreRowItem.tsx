@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import type { ExploreRow } from '../../utils/explore/rows';
 import { ResourceListItem } from '../resource/ResourceListItem';
 import { ListingRow } from './ListingRow';

@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useNetworkState } from '../../hooks/useNetworkState';
+import { useNetworkState } from '../../hooks/device/useNetworkState';
 import type { ExploreListing } from '../../utils/explore/listing';
 import { Notice } from '../common/Notice';
 import { QueryFallback } from '../common/QueryFallback';

@@ -2,7 +2,7 @@ import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOutboxItems } from '../../hooks/useOutbox';
+import { useOutboxItems } from '../../hooks/live/useOutbox';
 import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { DeliveryBadge } from './DeliveryBadge';

@@ -1,4 +1,4 @@
-import { useNetworkState } from '../../hooks/useNetworkState';
+import { useNetworkState } from '../../hooks/device/useNetworkState';
 import { useServices } from '../../hooks/useServices';
 import type { MapProps } from '../../native/mapProps';
 import { OfflineMap } from './OfflineMap';

@@ -2,7 +2,7 @@ import { computeMetersPerPixel, unprojectPoint } from '@vieiro/common/geo/mercat
 import { SPACING } from '@vieiro/common/tokens';
 import { Animated, StyleSheet, Text, View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useTheme } from '../../styles/theme';
 import type { Camera } from '../../utils/map/camera';
 import { computeScaleBar } from '../../utils/map/scaleBar';

@@ -2,7 +2,7 @@ import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import type { Size } from '@vieiro/common/geo/plane';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useReducedMotion } from '../../hooks/device/useReducedMotion';
 import type { MapInsets } from '../../native/mapProps';
 import { computeMinZoom, fitCamera, type Camera } from '../../utils/map/camera';
 import { CameraController, type Drawing } from './CameraController';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useActiveOffers } from '../../hooks/useOffers';
+import { useActiveOffers } from '../../hooks/live/useOffers';
 import { OfferCard } from './OfferCard';
 
 export function ResourceOffers({ resourceId }: { resourceId: string }): ReactNode {

@@ -3,7 +3,7 @@ import type { WalkDay } from '@vieiro/common/walk/days';
 import Award from 'lucide-react-native/icons/award';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { Notice } from '../common/Notice';
 
 /** The rule is stated in kilometres, so its figures are never converted to miles. */

@@ -1,8 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-import type { PlanDraft } from '../../hooks/usePlanDraft';
+import { useFormat } from '../../hooks/format/useFormat';
+import type { PlanDraft } from '../../hooks/plan/usePlanDraft';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Calendar } from './Calendar';

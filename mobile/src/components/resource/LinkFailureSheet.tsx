@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ResourceLinks } from '../../hooks/useResourceLinks';
+import type { ResourceLinks } from '../../hooks/explore/useResourceLinks';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 

@@ -2,7 +2,7 @@ import { adaptColor, SPACING } from '@vieiro/common/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/device/useHasLargeText';
 import { defineStyles, useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';

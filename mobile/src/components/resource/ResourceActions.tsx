@@ -3,7 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ResourceLinks } from '../../hooks/useResourceLinks';
+import type { ResourceLinks } from '../../hooks/explore/useResourceLinks';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ResourceLinks } from '../../hooks/useResourceLinks';
+import type { ResourceLinks } from '../../hooks/explore/useResourceLinks';
 import { formatPhone, formatWebsite, listPhones } from '../../utils/resourceLinks';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';

@@ -1,8 +1,8 @@
 import type { Resource } from '@vieiro/common/api/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatFromTo } from '../../hooks/useFormatFromTo';
-import { useLocalizeText } from '../../hooks/useLanguage';
+import { useFormatFromTo } from '../../hooks/format/useFormatFromTo';
+import { useLocalizeText } from '../../hooks/format/useLanguage';
 import type { ResourceStage } from '../../utils/resourceStage';
 import { AppText } from '../common/AppText';
 

@@ -5,9 +5,9 @@ import { toMadridTime } from '@vieiro/common/time/madrid';
 import { LODGING_TYPES } from '@vieiro/common/walk/services';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useFormat } from '../../hooks/useFormat';
-import { usePublicHolidays } from '../../hooks/useResources';
+import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { usePublicHolidays } from '../../hooks/explore/useResources';
+import { useFormat } from '../../hooks/format/useFormat';
 import { FigureRow, type Figure } from '../common/FigureRow';
 
 /** Beds, price and, for a hostel, today's admission hours. */

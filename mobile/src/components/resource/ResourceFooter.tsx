@@ -5,8 +5,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
-import { useSources } from '../../hooks/useSources';
+import { useSources } from '../../hooks/content/useSources';
+import { useFormat } from '../../hooks/format/useFormat';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 

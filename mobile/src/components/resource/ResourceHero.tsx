@@ -3,7 +3,7 @@ import { RADIUS, SPACING } from '@vieiro/common/tokens';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useContentPhotos } from '../../hooks/useContentPhotos';
+import { useContentPhotos } from '../../hooks/content/useContentPhotos';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../common/AppText';
 import { PhotoPager } from '../common/PhotoPager';

@@ -2,8 +2,8 @@ import type { Resource, ResourceCategory } from '@vieiro/common/api/types';
 import { getResourceStatus } from '@vieiro/common/schedule/status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-import { usePublicHolidays } from '../../hooks/useResources';
+import { usePublicHolidays } from '../../hooks/explore/useResources';
+import { useFormat } from '../../hooks/format/useFormat';
 import { describeStatus } from '../../utils/describeStatus';
 import { AppText } from '../common/AppText';
 

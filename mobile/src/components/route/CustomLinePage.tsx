@@ -2,7 +2,7 @@ import type { WalkDay } from '@vieiro/common/walk/days';
 import { getPathCoordinate } from '@vieiro/common/walk/path';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWalkProgress } from '../../hooks/useWalkProgress';
+import { useWalkProgress } from '../../hooks/walk/useWalkProgress';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { useTheme } from '../../styles/theme';
 import { Notice } from '../common/Notice';

@@ -4,10 +4,10 @@ import { getPersonalRouteKind, type PersonalRoute } from '@vieiro/common/plan/pe
 import { sumDaysKm } from '@vieiro/common/walk/days';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-import { useFormatFromTo } from '../../hooks/useFormatFromTo';
-import { usePersonalRoutes } from '../../hooks/usePersonalRoutes';
-import { useWalk } from '../../hooks/useWalk';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useFormatFromTo } from '../../hooks/format/useFormatFromTo';
+import { usePersonalRoutes } from '../../hooks/plan/usePersonalRoutes';
+import { useWalk } from '../../hooks/walk/useWalk';
 import { useTheme } from '../../styles/theme';
 import { getDayColor } from '../../utils/routeMapLayers';
 import { Section } from '../common/Section';

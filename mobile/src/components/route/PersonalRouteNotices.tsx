@@ -1,8 +1,8 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePersonalRouteSummary } from '../../hooks/plan/usePersonalRoutes';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { usePersonalRouteSummary } from '../../hooks/usePersonalRoutes';
 import { selectSignedInAccount } from '../../store/accountSlice';
 import { AdoptionNotice } from '../account/AdoptionNotice';
 import { Notice } from '../common/Notice';

@@ -1,7 +1,7 @@
 import { sumDaysAscentM, sumDaysKm, type WalkDay } from '@vieiro/common/walk/days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { FigureRow, type Figure } from '../common/FigureRow';
 
 export function RouteFigures({ days }: { days: WalkDay[] }): ReactNode {

@@ -2,7 +2,7 @@ import { SPACING } from '@vieiro/common/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/device/useHasLargeText';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -5,7 +5,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePositionFocus } from '../../hooks/usePositionFocus';
+import { usePositionFocus } from '../../hooks/device/usePositionFocus';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import type { MapInsets, MapProps } from '../../native/mapProps';
 import { useTheme } from '../../styles/theme';

@@ -3,7 +3,7 @@ import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLocalizeText } from '../../hooks/useLanguage';
+import { useLocalizeText } from '../../hooks/format/useLanguage';
 import { Chip, ChipRow } from '../common/Chip';
 
 interface VariantPickerProps {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWalkName } from '../../hooks/useWalkName';
+import { useWalkName } from '../../hooks/walk/useWalkName';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import type { MapProps } from '../../native/mapProps';
 import { AppText } from '../common/AppText';

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatFromTo } from '../../hooks/useFormatFromTo';
+import { useFormatFromTo } from '../../hooks/format/useFormatFromTo';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import type { StackParams } from '../../navigation/screenParams';
 import { ListGroup } from '../common/ListGroup';

@@ -2,7 +2,7 @@ import { listAxisTicks } from '@vieiro/common/geo/elevationProfile';
 import { SPACING } from '@vieiro/common/tokens';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { AppText } from '../common/AppText';
 
 const MAX_FONT_SCALE = 1.5;

@@ -9,7 +9,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 
 /** A drag scrubs once it is this far sideways; one that first goes this far vertically scrolls. */
 const DRAG_THRESHOLD_PX = 8;

@@ -3,8 +3,8 @@ import { estimateDurationMin } from '@vieiro/common/walk/effort';
 import type { WalkPath } from '@vieiro/common/walk/path';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useFormat } from '../../hooks/useFormat';
 import { selectPaceKmh } from '../../store/walkSlice';
 import { FigureRow, type Figure } from '../common/FigureRow';
 

@@ -6,7 +6,7 @@ import { findNearestVillage } from '@vieiro/common/walk/path';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ElevationProfile } from './ElevationProfile';

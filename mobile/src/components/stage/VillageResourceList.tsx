@@ -13,7 +13,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { ResourceListItem } from '../resource/ResourceListItem';

@@ -2,7 +2,7 @@ import type { Resource } from '@vieiro/common/api/types';
 import type { PathResource } from '@vieiro/common/walk/placement';
 import { getServiceKind, SERVICE_KINDS } from '@vieiro/common/walk/services';
 import { useMemo } from 'react';
-import { useResourceName } from '../../hooks/useResourceName';
+import { useResourceName } from '../../hooks/explore/useResourceName';
 import type { MapPin } from '../../native/mapProps';
 import { buildResourcePin } from '../resource/resourceStyle';
 

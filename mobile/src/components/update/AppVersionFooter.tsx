@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppRelease } from '../../hooks/useAppRelease';
-import { useResourceLinks } from '../../hooks/useResourceLinks';
+import { useResourceLinks } from '../../hooks/explore/useResourceLinks';
+import { useAppRelease } from '../../hooks/live/useAppRelease';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -9,7 +9,7 @@ import type { PathResource } from '@vieiro/common/walk/placement';
 import { getServiceKind } from '@vieiro/common/walk/services';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useResourceName } from '../../hooks/useResourceName';
+import { useResourceName } from '../../hooks/explore/useResourceName';
 import { Card } from '../common/Card';
 import { ResourceListItem } from '../resource/ResourceListItem';
 import { ResourceStatusText } from '../resource/ResourceStatusText';

@@ -9,8 +9,8 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-import { useResourceName } from '../../hooks/useResourceName';
+import { useResourceName } from '../../hooks/explore/useResourceName';
+import { useFormat } from '../../hooks/format/useFormat';
 import { Notice } from '../common/Notice';
 
 function WarningNotice({ day, warning }: { day: WalkDay; warning: DayWarning }): ReactNode {

@@ -2,7 +2,7 @@ import { addDays, DAY_MS, fromMadridTime, HOUR_MS, toMadridTime } from '@vieiro/
 import type { IsoDate } from '@vieiro/common/time/madrid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { Stepper } from '../common/Stepper';
 
 const USUAL_DEPARTURE_MINUTE = 8 * 60;

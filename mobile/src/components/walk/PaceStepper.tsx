@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useFormat } from '../../hooks/useFormat';
 import { selectPaceKmh, setPace } from '../../store/walkSlice';
 import { Stepper } from '../common/Stepper';
 

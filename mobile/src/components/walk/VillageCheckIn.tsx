@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { createWalkMark, type WalkLocation } from '../../hooks/useWalkProgress';
+import { createWalkMark, type WalkLocation } from '../../hooks/walk/useWalkProgress';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { setLastMark } from '../../store/walkSlice';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import type { PathVillage } from '@vieiro/common/walk/path';
 import { foldText } from '@vieiro/common/text/foldText';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/format/useFormat';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { OptionList } from '../common/OptionList';

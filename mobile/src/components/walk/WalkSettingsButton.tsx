@@ -4,7 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useWalkName } from '../../hooks/useWalkName';
+import { useWalkName } from '../../hooks/walk/useWalkName';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { endWalk } from '../../store/walkSlice';
 import { AppText } from '../common/AppText';

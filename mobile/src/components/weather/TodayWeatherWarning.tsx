@@ -1,8 +1,8 @@
 import { addDays, toMadridTime } from '@vieiro/common/time/madrid';
 import { getDestination, type WalkDay } from '@vieiro/common/walk/days';
 import type { ReactNode } from 'react';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useWeather } from '../../hooks/useWeather';
+import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { useWeather } from '../../hooks/weather/useWeather';
 import { WarningNotice } from './WarningNotice';
 
 /** The gravest official warning at the day's destination that starts by tomorrow. */

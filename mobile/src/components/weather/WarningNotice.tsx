@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWeatherFormat } from '../../hooks/useWeatherFormat';
+import { useWeatherFormat } from '../../hooks/weather/useWeatherFormat';
 import type { WeatherWarning } from '../../utils/weather/forecast';
 import { Notice, type Action } from '../common/Notice';
 

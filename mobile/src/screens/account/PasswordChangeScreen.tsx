@@ -14,7 +14,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { useAccountFailureMessage, useAccountResolver } from '../../hooks/useAccountForms';
+import { useAccountFailureMessage, useAccountResolver } from '../../hooks/account/useAccountForms';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/screenParams';
 

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { Screen } from '../../components/common/Screen';
 import { EntryForm } from '../../components/diary/EntryForm';
-import { useAccountId } from '../../hooks/useAccountId';
+import { useAccountId } from '../../hooks/account/useAccountId';
 import { useRuntime } from '../../hooks/useRuntime';
 import { openEntryDraft, openNewDraft } from '../../lib/diary/editing';
 import type { ScreenProps } from '../../navigation/screenParams';

@@ -13,7 +13,7 @@ import { Screen } from '../../components/common/Screen';
 import { EntryHeading } from '../../components/diary/EntryHeading';
 import { EntryPhotoList } from '../../components/diary/EntryPhotoList';
 import { RetryButton } from '../../components/diary/RetryButton';
-import { useDiaryEntry } from '../../hooks/useDiary';
+import { useDiaryEntry } from '../../hooks/diary/useDiary';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { formatCoordinates } from '../../utils/formatCoordinates';
 

@@ -15,10 +15,10 @@ import { CardSkeleton } from '../../components/common/Skeleton';
 import { BookCard } from '../../components/diary/BookCard';
 import { DiaryListItem } from '../../components/diary/DiaryListItem';
 import { DiaryNotices } from '../../components/diary/DiaryNotices';
-import { useAccountId } from '../../hooks/useAccountId';
-import { useDiaryEntries } from '../../hooks/useDiary';
-import { useDiaryExport } from '../../hooks/useDiaryExport';
-import { useSignInPrompt } from '../../hooks/useSignInPrompt';
+import { useAccountId } from '../../hooks/account/useAccountId';
+import { useSignInPrompt } from '../../hooks/account/useSignInPrompt';
+import { useDiaryEntries } from '../../hooks/diary/useDiary';
+import { useDiaryExport } from '../../hooks/diary/useDiaryExport';
 import type { ScreenProps } from '../../navigation/screenParams';
 import type { DiaryEntry } from '../../utils/diary/entry';
 

@@ -15,11 +15,11 @@ import { EmergencyCallButton } from '../../components/emergency/EmergencyCallBut
 import { EmergencyNumbers } from '../../components/emergency/EmergencyNumbers';
 import { PositionCard } from '../../components/emergency/PositionCard';
 import { LinkFailureSheet } from '../../components/resource/LinkFailureSheet';
-import { useLastVillage } from '../../hooks/useActiveWalk';
-import { useEmergencyContacts } from '../../hooks/useEmergency';
-import { usePosition } from '../../hooks/usePosition';
-import { useResourceLinks } from '../../hooks/useResourceLinks';
-import { useStableOrigin } from '../../hooks/useStableOrigin';
+import { usePosition } from '../../hooks/device/usePosition';
+import { useStableOrigin } from '../../hooks/device/useStableOrigin';
+import { useEmergencyContacts } from '../../hooks/explore/useEmergency';
+import { useResourceLinks } from '../../hooks/explore/useResourceLinks';
+import { useLastVillage } from '../../hooks/walk/useActiveWalk';
 import {
   hasOutOfHoursCare,
   searchCareCentres,

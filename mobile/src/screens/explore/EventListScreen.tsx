@@ -9,10 +9,10 @@ import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { ListingList } from '../../components/explore/ListingList';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useUpcomingEvents } from '../../hooks/useEvents';
-import { useFormat } from '../../hooks/useFormat';
-import { useEventListings } from '../../hooks/useLiveListings';
+import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useUpcomingEvents } from '../../hooks/live/useEvents';
+import { useEventListings } from '../../hooks/live/useLiveListings';
 import { isEventInRange, listEventMonths, type DateRange } from '../../utils/eventDates';
 
 const ANY_DATE = 'any';

@@ -14,9 +14,9 @@ import { ExploreList } from '../../components/explore/ExploreList';
 import { ExploreMap } from '../../components/explore/ExploreMap';
 import { ExploreSummary } from '../../components/explore/ExploreSummary';
 import { ListingLinks } from '../../components/explore/ListingLinks';
-import { useExploreResults } from '../../hooks/useExplore';
-import { useFormat } from '../../hooks/useFormat';
-import { useNearMe } from '../../hooks/useNearMe';
+import { useExploreResults } from '../../hooks/explore/useExplore';
+import { useNearMe } from '../../hooks/explore/useNearMe';
+import { useFormat } from '../../hooks/format/useFormat';
 import { EMPTY_SELECTION } from '../../utils/explore/selection';
 
 export function ExploreScreen(): ReactNode {

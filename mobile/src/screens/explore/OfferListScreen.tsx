@@ -6,8 +6,8 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { ListingList } from '../../components/explore/ListingList';
-import { useOfferListings } from '../../hooks/useLiveListings';
-import { useActiveOffers } from '../../hooks/useOffers';
+import { useOfferListings } from '../../hooks/live/useLiveListings';
+import { useActiveOffers } from '../../hooks/live/useOffers';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 export function OfferListScreen({ navigation }: ScreenProps<'Offers'>): ReactNode {

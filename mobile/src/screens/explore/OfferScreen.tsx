@@ -8,8 +8,8 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { OfferCard } from '../../components/offer/OfferCard';
-import { useLocalizeText } from '../../hooks/useLanguage';
-import { useActiveOffers } from '../../hooks/useOffers';
+import { useLocalizeText } from '../../hooks/format/useLanguage';
+import { useActiveOffers } from '../../hooks/live/useOffers';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 /** Opened by an offer alert. It needs no connection, since the alert followed a fetch. */

@@ -21,11 +21,11 @@ import { ResourceHours } from '../../components/resource/ResourceHours';
 import { ResourceLocation } from '../../components/resource/ResourceLocation';
 import { ResourceNotices } from '../../components/resource/ResourceNotices';
 import { NextBedsRow } from '../../components/walk/NextBedsRow';
-import { useFavourite } from '../../hooks/useFavourites';
-import { useResourceLinks } from '../../hooks/useResourceLinks';
-import { useResourceName } from '../../hooks/useResourceName';
-import { useResource } from '../../hooks/useResources';
-import { useResourceStage } from '../../hooks/useResourceStage';
+import { useFavourite } from '../../hooks/explore/useFavourites';
+import { useResourceLinks } from '../../hooks/explore/useResourceLinks';
+import { useResourceName } from '../../hooks/explore/useResourceName';
+import { useResource } from '../../hooks/explore/useResources';
+import { useResourceStage } from '../../hooks/explore/useResourceStage';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 const MAX_HERO_HEIGHT = 260;

@@ -10,9 +10,9 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { DownloadProgress } from '../../components/content/DownloadProgress';
 import { UpdateFailureNotice } from '../../components/content/UpdateFailureNotice';
+import { useInstalledPackage } from '../../hooks/content/useInstalledPackage';
+import { useFormat } from '../../hooks/format/useFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useFormat } from '../../hooks/useFormat';
-import { useInstalledPackage } from '../../hooks/useInstalledPackage';
 import { useRuntime } from '../../hooks/useRuntime';
 
 export function ContentUpdateScreen(): ReactNode {

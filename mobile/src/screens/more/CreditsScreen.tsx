@@ -9,9 +9,9 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
 import { LinkFailureSheet } from '../../components/resource/LinkFailureSheet';
-import { useFormat } from '../../hooks/useFormat';
-import { useResourceLinks } from '../../hooks/useResourceLinks';
-import { usePhotoCredits, useSources } from '../../hooks/useSources';
+import { usePhotoCredits, useSources } from '../../hooks/content/useSources';
+import { useResourceLinks } from '../../hooks/explore/useResourceLinks';
+import { useFormat } from '../../hooks/format/useFormat';
 import { DESIGN_CREDITS, WEATHER_CREDITS, type Credit } from '../../utils/credits';
 
 interface CreditRowProps {

@@ -19,12 +19,12 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { AppVersionFooter } from '../../components/update/AppVersionFooter';
+import { useInstalledPackage } from '../../hooks/content/useInstalledPackage';
+import { usePermission } from '../../hooks/device/usePermission';
+import { useFormat } from '../../hooks/format/useFormat';
+import { useLanguage } from '../../hooks/format/useLanguage';
+import { useOutboxItems, useSurveyResponse } from '../../hooks/live/useOutbox';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useFormat } from '../../hooks/useFormat';
-import { useInstalledPackage } from '../../hooks/useInstalledPackage';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useOutboxItems, useSurveyResponse } from '../../hooks/useOutbox';
-import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 type GroupProps = Pick<ScreenProps<'More'>, 'navigation'>;

@@ -7,9 +7,9 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { useOpenSettingsAction } from '../../hooks/device/useOpenSettingsAction';
+import { usePermission } from '../../hooks/device/usePermission';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
-import { usePermission } from '../../hooks/usePermission';
 import { updateSettings } from '../../store/settingsSlice';
 import { useTheme } from '../../styles/theme';
 

@@ -13,7 +13,7 @@ import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { ListGroup } from '../../components/common/ListGroup';
 import { Screen } from '../../components/common/Screen';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/device/useHasLargeText';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../styles/theme';
 

@@ -13,7 +13,7 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { RatingField } from '../../components/feedback/RatingField';
 import { SubmissionResult } from '../../components/feedback/SubmissionResult';
-import { useEnqueueMessage, useOutboxItems, useSurveyResponse } from '../../hooks/useOutbox';
+import { useEnqueueMessage, useOutboxItems, useSurveyResponse } from '../../hooks/live/useOutbox';
 import { useServices } from '../../hooks/useServices';
 import { createSurveySchema, type SurveyValues } from '../../lib/feedback/formSchemas';
 

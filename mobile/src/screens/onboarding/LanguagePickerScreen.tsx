@@ -7,8 +7,8 @@ import { BrandMark } from '../../components/common/BrandMark';
 import { Button } from '../../components/common/Button';
 import { LanguageOptions } from '../../components/common/LanguageOptions';
 import { Screen } from '../../components/common/Screen';
+import { useLanguage } from '../../hooks/format/useLanguage';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useLanguage } from '../../hooks/useLanguage';
 import { updateSettings } from '../../store/settingsSlice';
 
 export function LanguagePickerScreen(): ReactNode {

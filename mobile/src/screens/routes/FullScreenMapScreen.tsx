@@ -14,10 +14,10 @@ import { SosButton } from '../../components/common/SosButton';
 import { RouteMap } from '../../components/route/RouteMap';
 import { filterByTab, RESOURCE_TABS } from '../../components/stage/resourceTabs';
 import { useResourcePins } from '../../components/stage/useResourcePins';
-import { useFormatFromTo } from '../../hooks/useFormatFromTo';
-import { useWalk } from '../../hooks/useWalk';
-import { useDayResources } from '../../hooks/useWalkDay';
-import { useWalkName } from '../../hooks/useWalkName';
+import { useFormatFromTo } from '../../hooks/format/useFormatFromTo';
+import { useWalk } from '../../hooks/walk/useWalk';
+import { useDayResources } from '../../hooks/walk/useWalkDay';
+import { useWalkName } from '../../hooks/walk/useWalkName';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import type { ScreenProps } from '../../navigation/screenParams';
 

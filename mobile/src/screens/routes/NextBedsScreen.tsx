@@ -12,12 +12,12 @@ import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { LinkFailureSheet } from '../../components/resource/LinkFailureSheet';
 import { BedOption } from '../../components/walk/BedOption';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useNextBeds } from '../../hooks/useNextBeds';
-import { useResourceLinks } from '../../hooks/useResourceLinks';
-import { useResourceName } from '../../hooks/useResourceName';
-import { useResource } from '../../hooks/useResources';
-import { useWalkName } from '../../hooks/useWalkName';
+import { useResourceLinks } from '../../hooks/explore/useResourceLinks';
+import { useResourceName } from '../../hooks/explore/useResourceName';
+import { useResource } from '../../hooks/explore/useResources';
+import { useLanguage } from '../../hooks/format/useLanguage';
+import { useNextBeds } from '../../hooks/walk/useNextBeds';
+import { useWalkName } from '../../hooks/walk/useWalkName';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 function BedRequestCard(): ReactNode {

@@ -17,8 +17,8 @@ import { RouteFigures } from '../../components/route/RouteFigures';
 import { WalkPage } from '../../components/route/WalkPage';
 import { StageList } from '../../components/stage/StageList';
 import { StartWalkButton } from '../../components/walk/StartWalkButton';
-import { useBedVillages } from '../../hooks/useBedVillages';
-import { useWalk } from '../../hooks/useWalk';
+import { useBedVillages } from '../../hooks/plan/useBedVillages';
+import { useWalk } from '../../hooks/walk/useWalk';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import type { ScreenProps } from '../../navigation/screenParams';
 

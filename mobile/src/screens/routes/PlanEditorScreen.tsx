@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { PlanEditor } from '../../components/plan/PlanEditor';
-import { useBedVillages } from '../../hooks/useBedVillages';
-import { useWalk } from '../../hooks/useWalk';
+import { useBedVillages } from '../../hooks/plan/useBedVillages';
+import { useWalk } from '../../hooks/walk/useWalk';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import type { ScreenProps } from '../../navigation/screenParams';
 

@@ -12,7 +12,7 @@ import { VariantPicker } from '../../components/route/VariantPicker';
 import { WalkPage } from '../../components/route/WalkPage';
 import { StageList } from '../../components/stage/StageList';
 import { StartWalkButton } from '../../components/walk/StartWalkButton';
-import { useRouteWithStages } from '../../hooks/useRoutes';
+import { useRouteWithStages } from '../../hooks/content/useRoutes';
 import { buildOfficialWalk } from '../../lib/walk/loadWalk';
 import type { ScreenProps } from '../../navigation/screenParams';
 

@@ -3,8 +3,8 @@ import { listWalkStages, type RouteWithStages } from '@vieiro/common/routes/rout
 import { useMemo, type ReactNode } from 'react';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { DayPage } from '../../components/stage/DayPage';
+import { useRouteWithStages } from '../../hooks/content/useRoutes';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useRouteWithStages } from '../../hooks/useRoutes';
 import { buildOfficialWalk } from '../../lib/walk/loadWalk';
 import type { ScreenProps, StackParams } from '../../navigation/screenParams';
 import { selectActiveWalk, type WalkSource } from '../../store/walkSlice';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FallbackScreen } from '../../components/common/FallbackScreen';
 import { DayPage } from '../../components/stage/DayPage';
-import { useWalk } from '../../hooks/useWalk';
+import { useWalk } from '../../hooks/walk/useWalk';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 export function WalkDayScreen({ route: { params } }: ScreenProps<'WalkDay'>): ReactNode {

@@ -14,9 +14,9 @@ import { Screen } from '../../components/common/Screen';
 import { CardSkeleton } from '../../components/common/Skeleton';
 import { TownPicker } from '../../components/weather/TownPicker';
 import { WeatherReport } from '../../components/weather/WeatherReport';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { useWeather } from '../../hooks/useWeather';
-import { useWeatherPlace } from '../../hooks/useWeatherPlace';
+import { useFailureMessage } from '../../hooks/format/useFailureMessage';
+import { useWeather } from '../../hooks/weather/useWeather';
+import { useWeatherPlace } from '../../hooks/weather/useWeatherPlace';
 import { classifyRequestFailure } from '../../lib/apiClient';
 import { isOutsideCoverage } from '../../lib/weather/weatherCache';
 
