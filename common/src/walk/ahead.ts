@@ -3,7 +3,13 @@ import { estimateArrival, estimateArrivalMs, isKnownClosed, listNearestArrivals 
 import type { Arrival, Departure } from './arrival';
 import type { PathVillage } from './path';
 import { groupByVillage, type PathResource } from './placement';
-import { getServiceKind, listVillageServices, SERVICE_KINDS, type ServiceKind } from './services';
+import {
+  getServiceKind,
+  listVillageServices,
+  SERVICE_KINDS,
+  VILLAGE_RADIUS_KM,
+  type ServiceKind,
+} from './services';
 
 /** What lies this little behind the pilgrim is still at hand. */
 export const LOOK_BACK_KM = 0.1;
@@ -32,6 +38,19 @@ export function findNextService(
 ): Arrival | null {
   const candidates = listItemsAhead(items, departure.km).filter(
     ({ resource }) => getServiceKind(resource) === kind,
+  );
+  return listNearestArrivals(departure, candidates, 1)[0] ?? null;
+}
+
+/** For a pilgrim who has arrived: also finds what lies back in the town that they walked through. */
+export function findServiceInTown(
+  departure: Departure,
+  items: PathResource[],
+  kind: ServiceKind,
+): Arrival | null {
+  const candidates = items.filter(
+    ({ resource, km }) =>
+      getServiceKind(resource) === kind && km >= departure.km - VILLAGE_RADIUS_KM,
   );
   return listNearestArrivals(departure, candidates, 1)[0] ?? null;
 }

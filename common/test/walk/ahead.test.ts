@@ -1,6 +1,11 @@
 import type { Resource } from '../../src/api/types';
 import { toMadridTime } from '../../src/time/madrid';
-import { findNextService, listVillagesAhead, listWaysideServices } from '../../src/walk/ahead';
+import {
+  findNextService,
+  findServiceInTown,
+  listVillagesAhead,
+  listWaysideServices,
+} from '../../src/walk/ahead';
 import { buildStageWalk } from '../../src/walk/days';
 import { placeResources } from '../../src/walk/placement';
 import { listDayWarnings } from '../../src/walk/warnings';
@@ -148,5 +153,20 @@ describe('the itinerary from km 5', () => {
     expect(listWaysideServices(departure, days[0].villages, items)).toMatchObject([
       { distanceKm: 8 },
     ]);
+  });
+});
+
+describe('at the end of the stage', () => {
+  function findFoodInTown(resources: Resource[]) {
+    const departure = buildDeparture(path, MAY_MORNING, 26);
+    return findServiceInTown(departure, placeResources(path, resources), 'food');
+  }
+
+  it('finds a bar back in the town', () => {
+    expect(findFoodInTown([buildBar(25.5)])?.resource.id).toBe('bar-25.5');
+  });
+
+  it('does not offer a bar in the previous village', () => {
+    expect(findFoodInTown([buildBar(20)])).toBeNull();
   });
 });

@@ -44,7 +44,7 @@ export function SymbolBadge({ symbol, isSelected }: SymbolBadgeProps) {
       allowFontScaling={false}
       style={[styles.count, leadingPin && styles.cornerCount, { color: colors.text }]}
     >
-      {pinCount}
+      {leadingPin ? `+${pinCount - 1}` : pinCount}
     </Text>
   );
   if (!leadingPin) return <View style={[styles.disc, getDiscStyle(radius), tint]}>{count}</View>;

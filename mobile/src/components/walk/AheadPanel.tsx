@@ -33,7 +33,12 @@ const AheadLists = memo(function AheadLists({ hasArrived, ...props }: AheadLists
   return (
     <>
       {!hasBoatAhead(day, departure.km) && (
-        <NextServices departure={departure} items={items} kinds={SERVICE_KINDS} />
+        <NextServices
+          departure={departure}
+          items={items}
+          kinds={SERVICE_KINDS}
+          hasArrived={hasArrived}
+        />
       )}
       {!hasArrived && <DayWarnings day={day} warnings={listDayWarnings(departure, day, items)} />}
       <AheadTimeline {...props} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { SPACING } from '@vieiro/common/tokens';
-import { findNextService } from '@vieiro/common/walk/ahead';
+import { findNextService, findServiceInTown } from '@vieiro/common/walk/ahead';
 import type { Arrival, Departure } from '@vieiro/common/walk/arrival';
 import { getPathCoordinate } from '@vieiro/common/walk/path';
 import type { PathResource } from '@vieiro/common/walk/placement';
@@ -71,6 +71,7 @@ interface NextServicesProps {
   departure: Departure;
   items: PathResource[];
   kinds: readonly ServiceKind[];
+  hasArrived: boolean;
 }
 
 /** The next service of each of `kinds`, with its status on arrival, and the nearest doctor. */
@@ -78,11 +79,13 @@ export const NextServices = memo(function NextServices({
   departure,
   items,
   kinds,
+  hasArrived,
 }: NextServicesProps): ReactNode {
+  const findService = hasArrived ? findServiceInTown : findNextService;
   return (
     <View testID="next-services" style={styles.grid}>
       {kinds.map((kind) => (
-        <ArrivalTile key={kind} kind={kind} arrival={findNextService(departure, items, kind)} />
+        <ArrivalTile key={kind} kind={kind} arrival={findService(departure, items, kind)} />
       ))}
       <DoctorTile departure={departure} />
     </View>

@@ -38,7 +38,7 @@ export function ServiceTile(props: ServiceTileProps): ReactNode {
       <View style={hasLargeText && styles.wideHeader}>
         <View style={styles.name}>
           <Icon size={16} color={isKnown ? adaptColor(color, scheme) : colors.textMuted} />
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.label}>
             {label}
           </AppText>
         </View>
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  label: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

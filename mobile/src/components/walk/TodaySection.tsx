@@ -44,7 +44,12 @@ function ActiveDay({ walk }: { walk: LoadedWalk }): ReactNode {
       <TodayCard {...{ walk, day, departure, hasArrived, isUpcoming }} />
       <OffRouteNotice cue={location?.offRouteCue} />
       {items && !isFarAway && !hasBoatAhead(day, km) && (
-        <NextServices departure={departure} items={items} kinds={TODAY_SERVICE_KINDS} />
+        <NextServices
+          departure={departure}
+          items={items}
+          kinds={TODAY_SERVICE_KINDS}
+          hasArrived={hasArrived}
+        />
       )}
       <TodayWeatherWarning day={day} />
       {isFarAway ? (
