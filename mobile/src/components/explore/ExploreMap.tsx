@@ -53,10 +53,13 @@ export function ExploreMap({ results, origin, resetKey, onShowList }: ExploreMap
       ...(points ?? []).map((point) =>
         buildResourcePin(point, point.name || t(`resource:category.${point.category}`)),
       ),
-      ...listings.map((listing): MapPin => {
-        const { type, title, lat, lng } = listing;
-        return { id: getListingRowId(listing), label: title, lat, lng, ...TYPE_STYLES[type] };
-      }),
+      // An offer would lie exactly on its business's pin, whose page shows it.
+      ...listings
+        .filter(({ resourceId }) => !resourceId || !points?.some(({ id }) => id === resourceId))
+        .map((listing): MapPin => {
+          const { type, title, lat, lng } = listing;
+          return { id: getListingRowId(listing), label: title, lat, lng, ...TYPE_STYLES[type] };
+        }),
     ],
     [listings, points, t],
   );

@@ -39,6 +39,7 @@ export function useOfferListings(offers: PlacedOffer[]): ExploreListing[] {
       offers.map((offer) => ({
         id: offer.id,
         type: 'offer',
+        resourceId: offer.resourceId,
         lat: offer.lat,
         lng: offer.lng,
         stageIds: offer.stageIds,

@@ -5,6 +5,8 @@ import type { Coordinate } from '@vieiro/common/geo/coordinates';
 export interface ExploreListing extends Coordinate {
   id: string;
   type: 'event' | 'offer';
+  /** The business that posted an offer. */
+  resourceId?: string;
   title: string;
   /** The second line, searched like the title: the kind or the business, and the town. */
   detail: string;
