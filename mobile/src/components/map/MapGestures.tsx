@@ -1,3 +1,4 @@
+import type { Point } from '@vieiro/common/geo/plane';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,9 +19,18 @@ interface MapGesturesProps {
   children: ReactNode;
 }
 
+/** Returns null unless two touches are down at different points. */
+function measurePinch([first, second]: Point[]): { spanPx: number; focalPoint: Point } | null {
+  if (!first || !second) return null;
+  const spanPx = Math.hypot(second.x - first.x, second.y - first.y);
+  const focalPoint = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+  return spanPx > 0 ? { spanPx, focalPoint } : null;
+}
+
 /** Moves the camera on pan, pinch and double tap. */
 export function MapGestures({ controller, children }: MapGesturesProps) {
   const hasPinchedRef = useRef(false);
+  const spanPxRef = useRef<number | null>(null);
 
   const pan = usePanGesture({
     minDistance: PAN_THRESHOLD_PX,
@@ -36,12 +46,24 @@ export function MapGestures({ controller, children }: MapGesturesProps) {
     },
     onFinalize: () => controller.redrawIfIdle(),
   });
+  // The zoom follows the touches: the gesture's own scale omits the movement that activates it,
+  // which would let the map slide out from under the fingers.
   const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      hasPinchedRef.current = true;
-      controller.zoomBy(Math.log2(scaleChange), { x: focalX, y: focalY });
+    onTouchesDown: ({ allTouches }) => {
+      spanPxRef.current = measurePinch(allTouches)?.spanPx ?? null;
     },
-    onDeactivate: () => controller.redrawIfIdle(),
+    onTouchesUp: () => {
+      spanPxRef.current = null;
+    },
+    onTouchesMove: ({ allTouches }) => {
+      const fingers = measurePinch(allTouches);
+      if (fingers && spanPxRef.current) {
+        hasPinchedRef.current = true;
+        controller.zoomBy(Math.log2(fingers.spanPx / spanPxRef.current), fingers.focalPoint);
+      }
+      spanPxRef.current = fingers?.spanPx ?? null;
+    },
+    onFinalize: () => controller.redrawIfIdle(),
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
