@@ -2,12 +2,14 @@ import { adaptColor, SPACING, type ColorName } from '@vieiro/common/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/device/useHasLargeText';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+
+/** Per unit of font scale. In a narrower window, a third of a row would break a long word. */
+const MIN_GRID_WINDOW_WIDTH = 335;
 
 export interface TileStatus {
   text: string;
@@ -25,17 +27,18 @@ interface ServiceTileProps {
   onPress?: () => void;
 }
 
-/** A third of a wrapping row, or a whole one when the text is large. */
+/** A third of a wrapping row, or a whole one when that is too narrow. */
 export function ServiceTile(props: ServiceTileProps): ReactNode {
   const { Icon, color, label, distanceM, status, onPress } = props;
   const { t } = useTranslation('walk');
   const { formatProximity } = useFormat();
   const { scheme, colors } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale < MIN_GRID_WINDOW_WIDTH;
   const isKnown = distanceM !== null;
   return (
-    <Card accessible onPress={onPress} style={[styles.tile, hasLargeText && styles.wideTile]}>
-      <View style={hasLargeText && styles.wideHeader}>
+    <Card accessible onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
+      <View style={isWide && styles.wideHeader}>
         <View style={styles.name}>
           <Icon size={16} color={isKnown ? adaptColor(color, scheme) : colors.textMuted} />
           <AppText variant="caption" color="textMuted" style={styles.label}>
