@@ -1,3 +1,6 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Given the runtime's version, Babel imports its helpers instead of copying them into each module.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
 };
