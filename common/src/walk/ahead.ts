@@ -16,6 +16,9 @@ export const LOOK_BACK_KM = 0.1;
 /** A service farther from the line than this is not on the way. */
 export const MAX_WAYSIDE_DETOUR_M = 500;
 
+/** The least distance between two listed wayside services of one kind. */
+const WAYSIDE_SPACING_KM = 1.5;
+
 export interface VillageAhead {
   village: PathVillage;
   distanceKm: number;
@@ -78,6 +81,17 @@ export function listVillagesAhead(
     });
 }
 
+/** Keeps a city's outskirts short. A closed service never displaces one that may be open. */
+function thinOutServices(arrivals: Arrival[]): Arrival[] {
+  const lastKmByGroup = new Map<string, number>();
+  return arrivals.filter((arrival) => {
+    const group = `${getServiceKind(arrival.resource)}/${isKnownClosed(arrival)}`;
+    if (arrival.km - (lastKmByGroup.get(group) ?? -Infinity) < WAYSIDE_SPACING_KM) return false;
+    lastKmByGroup.set(group, arrival.km);
+    return true;
+  });
+}
+
 /** Returns the services ahead that lie beside the path and belong to no village. */
 export function listWaysideServices(
   departure: Departure,
@@ -85,8 +99,9 @@ export function listWaysideServices(
   items: PathResource[],
 ): Arrival[] {
   const villageServices = new Set(groupByVillage(villages, items).flatMap(listVillageServices));
-  return listItemsAhead(items, departure.km)
+  const arrivals = listItemsAhead(items, departure.km)
     .filter((item) => item.offsetM <= MAX_WAYSIDE_DETOUR_M && !villageServices.has(item))
     .filter(({ resource }) => getServiceKind(resource) !== null)
     .map((item) => estimateArrival(departure, item));
+  return thinOutServices(arrivals);
 }

@@ -156,6 +156,28 @@ describe('the itinerary from km 5', () => {
   });
 });
 
+describe('in the outskirts of a city', () => {
+  function listWaysideIds(resources: Resource[]) {
+    const departure = buildDeparture(path, MAY_MORNING, 0);
+    const arrivals = listWaysideServices(
+      departure,
+      days[0].villages,
+      placeResources(path, resources),
+    );
+    return arrivals.map(({ resource }) => resource.id);
+  }
+
+  it('lists one wayside service of a kind per 1.5 km', () => {
+    const bars = [12, 12.2, 13, 14].map((km) => buildBar(km));
+    expect(listWaysideIds(bars)).toEqual(['bar-12', 'bar-14']);
+  });
+
+  it('lists the service that follows a closed one', () => {
+    const bars = [buildBar(12, { reportedClosed: true }), buildBar(12.2)];
+    expect(listWaysideIds(bars)).toEqual(['bar-12', 'bar-12.2']);
+  });
+});
+
 describe('at the end of the stage', () => {
   function findFoodInTown(resources: Resource[]) {
     const departure = buildDeparture(path, MAY_MORNING, 26);
