@@ -56,6 +56,25 @@ function buildDistinctInsert(table: string, values: (string | null)[]): SqlBatch
   };
 }
 
+/** Runs once per stage, since binding each of the many placements costs more than inserting it. */
+function buildPlacementInsert(resources: Resource[]): SqlBatchStatement {
+  const kmByIdByStage: Record<string, Record<string, number>> = {};
+  for (const { id, placements } of resources) {
+    for (const { stageId, distanceAlongRouteKm } of placements) {
+      (kmByIdByStage[stageId] ??= {})[id] = distanceAlongRouteKm;
+    }
+  }
+  return {
+    sql: `INSERT OR IGNORE INTO placements (stage_id, km, resource_key)
+      SELECT ?, marks.value, resource_index.key
+        FROM json_each(?) AS marks CROSS JOIN resource_index ON resource_index.id = marks.key`,
+    paramRows: Object.entries(kmByIdByStage).map(([stageId, kmById]) => [
+      stageId,
+      JSON.stringify(kmById),
+    ]),
+  };
+}
+
 /** Online sections of one version overlap, so a row that exists is the same row. */
 export function buildResourceInserts(resources: Resource[]): SqlBatchStatement[] {
   return [
@@ -75,13 +94,7 @@ export function buildResourceInserts(resources: Resource[]): SqlBatchStatement[]
         )`,
       paramRows: resources.map(buildIndexRow),
     },
-    {
-      sql: `INSERT OR IGNORE INTO placements (stage_id, km, resource_key)
-        SELECT ?, ?, key FROM resource_index WHERE id = ?`,
-      paramRows: resources.flatMap(({ id, placements }) =>
-        placements.map(({ stageId, distanceAlongRouteKm }) => [stageId, distanceAlongRouteKm, id]),
-      ),
-    },
+    buildPlacementInsert(resources),
   ];
 }
 

@@ -19,6 +19,7 @@ export default [
     name TEXT NOT NULL,
     id TEXT NOT NULL UNIQUE
   ) STRICT`,
+  `CREATE INDEX resource_index_by_stage_set ON resource_index (stage_set_id)`,
   // Many resources share a schedule, so "open now" evaluates each distinct one once.
   `CREATE TABLE availabilities (id INTEGER PRIMARY KEY, data TEXT NOT NULL UNIQUE) STRICT`,
   // Likewise for the lists of stages that pass a resource, which "my route" tests.
