@@ -146,10 +146,15 @@ export async function listResourcePoints(
   filter: ResourceFilter,
 ): Promise<ResourcePoint[]> {
   const { sql, params } = await buildCondition(database, filter);
-  return database.execute<ResourcePoint>(
-    `SELECT id, type, category, lat, lng, name FROM resource_index WHERE ${sql}`,
+  // One row crosses from SQLite far faster than thousands.
+  const points = await selectJsonRow<ResourcePoint[]>(
+    database,
+    `SELECT json_group_array(json_object(
+        'id', id, 'type', type, 'category', category, 'lat', lat, 'lng', lng, 'name', name
+      )) AS data FROM resource_index WHERE ${sql}`,
     params,
   );
+  return points!;
 }
 
 export type CategoryEntry = Pick<Resource, 'type' | 'category'>;

@@ -26,7 +26,7 @@ export interface SelectionProps {
 export function ExploreChips({ selection, onChange }: SelectionProps): ReactNode {
   const { t } = useTranslation(['resource', 'explore']);
   const { scheme } = useTheme();
-  const allCategories = useResourceCategories();
+  const allCategories = useResourceCategories(selection.types.length > 0);
   const categories = selection.types.flatMap((type) =>
     allCategories.filter((entry) => entry.type === type),
   );

@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/format/useFormat';
 import { AppText } from '../common/AppText';
+import { DeferredMount } from '../common/DeferredMount';
 import { EmptyState } from '../common/EmptyState';
 import { ResourceListItem } from '../resource/ResourceListItem';
 import { ExpandableList } from './ExpandableList';
@@ -71,40 +72,44 @@ export const VillageResourceList = memo(function VillageResourceList({
     ...groups.filter((group) => !isBehind(group)),
     ...groups.filter(isBehind),
   ];
+
+  function renderGroup(group: VillageGroup): ReactNode {
+    const { village, items: villageItems } = group;
+    const arrivalMs = findArrivalMs(village.km);
+    return (
+      <View key={`${tab}/${village.km}`}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading">
+            {shortenTownName(village.name)}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {t('list.fromStart', { distance: formatDistance(village.km - day.startKm) })}
+            {arrivalMs !== null && ` · ${t('about', { time: formatTime(arrivalMs) })}`}
+            {isBehind(group) && ` · ${t('list.behind')}`}
+          </AppText>
+        </View>
+        <ExpandableList
+          items={villageItems}
+          renderItem={({ resource, km, offsetM }) => (
+            <ResourceListItem
+              key={`${resource.id}/${km}`}
+              resource={resource}
+              timeMs={findArrivalMs(km, offsetM) ?? timeMs}
+              trailingText={formatDetour(offsetM)}
+            />
+          )}
+        />
+      </View>
+    );
+  }
+
   return (
     <>
       <AppText variant="secondary" color="textMuted">
         {t(departure ? 'list.legendOnArrival' : 'list.legendNow')}
       </AppText>
-      {groupsAheadFirst.map((group) => {
-        const { village, items: villageItems } = group;
-        const arrivalMs = findArrivalMs(village.km);
-        return (
-          <View key={`${tab}/${village.km}`}>
-            <View style={styles.header}>
-              <AppText role="heading" variant="heading">
-                {shortenTownName(village.name)}
-              </AppText>
-              <AppText variant="secondary" color="textMuted">
-                {t('list.fromStart', { distance: formatDistance(village.km - day.startKm) })}
-                {arrivalMs !== null && ` · ${t('about', { time: formatTime(arrivalMs) })}`}
-                {isBehind(group) && ` · ${t('list.behind')}`}
-              </AppText>
-            </View>
-            <ExpandableList
-              items={villageItems}
-              renderItem={({ resource, km, offsetM }) => (
-                <ResourceListItem
-                  key={`${resource.id}/${km}`}
-                  resource={resource}
-                  timeMs={findArrivalMs(km, offsetM) ?? timeMs}
-                  trailingText={formatDetour(offsetM)}
-                />
-              )}
-            />
-          </View>
-        );
-      })}
+      {groupsAheadFirst.slice(0, 1).map(renderGroup)}
+      <DeferredMount>{groupsAheadFirst.slice(1).map(renderGroup)}</DeferredMount>
     </>
   );
 });

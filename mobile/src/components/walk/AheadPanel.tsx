@@ -12,6 +12,7 @@ import { useDeparture } from '../../hooks/walk/useWalkDay';
 import type { WalkLocation } from '../../hooks/walk/useWalkProgress';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { AppText } from '../common/AppText';
+import { DeferredMount } from '../common/DeferredMount';
 import { Notice } from '../common/Notice';
 import { AheadTimeline } from './AheadTimeline';
 import { DayWarnings } from './DayWarnings';
@@ -27,6 +28,14 @@ interface AheadListsProps {
   hasArrived: boolean;
 }
 
+function AheadWarnings({
+  day,
+  items,
+  departure,
+}: Pick<AheadListsProps, 'day' | 'items' | 'departure'>): ReactNode {
+  return <DayWarnings day={day} warnings={listDayWarnings(departure, day, items)} />;
+}
+
 /** Memoised, since the page renders again for every fix and while the profile is scrubbed. */
 const AheadLists = memo(function AheadLists({ hasArrived, ...props }: AheadListsProps): ReactNode {
   const { day, items, departure } = props;
@@ -40,8 +49,10 @@ const AheadLists = memo(function AheadLists({ hasArrived, ...props }: AheadLists
           hasArrived={hasArrived}
         />
       )}
-      {!hasArrived && <DayWarnings day={day} warnings={listDayWarnings(departure, day, items)} />}
-      <AheadTimeline {...props} />
+      <DeferredMount>
+        {!hasArrived && <AheadWarnings day={day} items={items} departure={departure} />}
+        <AheadTimeline {...props} />
+      </DeferredMount>
     </>
   );
 });

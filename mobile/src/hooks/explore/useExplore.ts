@@ -33,11 +33,13 @@ export interface ExploreResults {
   loadMore: () => void;
 }
 
-export function useResourceCategories(): CategoryEntry[] {
+/** Reading them scans every resource, so the first page of Explore does not wait for that. */
+export function useResourceCategories(isEnabled: boolean): CategoryEntry[] {
   const { data } = useContentQuery({
     key: ['categories'],
     sections: ['resources'],
     read: listCategories,
+    isEnabled,
   });
   return data ?? NO_CATEGORIES;
 }
@@ -49,7 +51,7 @@ function useResourceFilter(
   const { t } = useTranslation(['resource', 'explore']);
   const timeMs = useCurrentTime();
   const favouriteIds = useFavouriteIds();
-  const categories = useResourceCategories();
+  const categories = useResourceCategories(selection.query !== '');
   const categoryTexts = useMemo(() => listCategoryTexts(categories, t), [categories, t]);
   return buildResourceFilter(selection, { timeMs, favouriteIds, walkStageIds, categoryTexts });
 }
