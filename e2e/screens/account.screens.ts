@@ -70,7 +70,7 @@ test('expired session', async ({ page, openApp, captureScreen }) => {
   const phone = await openApp({ hasContent: false });
   await signInPhone(phone, await createAccount());
   await phone.setNetwork('offline');
-  await addEntry(phone, 'Fog over the reservoir until nine.');
+  await addEntry(phone, 'A cold start over the bridge.');
   await page.route(`${API_URL}/{diary/*,auth/refresh}`, (route) =>
     route.fulfill({ status: 401, json: {} }),
   );

@@ -14,10 +14,9 @@ import { API_URL } from '../support/stack';
 
 const MORGADE = { lat: 42.7822, lng: -7.5213 };
 const GONZAR = { lat: 42.8251, lng: -7.6958 };
-const FIRST_DAY =
-  'First day. Oak woods, cows, and far more steps at the end than my knees had agreed to.';
+const FIRST_DAY = 'New boots, a heavy pack and the first stamp. The last hill was the longest.';
 const SECOND_DAY =
-  'Fog over the reservoir until nine. Lunch on the grass by the old cross with two people from Cork.';
+  'A cold start over the bridge. We shared bread and cheese at the top of the ridge.';
 
 test('signed in', async ({ page, openApp, captureScreen }) => {
   const phone = await openApp({ position: MORGADE, time: '2027-05-17T18:00+02:00' });

@@ -90,13 +90,13 @@ test('a second device restores each entry and photo once', async ({
   const account = await createAccount();
   const phone = await openApp(NO_CONTENT);
   await signInPhone(phone, account);
-  await addEntry(phone, 'Oak woods and cows.', 2);
+  await addEntry(phone, 'Boots and stamps.', 2);
   await expect(page.getByText('Synced')).toBeVisible();
 
   const tablet = await openSecondDevice(NO_CONTENT);
   await signInPhone(tablet, account);
   await tablet.openTab('Diary');
-  await expect(tablet.page.getByText('Oak woods and cows.')).toHaveCount(1);
+  await expect(tablet.page.getByText('Boots and stamps.')).toHaveCount(1);
   await expect(tablet.page.getByRole('img', { name: /^Photo \d/ })).toHaveCount(2);
 });
 

@@ -59,12 +59,12 @@ test('a synced diary downloads as a book', async ({ page, openApp, openIsolatedP
   const account = await createAccount();
   const phone = await openApp();
   await signInPhone(phone, account);
-  await addEntry(phone, 'Oak woods and cows.', 2);
+  await addEntry(phone, 'Boots and stamps.', 2);
   await expect(page.getByText('Synced')).toBeVisible();
 
   const portal = await openIsolatedPage();
   await signInPortal(portal, account, '/book');
-  await expect(portal.getByRole('checkbox', { name: /Oak woods and cows/ })).toBeChecked();
+  await expect(portal.getByRole('checkbox', { name: /Boots and stamps/ })).toBeChecked();
   await portal.getByLabel('Title').fill('Spring walk');
   await clickButton(portal, 'Make the book');
   await portal.getByRole('button', { name: 'Download PDF' }).waitFor({ timeout: 60_000 });
