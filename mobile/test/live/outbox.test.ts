@@ -59,6 +59,13 @@ it('goes on to the next item after an invalid one', async () => {
   expect(await listStates()).toEqual(['rejected', 'sent']);
 });
 
+it('sends and stores nothing more after "Delete my data"', async () => {
+  const { http, runtime, listStates } = await startWithQueue(SURVEY, FEEDBACK);
+  http.addHandler(async () => void (await runtime.dataDeletion.deleteData()));
+  await deliverOutbox(runtime);
+  expect([http.requests.map(({ url }) => url), await listStates()]).toEqual([['/survey'], []]);
+});
+
 it.each([
   [5, 'Write at least 10 characters.'],
   [10, undefined],

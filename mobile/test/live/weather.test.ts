@@ -5,6 +5,7 @@ import { createFakeWeatherSource, WEATHER_SNAPSHOT } from '../support/fakeWeathe
 import { startRuntime } from '../support/startRuntime';
 
 const TOWN = { town: 'Portomarín' };
+const POSITION = { lat: 42.8, lng: -7.6 };
 
 async function startWithFakeSource() {
   const device = await createFakeDevice();
@@ -45,6 +46,36 @@ it('keeps the stored snapshot when a refresh fails', async () => {
   await expect(refreshWeather(runtime, TOWN)).rejects.toThrow('timeout');
   const stored = await getStoredWeather(device.services.database, TOWN);
   expect(stored?.snapshot.fetchedAt).toBe('2027-05-18T07:35:00Z');
+});
+
+it('stores no position whose response arrives after "Delete my data"', async () => {
+  const { device, runtime, fetchSnapshot } = await startWithFakeSource();
+  fetchSnapshot.mockImplementation(async () => {
+    await runtime.dataDeletion.deleteData();
+    return WEATHER_SNAPSHOT;
+  });
+  await refreshWeather(runtime, POSITION);
+  expect(await getStoredWeather(device.services.database, POSITION)).toBeNull();
+});
+
+it('stores no position whose request starts during "Delete my data"', async () => {
+  const { device, runtime, fetchSnapshot } = await startWithFakeSource();
+  let refresh: Promise<void> | undefined;
+  jest.mocked(device.services.clearImageCaches).mockImplementation(async () => {
+    refresh = refreshWeather(runtime, POSITION);
+  });
+  const deletion = runtime.dataDeletion.deleteData();
+  fetchSnapshot.mockImplementation(() => deletion.then(() => WEATHER_SNAPSHOT));
+  await deletion;
+  await refresh;
+  expect(await getStoredWeather(device.services.database, POSITION)).toBeNull();
+});
+
+it('stores a position that is requested after "Delete my data"', async () => {
+  const { device, runtime } = await startWithFakeSource();
+  await runtime.dataDeletion.deleteData();
+  await refreshWeather(runtime, POSITION);
+  expect((await getStoredWeather(device.services.database, POSITION))?.place).toEqual(POSITION);
 });
 
 it('gives the server 10 seconds', async () => {

@@ -27,6 +27,11 @@ export interface DataDeletion {
   finishDeviceStep(): Promise<void>;
   /** Withdraws a request that has not reached the device step. */
   cancelDeletion(): Promise<void>;
+  /**
+   * Aborted once the device's data is being erased. A task takes it before it reads user data,
+   * and checks it before it stores or sends that data.
+   */
+  getErasureSignal(): AbortSignal;
 }
 
 interface Dependencies {
@@ -66,6 +71,7 @@ async function eraseDevice(dependencies: Dependencies): Promise<void> {
 export function createDataDeletion(dependencies: Dependencies): DataDeletion {
   const { services, store, queryClient } = dependencies;
   const runExclusive = createMutex();
+  let erasure = new AbortController();
 
   async function getPendingDeletion(): Promise<PendingDeletion | null> {
     const json = await services.settingsStorage.getItem(STORAGE_KEY);
@@ -84,12 +90,14 @@ export function createDataDeletion(dependencies: Dependencies): DataDeletion {
       await deleteAccount(dependencies, deletion.accountId);
       await setPendingDeletion({ step: 'device' });
     }
-    await eraseDevice(dependencies);
+    erasure.abort();
+    await eraseDevice(dependencies).finally(() => (erasure = new AbortController()));
     await setPendingDeletion(null);
   }
 
   return {
     getPendingDeletion,
+    getErasureSignal: () => erasure.signal,
     deleteData: () =>
       runExclusive(async () => {
         const accountId = selectAccount(store.getState())?.id;

@@ -46,7 +46,9 @@ async function sendItem({ api }: Runtime, { id, kind, body }: OutboxItem): Promi
 /** Sends the queued items in order. Rejects at the first one that should be tried again. */
 export async function deliverOutbox(runtime: Runtime): Promise<void> {
   const { database } = runtime.services;
+  const erasureSignal = runtime.dataDeletion.getErasureSignal();
   for (const item of await listOutboxItems(database)) {
+    if (erasureSignal.aborted) return;
     if (item.state !== 'queued') continue;
     await setOutboxState(database, item.id, await sendItem(runtime, item));
     await runtime.queryClient.invalidateQueries({ queryKey: OUTBOX_QUERY_KEY });

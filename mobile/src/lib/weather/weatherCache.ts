@@ -32,9 +32,10 @@ export function isOutsideCoverage(error: unknown): boolean {
 
 /** Fetches unless the stored snapshot is under 30 minutes old. A failure leaves it in place. */
 export async function refreshWeather(
-  { services: { database, clock }, weatherSource, queryClient }: Runtime,
+  { services: { database, clock }, weatherSource, queryClient, dataDeletion }: Runtime,
   exactPlace: WeatherPlace,
 ): Promise<void> {
+  const erasureSignal = dataDeletion.getErasureSignal();
   const place = roundPlace(exactPlace);
   const stored = await getStoredWeather(database, place);
   if (stored && JSON.stringify(stored.place) === JSON.stringify(place)) {
@@ -44,6 +45,7 @@ export async function refreshWeather(
   }
   const key = getWeatherCacheKey(place);
   const snapshot = await weatherSource.fetchSnapshot(place);
+  if (erasureSignal.aborted) return;
   await setCachedValue(database, key, { place, snapshot } satisfies StoredWeather);
   await queryClient.invalidateQueries({ queryKey: [REMOTE_CACHE_QUERY_KEY, key] });
 }
