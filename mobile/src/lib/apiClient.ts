@@ -1,5 +1,7 @@
 import { SessionEndedError } from '@vieiro/common/accounts/authClient';
+import { getErrorCode, getErrorStatus } from '@vieiro/common/api/errors';
 import axios, {
+  HttpStatusCode,
   isAxiosError,
   type AxiosAdapter,
   type AxiosInstance,
@@ -43,4 +45,15 @@ export function classifyRequestFailure(error: unknown): RequestFailure {
   if (!isAxiosError(error)) return 'device';
   if (error.response) return error.response.status >= 500 ? 'server' : 'refused';
   return error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT' ? 'timeout' : 'offline';
+}
+
+/** Another device has changed or deleted the row. */
+export function isWriteConflict(error: unknown): boolean {
+  const status = getErrorStatus(error);
+  return status === HttpStatusCode.Conflict || status === HttpStatusCode.Gone;
+}
+
+/** A conflict in which the server had applied this write before the other device's. */
+export function isWriteSuperseded(error: unknown): boolean {
+  return getErrorCode(error) === 'superseded';
 }

@@ -20,3 +20,7 @@ export async function incrementDeviceRevision(transaction: SqlExecutor): Promise
   else await transaction.execute('INSERT INTO diary_device VALUES (?, 1)', [generateUuid()]);
   return revision;
 }
+
+export async function renewDeviceId(database: SqlExecutor): Promise<void> {
+  await database.execute('UPDATE diary_device SET id = ?', [generateUuid()]);
+}

@@ -187,6 +187,79 @@ describe('a second device', () => {
     expect(await listTextsAfterSync()).toEqual(Array(3).fill(['Phone']));
   });
 
+  it('keeps both texts when a copied installation signs in and both edit', async () => {
+    const [{ id }] = await phone.services.database.execute('SELECT id FROM diary_device');
+    await tablet.services.database.execute('INSERT INTO diary_device VALUES (?, 1)', [id]);
+    await tablet.signIn(account);
+    await phone.editEntry(entryId, 'Phone');
+    await tablet.editEntry(entryId, 'Tablet');
+    expect(await listTextsAfterSync()).toEqual(Array(3).fill(['Phone', 'Tablet']));
+  });
+
+  describe('that has received an edit whose response was lost', () => {
+    beforeEach(async () => {
+      await phone.editEntry(entryId, 'Phone', 1);
+      await phone.syncWithHandler(loseResponse);
+      await tablet.syncDiary();
+    });
+
+    async function editOnTablet() {
+      await tablet.editEntry(entryId, 'Tablet');
+      await tablet.syncDiary();
+    }
+
+    it('replaces the edit without a copy', async () => {
+      await editOnTablet();
+      expect(await listTextsAfterSync()).toEqual(Array(3).fill(['Tablet']));
+    });
+
+    it('still receives the photo of the edit', async () => {
+      await editOnTablet();
+      await phone.syncDiary();
+      await listTextsAfterSync();
+      expect(await tablet.listPhotoFiles()).toHaveLength(3);
+    });
+
+    it('deletes the entry without a copy', async () => {
+      await tablet.deleteEntry(entryId);
+      await tablet.syncDiary();
+      expect(await listTextsAfterSync()).toEqual([[], [], []]);
+    });
+
+    it('replaces the edit without a copy after a manual retry', async () => {
+      await listStatesAfterAttempts(throwTimeout, 3);
+      await editOnTablet();
+      await retryFailedEntries(phone.getRuntime(), phone.getUserId()!);
+      expect(await listTextsAfterSync()).toEqual(Array(3).fill(['Tablet']));
+    });
+
+    it('keeps a further edit as a copy', async () => {
+      await editOnTablet();
+      await phone.editEntry(entryId, 'Phone again');
+      await phone.syncDiary();
+      expect(await listTextsAfterSync()).toEqual(Array(3).fill(['Phone again', 'Tablet']));
+    });
+
+    it('keeps an edit made during the retry as a copy', async () => {
+      await editOnTablet();
+      await phone.syncWithHandler(async ({ method }) => {
+        if (method === 'put') await phone.editEntry(entryId, 'Phone again');
+      });
+      expect(await listTextsAfterSync()).toEqual(Array(3).fill(['Phone again', 'Tablet']));
+    });
+  });
+
+  it('makes no copy of an entry that it deletes during the photo upload', async () => {
+    await phone.editEntry(entryId, 'Phone', 1);
+    await phone.syncWithHandler(async ({ url }) => {
+      if (!url?.endsWith('/photos')) return;
+      await tablet.syncDiary();
+      await tablet.deleteEntry(entryId);
+      await tablet.syncDiary();
+    });
+    expect(await listTextsAfterSync()).toEqual([[], [], []]);
+  });
+
   it('keeps an edit that arrives while the editor is open', async () => {
     const draft = await tablet.startEdit(entryId, 'Tablet');
     await phone.editEntry(entryId, 'Phone');

@@ -120,6 +120,28 @@ it('makes no copy when a response is lost before the next edit', async () => {
   expect(await listServerNames(account)).toEqual(['Autumn']);
 });
 
+it('makes no copy when a response is lost before the other device edits', async () => {
+  const { phone, tablet, id } = await createSyncedDevices();
+  await phone.saveRoute('Summer', id);
+  await phone.syncWithHandler('put', loseResponse);
+  await tablet.syncRoutes();
+  await tablet.saveRoute('Autumn', id);
+  await tablet.syncRoutes();
+  await phone.syncRoutes();
+  expect(await phone.listNames()).toEqual(['Autumn']);
+});
+
+it('makes no copy when a response is lost before the other device deletes', async () => {
+  const { phone, tablet, id } = await createSyncedDevices();
+  await phone.saveRoute('Summer', id);
+  await phone.syncWithHandler('put', loseResponse);
+  await tablet.syncRoutes();
+  await tablet.deleteRoute(id);
+  await tablet.syncRoutes();
+  await phone.syncRoutes();
+  expect(await phone.listNames()).toEqual([]);
+});
+
 it('uploads an edit that was made during an upload', async () => {
   const { account, phone, id } = await createSyncedDevices();
   await phone.saveRoute('Summer', id);

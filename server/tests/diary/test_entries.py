@@ -67,6 +67,30 @@ def test_write_to_a_stale_revision_conflicts(client):
     )
 
 
+@pytest.mark.parametrize(("device_revision", "code"), [(1, "superseded"), (2, "conflict")])
+def test_conflict_tells_whether_the_write_was_applied_before(client, device_revision, code):
+    write_entry(client, "From A", DEVICE_A, 0, device_revision=1)
+    write_entry(client, "From B", DEVICE_B, 1)
+    response = write_entry(client, "From A", DEVICE_A, 0, device_revision)
+    assert (response.status_code, response.json()["code"]) == (409, code)
+
+
+@pytest.mark.parametrize(("device_revision", "code"), [(1, "superseded"), (2, "gone")])
+def test_deleted_entry_tells_whether_the_write_was_applied_before(client, device_revision, code):
+    write_entry(client, "From A", DEVICE_A, 0, device_revision=1)
+    client.delete(ENTRY_PATH)
+    response = write_entry(client, "From A", DEVICE_A, 0, device_revision)
+    assert (response.status_code, response.json()["code"]) == (410, code)
+
+
+@pytest.mark.parametrize(("device_count", "code"), [(10, "superseded"), (11, "conflict")])
+def test_entry_remembers_ten_earlier_devices(client, device_count, code):
+    write_entry(client, "From A", DEVICE_A, 0)
+    for index in range(device_count):
+        write_entry(client, str(index), str(uuid.uuid4()), index + 1)
+    assert write_entry(client, "From A", DEVICE_A, 0).json()["code"] == code
+
+
 def test_deletion_of_a_stale_revision_conflicts(client):
     write_entry(client, "From A", DEVICE_A, 0)
     write_entry(client, "From B", DEVICE_B, 1)

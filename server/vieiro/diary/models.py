@@ -1,6 +1,6 @@
 import datetime as dt
 
-from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy import JSON, BigInteger, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vieiro.accounts.models import OwnerId
@@ -52,6 +52,8 @@ class DiaryEntryRow(Base):
     # The installation that wrote this revision, and its own count of edits.
     device_id: Mapped[str | None]
     device_revision: Mapped[int | None]
+    # The last device_revision of each earlier writer, by device_id.
+    superseded_revisions: Mapped[dict[str, int] | None] = mapped_column(JSON)
 
     photos: Mapped[list[DiaryPhotoRow]] = relationship(
         order_by=DiaryPhotoRow.order_index,

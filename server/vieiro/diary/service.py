@@ -27,7 +27,8 @@ from vieiro.write_conditions import (
     WriteCondition,
     check_base_revision,
     is_already_applied,
-    is_same_device,
+    record_writer,
+    should_apply_write,
 )
 
 MAX_ENTRY_COUNT = 20_000
@@ -51,14 +52,9 @@ class DiaryWriter:
 
     def save_entry(self, entry_id: str, fields: DiaryEntryInput) -> DiaryEntryRow:
         entry = self._lock_entry(entry_id)
-        reject_deleted_entry(entry)
         if entry is None:
             entry = self._build_entry(entry_id, fields)
-        elif is_already_applied(entry, fields):
-            return entry
-        elif not has_same_content(entry, fields):
-            check_base_revision(entry, fields)
-        elif not is_same_device(entry, fields):
+        elif not should_apply_write(entry, fields, has_same_content(entry, fields)):
             return entry
         self._apply_revision(entry, fields, fields)
         return entry
@@ -124,8 +120,7 @@ class DiaryWriter:
             self._replace_photos(entry, [str(photo_id) for photo_id in fields.photo_ids])
         entry.revision += 1
         entry.updated_at = self.services.clock.now()
-        entry.device_id = str(condition.device_id) if condition.device_id else None
-        entry.device_revision = condition.device_revision
+        record_writer(entry, condition)
         self.session.add(entry)
 
     def _replace_photos(self, entry: DiaryEntryRow, photo_ids: list[str]) -> None:
@@ -155,7 +150,7 @@ class DiaryWriter:
                 raise InvalidInputError(f"An entry holds at most {MAX_PHOTO_COUNT} photos")
             self._replace_photos(entry, [*photo_ids, str(photo_id)])
             entry.revision += 1
-            entry.device_id = None
+            record_writer(entry, WriteCondition())
         return self._get_listed_photo(entry, photo_id)
 
     def _check_storage_limit(self, added_bytes: int) -> None:

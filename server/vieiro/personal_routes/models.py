@@ -24,3 +24,5 @@ class PersonalRouteRow(Base):
     # The client that wrote this revision, and its own count of edits.
     device_id: Mapped[str | None]
     device_revision: Mapped[int | None]
+    # The last device_revision of each earlier writer, by device_id.
+    superseded_revisions: Mapped[dict[str, int] | None] = mapped_column(JSON)

@@ -9,15 +9,15 @@ from sqlalchemy.orm import Session
 
 from vieiro.accounts.users import lock_user
 from vieiro.changes import announce_change
-from vieiro.errors import GoneError, InvalidInputError, NotFoundError
+from vieiro.errors import InvalidInputError, NotFoundError
 from vieiro.personal_routes.models import PersonalRouteRow
 from vieiro.personal_routes.schemas import PersonalRouteContent, PersonalRouteInput
 from vieiro.services import Services
 from vieiro.write_conditions import (
     WriteCondition,
     check_base_revision,
-    is_already_applied,
-    is_same_device,
+    record_writer,
+    should_apply_write,
 )
 
 MAX_ROUTE_COUNT = 100
@@ -53,13 +53,7 @@ class PersonalRouteService:
         if route is None:
             self._check_route_limit()
             route = PersonalRouteRow(user_id=self.user_id, id=route_id)
-        elif route.is_deleted:
-            raise GoneError(f"Personal route {route_id} was deleted")
-        elif is_already_applied(route, fields):
-            return route
-        elif route.content != content:
-            check_base_revision(route, fields)
-        elif not is_same_device(route, fields):
+        elif not should_apply_write(route, fields, route.content == content):
             return route
         self._apply_revision(route, content, fields)
         return route
@@ -102,8 +96,7 @@ class PersonalRouteService:
         route.content = content
         route.is_deleted = not content
         route.updated_at = self.services.clock.now()
-        route.device_id = str(condition.device_id) if condition.device_id else None
-        route.device_revision = condition.device_revision
+        record_writer(route, condition)
         self.session.add(route)
         announce_change(self.session, self.services.cache, "personal_routes", self.user_id)
 

@@ -5,6 +5,7 @@ import {
   type TokenStore,
 } from '@vieiro/common/accounts/authClient';
 import type { KeyValueStorage, Services } from '../../native/services';
+import { renewDeviceId } from '../../offline/deviceRevision';
 import { expireSession, selectAccount, setAccount } from '../../store/accountSlice';
 import type { AppStore } from '../../store/createAppStore';
 import { createApiClient } from '../apiClient';
@@ -48,6 +49,9 @@ export function createAuth(services: Services, store: AppStore): Auth {
   return {
     ...client,
     async startSession(tokens) {
+      // A transfer to a new phone copies the id but not the tokens. With one id on two phones,
+      // the server would take the edits of one for repeated requests of the other.
+      await renewDeviceId(services.database);
       await client.startSession(tokens);
       store.dispatch(setAccount(tokens.account));
     },

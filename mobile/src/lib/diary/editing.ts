@@ -131,7 +131,10 @@ export function deleteEntry(context: DiaryContext, entryId: string): Promise<voi
 export function retryFailedEntries(context: DiaryContext, userId: string): Promise<void> {
   return commitChange(context, async (transaction) => {
     for (const entry of await listEntriesByState(transaction, userId, 'failed')) {
-      await putEdit(transaction, entry);
+      // The entry keeps its deviceRevision, by which the server recognises a repeated upload.
+      await putEntry(transaction, { ...entry, syncState: 'pending', attemptCount: 0 });
+      // The device's counter triggers the sync.
+      await incrementDeviceRevision(transaction);
     }
   });
 }

@@ -1,10 +1,8 @@
 /** Sends pending entries to the server. */
 import { SessionEndedError } from '@vieiro/common/accounts/authClient';
-import { getErrorStatus } from '@vieiro/common/api/errors';
-import { HttpStatusCode } from 'axios';
 import { getEntry, listEntriesByState, purgeEntry, putEntry } from '../../offline/diaryEntries';
 import type { DiaryEntry } from '../../utils/diary/entry';
-import { classifyRequestFailure } from '../apiClient';
+import { classifyRequestFailure, isWriteConflict, isWriteSuperseded } from '../apiClient';
 import { invalidateDiary } from './context';
 import { putConflictCopy } from './editing';
 import { removeUnusedPhotos } from './photoFiles';
@@ -37,40 +35,58 @@ function updateSentRevision(
   );
 }
 
+/**
+ * The server's version keeps the id. Local text becomes a new entry, unless it is the
+ * `appliedRevision` that the other device has changed. A local deletion lapses.
+ */
+async function resolveConflict(
+  context: SyncContext,
+  entryId: string,
+  appliedRevision: number | null,
+): Promise<void> {
+  const remote = await context.api.getEntry(entryId);
+  await context.services.database.runTransaction(async (transaction) => {
+    const local = await getEntry(transaction, entryId);
+    if (local && !local.isDeleted && local.deviceRevision !== appliedRevision) {
+      await putConflictCopy(transaction, local, local.content);
+    }
+    if (remote) await putRemoteEntry(transaction, remote, null);
+    else await purgeEntry(transaction, entryId);
+  });
+  await removeUnusedPhotos(context.services);
+}
+
 async function uploadEntry(context: SyncContext, entry: DiaryEntry): Promise<void> {
   const remote = await context.api.saveEntry(entry);
   await updateEntry(context, entry.id, () => ({
     serverRevision: remote.revision,
     uploadedPhotoIds: listUploadedPhotoIds(remote),
   }));
-  for (const photoId of await listPhotosToUpload(context.services.database, remote)) {
-    await context.api.uploadPhoto({ entryId: entry.id, photoId });
+  try {
+    for (const photoId of await listPhotosToUpload(context.services.database, remote)) {
+      await context.api.uploadPhoto({ entryId: entry.id, photoId });
+    }
+  } catch (error) {
+    if (!isWriteConflict(error)) throw error;
+    return resolveConflict(context, entry.id, entry.deviceRevision);
   }
   await updateSentRevision(context, entry, { syncState: 'synced', attemptCount: 0 });
 }
 
-/** The server's version keeps the id. Local text becomes a new entry; a local deletion lapses. */
-async function resolveConflict(context: SyncContext, entryId: string): Promise<void> {
-  const remote = await context.api.getEntry(entryId);
-  await context.services.database.runTransaction(async (transaction) => {
-    const local = await getEntry(transaction, entryId);
-    if (local && !local.isDeleted) await putConflictCopy(transaction, local, local.content);
-    if (remote) await putRemoteEntry(transaction, remote, null);
-    else await purgeEntry(transaction, entryId);
-  });
+async function sendDeletion(context: SyncContext, entry: DiaryEntry): Promise<void> {
+  await context.api.deleteEntry(entry);
+  await purgeEntry(context.services.database, entry.id);
+  await removeUnusedPhotos(context.services);
 }
 
 async function sendEntry(context: SyncContext, entry: DiaryEntry): Promise<void> {
   try {
-    if (!entry.isDeleted) return await uploadEntry(context, entry);
-    await context.api.deleteEntry(entry);
-    await purgeEntry(context.services.database, entry.id);
+    await (entry.isDeleted ? sendDeletion : uploadEntry)(context, entry);
   } catch (error) {
-    const status = getErrorStatus(error);
-    if (status !== HttpStatusCode.Conflict && status !== HttpStatusCode.Gone) throw error;
-    await resolveConflict(context, entry.id);
+    if (!isWriteConflict(error)) throw error;
+    const appliedRevision = isWriteSuperseded(error) ? entry.deviceRevision : null;
+    await resolveConflict(context, entry.id, appliedRevision);
   }
-  await removeUnusedPhotos(context.services);
 }
 
 /** Rejects, without counting an attempt, when offline or signed out. */

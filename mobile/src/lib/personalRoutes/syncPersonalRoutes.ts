@@ -19,7 +19,7 @@ import {
 } from '../../offline/personalRouteSync';
 import { selectAccount } from '../../store/accountSlice';
 import { endWalk, getSourceKey, replaceWalkSource, selectActiveWalk } from '../../store/walkSlice';
-import { classifyRequestFailure } from '../apiClient';
+import { classifyRequestFailure, isWriteConflict, isWriteSuperseded } from '../apiClient';
 import type { Runtime } from '../createRuntime';
 import { buildCopyName } from './planEditing';
 
@@ -101,6 +101,14 @@ async function resolveConflict(
     context.store.dispatch(replaceWalkSource({ personalRouteId: newId }));
 }
 
+/** The other device's version is based on this change, so the next pull replaces it. */
+function acknowledgeSupersededChange(context: SyncContext, change: PendingChange): Promise<void> {
+  return commitChange(context, async (transaction) => {
+    await acknowledgeUpload(transaction, change, change.baseRevision);
+    await setRouteCursor(transaction, context.userId, 0);
+  });
+}
+
 /** Returns whether there was a conflict. A change that the server refuses stays pending. */
 async function pushChanges(context: SyncContext): Promise<boolean> {
   let hasConflict = false;
@@ -109,9 +117,10 @@ async function pushChanges(context: SyncContext): Promise<boolean> {
       await sendChange(context, change);
     } catch (error) {
       if (classifyRequestFailure(error) !== 'refused') throw error;
-      const status = getErrorStatus(error);
-      if (status !== HttpStatusCode.Conflict && status !== HttpStatusCode.Gone) continue;
-      await resolveConflict(context, change.route.id, status === HttpStatusCode.Gone);
+      if (!isWriteConflict(error)) continue;
+      const isRemoteDeleted = getErrorStatus(error) === HttpStatusCode.Gone;
+      if (isWriteSuperseded(error)) await acknowledgeSupersededChange(context, change);
+      else await resolveConflict(context, change.route.id, isRemoteDeleted);
       hasConflict = true;
     }
   }
