@@ -8,6 +8,8 @@ export default defineConfig(({ command }) => {
   return {
     root: import.meta.dirname,
     plugins: [react()],
+    // Vite does not scan workers, and would reload the page on meeting their imports.
+    optimizeDeps: { include: ['saxes', 'simplify-js'] },
     test: { environment: 'jsdom', include: ['test/**/*.test.{ts,tsx}'] },
   };
 });

@@ -1,6 +1,6 @@
 import { decodeGeometry } from '@vieiro/common/geo/coordinates';
 import { expect, it } from 'vitest';
-import { readGpx } from '../src/routes/readGpx';
+import { readGpx } from '../src/routes/gpx/readGpx';
 
 function readText(text: string, size = text.length) {
   return readGpx({ size, text: async () => text });
@@ -55,6 +55,12 @@ it("reads the track's name and climb", async () => {
   });
 });
 
+it('prefers the title of the file to the name of its track', async () => {
+  const metadata =
+    '<metadata><name><![CDATA[Día 1]]></name><author><name>Ana</name></author></metadata>';
+  expect((await readText(wrapInGpx(metadata + TRACK))).name).toBe('Día 1');
+});
+
 it('counts the gaps between segments', async () => {
   const segments = [
     [-7.6, -7.59],
@@ -76,7 +82,7 @@ it('has no profile when every elevation is zero', async () => {
   expect((await readText(text)).profile).toBeNull();
 });
 
-it('reduces a straight track of 5,001 points to its ends', { timeout: 60_000 }, async () => {
+it('reduces a straight track of 5,001 points to its ends', async () => {
   const longitudes = Array.from({ length: 5001 }, (_, index) => -8 + index / 10_000);
   expect(await readLongitudes(wrapInGpx(`<trk>${buildSegment(longitudes)}</trk>`))).toEqual([
     -8, -7.5,

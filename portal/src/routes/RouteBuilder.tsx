@@ -2,7 +2,7 @@ import { CalendarDays, FileUp, ListChecks } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/Notice';
-import { GpxPicker } from './GpxPicker';
+import { GpxPicker } from './gpx/GpxPicker';
 import { PlanPanel } from './PlanPanel';
 import type { Guide, SavedRoute } from './queries';
 import styles from './routes.module.css';

@@ -1,12 +1,12 @@
 /** Reads a GPX file into the line and the profile of a personal route. */
-import { gpx } from '@tmcw/togeojson';
 import { computeDistanceM, encodeGeometry, type Coordinate } from '@vieiro/common/geo/coordinates';
 import { projectCoordinate } from '@vieiro/common/geo/mercator';
 import { clampValue, interpolateValue } from '@vieiro/common/geo/plane';
 import type { LineProfile } from '@vieiro/common/plan/personalRoute';
 import simplify from 'simplify-js';
+import { GpxError, MAX_GPX_SIZE_MB } from './gpxError';
+import { parseGpx, type GpxPoint } from './parseGpx';
 
-export const MAX_GPX_SIZE_MB = 25;
 const MAX_POINT_COUNT = 5000;
 const MAX_SAMPLE_COUNT = 2000;
 const SAMPLE_SPACING_M = 50;
@@ -17,14 +17,6 @@ const MIN_GAP_M = 500;
 /** About one metre. */
 const MIN_TOLERANCE_DEGREES = 0.00001;
 
-export type GpxProblem = 'tooLarge' | 'empty' | 'notGpx' | 'damaged' | 'noLine';
-
-export class GpxError extends Error {
-  constructor(readonly problem: GpxProblem) {
-    super(`The GPX file cannot be used: problem=${problem}`);
-  }
-}
-
 export interface GpxLine {
   name: string;
   geometry: string;
@@ -33,49 +25,13 @@ export interface GpxLine {
   gapCount: number;
 }
 
-interface GpxPoint extends Coordinate {
-  elevationM?: number;
-}
-
-function parseDocument(text: string): Document {
-  if (!text) throw new GpxError('empty');
-  if (!/<gpx[\s>/]/.test(text)) throw new GpxError('notGpx');
-  const document = new DOMParser().parseFromString(text, 'application/xml');
-  if (document.querySelector('parsererror')) throw new GpxError('damaged');
-  return document;
-}
-
-/** A receiver without a fix records 0, 0. */
-function isValidPoint({ lat, lng }: Coordinate): boolean {
-  return Math.abs(lat) <= 85 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
-}
-
-/** Planners often save one way as both a track and a coarser route, so tracks have precedence. */
-function readSegments(document: Document): { name: string; segments: GpxPoint[][] } {
-  const { features } = gpx(document);
-  const selectFeatures = (type: string) =>
-    features.filter(({ properties }) => properties?._gpxType === type);
-  const tracks = selectFeatures('trk');
-  const lines = tracks.length > 0 ? tracks : selectFeatures('rte');
-  const segments = lines
-    .flatMap(({ geometry }) => {
-      if (geometry.type === 'LineString') return [geometry.coordinates];
-      return geometry.type === 'MultiLineString' ? geometry.coordinates : [];
-    })
-    .map((positions) =>
-      positions
-        .map(([lng = 0, lat = 0, elevationM]) => ({ lat, lng, elevationM }))
-        .filter(isValidPoint),
-    )
-    .filter((segment) => segment.length > 0);
-  const title = document.querySelector('metadata > name')?.textContent;
-  return { name: (title || String(lines[0]?.properties?.name ?? '')).trim(), segments };
-}
-
 function simplifyLine(points: GpxPoint[]): Coordinate[] {
   const unitsPerDegree =
     projectCoordinate({ lat: 0, lng: 1 }).x - projectCoordinate({ lat: 0, lng: 0 }).x;
-  let line = points.map((point) => ({ ...point, ...projectCoordinate(point) }));
+  let line = points.map((point) => {
+    const { x, y } = projectCoordinate(point);
+    return { lat: point.lat, lng: point.lng, x, y };
+  });
   for (let degrees = MIN_TOLERANCE_DEGREES; line.length > MAX_POINT_COUNT; degrees *= 2) {
     line = simplify(line, degrees * unitsPerDegree) as typeof line;
   }
@@ -120,7 +76,7 @@ function buildProfile(points: GpxPoint[], distancesM: number[]): LineProfile | n
 /** Rejects with GpxError. */
 export async function readGpx(file: Pick<File, 'size' | 'text'>): Promise<GpxLine> {
   if (file.size > MAX_GPX_SIZE_MB * 1e6) throw new GpxError('tooLarge');
-  const { name, segments } = readSegments(parseDocument((await file.text()).trim()));
+  const { name, segments } = parseGpx((await file.text()).trim());
   const points = segments.flat();
   let lengthM = 0;
   const distancesM = points.map(

@@ -5,11 +5,12 @@ import { latLngBounds } from 'leaflet';
 import { FileUp } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../components/Card';
-import { Notice } from '../components/Notice';
-import { GpxError, MAX_GPX_SIZE_MB, readGpx } from './readGpx';
-import styles from './routes.module.css';
-import type { DraftProps } from './useRouteDraft';
+import { Card } from '../../components/Card';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import styles from '../routes.module.css';
+import type { DraftProps } from '../useRouteDraft';
+import { GpxError, MAX_GPX_SIZE_MB } from './gpxError';
+import { readGpxInWorker } from './readGpxInWorker';
 
 function isOutsideGalicia(geometry: string): boolean {
   const bounds = latLngBounds(GALICIA_CORNERS);
@@ -22,15 +23,20 @@ export function GpxPicker({
   onReadName,
 }: DraftProps & { onReadName: (name: string) => void }): ReactNode {
   const { t } = useTranslation(['routes', 'common']);
-  const reading = useMutation({
-    mutationFn: (file: File) => readGpx(file),
-    onSuccess: ({ name, geometry, profile }, file) => {
-      updateDraft({ customGeometry: geometry, customProfile: profile });
-      onReadName(name || file.name.replace(/\.gpx$/i, ''));
-    },
-  });
+  const reading = useMutation({ mutationFn: readGpxInWorker });
   const { data: line, error } = reading;
   const action = t(draft.customGeometry ? 'gpx.replace' : 'gpx.choose');
+
+  /** The callback of `mutate` runs only for the latest file, so a slower one cannot replace it. */
+  function loadFile(file: File): void {
+    reading.mutate(file, {
+      onSuccess: ({ name, geometry, profile }) => {
+        updateDraft({ customGeometry: geometry, customProfile: profile });
+        onReadName(name || file.name.replace(/\.gpx$/i, ''));
+      },
+    });
+  }
+
   return (
     <Card>
       <label className={styles.dropZone}>
@@ -41,17 +47,17 @@ export function GpxPicker({
         <input
           type="file"
           onChange={({ target }) => {
-            if (target.files?.[0]) reading.mutate(target.files[0]);
+            if (target.files?.[0]) loadFile(target.files[0]);
             target.value = '';
           }}
         />
       </label>
-      {error && (
+      {error instanceof GpxError ? (
         <Notice tone="danger">
-          {t(`gpx.problems.${error instanceof GpxError ? error.problem : 'damaged'}`, {
-            size: MAX_GPX_SIZE_MB,
-          })}
+          {t(`gpx.problems.${error.problem}`, { size: MAX_GPX_SIZE_MB })}
         </Notice>
+      ) : (
+        <ErrorNotice error={error} />
       )}
       {line && <Notice tone="success">{t('gpx.loaded', { name: reading.variables.name })}</Notice>}
       {line && line.gapCount > 0 && <Notice tone="warning">{t('gpx.gaps')}</Notice>}
