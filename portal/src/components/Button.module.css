@@ -17,7 +17,7 @@
     filter: brightness(0.85);
   }
 
-  &:disabled {
+  &[aria-disabled='true'] {
     opacity: 0.45;
     pointer-events: none;
   }

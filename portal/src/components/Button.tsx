@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { LoaderCircle, type LucideIcon } from 'lucide-react';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, MouseEvent, ReactNode } from 'react';
 import { Link, type LinkProps } from 'react-router';
 import styles from './Button.module.css';
 
@@ -10,6 +10,17 @@ interface Appearance {
 }
 
 type ButtonProps = ComponentProps<'button'> & Appearance & { isBusy?: boolean };
+
+function ignoreClick(event: MouseEvent): void {
+  event.preventDefault();
+}
+
+/** A natively disabled button drops the keyboard focus, so this one is only marked and inert. */
+function BaseButton({ disabled, onClick, ...buttonProps }: ComponentProps<'button'>): ReactNode {
+  return (
+    <button type="button" aria-disabled={disabled} onClick={disabled ? ignoreClick : onClick} {...buttonProps} />
+  );
+}
 
 export function Button({
   variant = 'primary',
@@ -21,8 +32,7 @@ export function Button({
   ...buttonProps
 }: ButtonProps): ReactNode {
   return (
-    <button
-      type="button"
+    <BaseButton
       className={clsx(styles.button, styles[variant], className)}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
@@ -30,7 +40,7 @@ export function Button({
     >
       {isBusy ? <LoaderCircle size={18} className={styles.spinner} /> : Icon && <Icon size={18} />}
       {children}
-    </button>
+    </BaseButton>
   );
 }
 
@@ -53,8 +63,8 @@ type IconButtonProps = ComponentProps<'button'> & { icon: LucideIcon; label: str
 
 export function IconButton({ icon: Icon, label, ...buttonProps }: IconButtonProps): ReactNode {
   return (
-    <button type="button" className={styles.icon} aria-label={label} title={label} {...buttonProps}>
+    <BaseButton className={styles.icon} aria-label={label} title={label} {...buttonProps}>
       <Icon size={20} />
-    </button>
+    </BaseButton>
   );
 }

@@ -3,6 +3,7 @@ import { ChevronLeft } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import styles from './Page.module.css';
+import { PageHeading } from './PageHeading';
 
 interface PageProps {
   title: string;
@@ -26,7 +27,7 @@ export function Page({ title, subtitle, back, actions, isNarrow, children }: Pag
               {back.label}
             </Link>
           )}
-          <h1>{title}</h1>
+          <PageHeading>{title}</PageHeading>
           {subtitle && <p className="muted">{subtitle}</p>}
         </div>
         {actions && <div className="row">{actions}</div>}

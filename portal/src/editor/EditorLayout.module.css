@@ -3,9 +3,6 @@
   grid-template-columns: 11.5rem minmax(0, 1fr);
   align-items: start;
   gap: var(--space-xxl);
-  & :is(input, textarea, select, button, a) {
-    scroll-margin-bottom: 7rem;
-  }
 }
 .navigation {
   position: sticky;

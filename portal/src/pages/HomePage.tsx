@@ -11,6 +11,7 @@ import { officialRoutesQuery } from '../api/contentQueries';
 import { LinkButton } from '../components/Button';
 import { Card } from '../components/Card';
 import { GaliciaSketch } from '../components/GaliciaSketch';
+import { PageHeading } from '../components/PageHeading';
 import { useColorScheme } from '../hooks/useColorScheme';
 import { useFormat } from '../hooks/useFormat';
 import { useLanguage } from '../hooks/useLanguage';
@@ -37,7 +38,7 @@ export function HomePage(): ReactNode {
       <section className={styles.hero}>
         <div className="stack">
           <p className={styles.greeting}>Bo Camiño</p>
-          <h1>{t('title')}</h1>
+          <PageHeading>{t('title')}</PageHeading>
           <p className={styles.lead}>{t('lead')}</p>
           <div className="row">
             <LinkButton to={user ? '/routes/new' : '/create-account'} variant="highlight">

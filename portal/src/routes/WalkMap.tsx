@@ -2,7 +2,7 @@ import { decodeGeometry } from '@vieiro/common/geo/coordinates';
 import { shortenTownName } from '@vieiro/common/routes/routeStages';
 import { adaptColor } from '@vieiro/common/tokens';
 import { getPathCoordinate } from '@vieiro/common/walk/path';
-import { divIcon } from 'leaflet';
+import { divIcon, type LeafletEvent, type Path } from 'leaflet';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Marker, Pane, Polyline, Tooltip } from 'react-leaflet';
@@ -19,6 +19,11 @@ import { useWalkLines } from './useWalkLines';
 const HIT_AREA_STYLE = { opacity: 0, weight: 20 };
 /** Above Leaflet's overlay pane, whose z-index is 400. */
 const WALK_PANE_STYLE = { zIndex: 450, pointerEvents: 'none' } as const;
+
+/** A tooltip makes its line focusable. The keyboard picks stages in the list instead. */
+function removeFromTabOrder({ target }: LeafletEvent): void {
+  (target as Path).getElement()?.setAttribute('tabindex', '-1');
+}
 
 /** Every official stage as a thin line. While stages are being picked, a click toggles one. */
 function OfficialStages({ guide, draft, updateDraft }: DraftProps): ReactNode {
@@ -48,6 +53,7 @@ function OfficialStages({ guide, draft, updateDraft }: DraftProps): ReactNode {
           positions={points}
           pathOptions={HIT_AREA_STYLE}
           eventHandlers={{
+            add: removeFromTabOrder,
             click: () =>
               updateDraft({ stageIds: toggleStage(draft.stageIds, stage, guide.stages) }),
           }}

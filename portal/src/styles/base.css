@@ -68,6 +68,10 @@ h3 {
   outline-offset: 2px;
 }
 
+h1:focus-visible {
+  outline: none;
+}
+
 .lucide {
   flex: none;
 }

@@ -4,6 +4,12 @@
   border: 1px solid var(--color-border);
   border-radius: var(--radius-hero);
   isolation: isolate;
+
+  /* The frame would clip the map's own focus ring. */
+  &:has(> :focus-visible) {
+    outline: 3px solid var(--color-accent);
+    outline-offset: 2px;
+  }
 }
 
 .frame .map {
@@ -24,6 +30,7 @@
     background: var(--color-surface);
     color: var(--color-text);
     line-height: var(--touch-size);
+    outline-offset: -8px;
   }
 
   & :global(.leaflet-control-scale-line) {

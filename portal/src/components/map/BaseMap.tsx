@@ -81,6 +81,7 @@ export function BaseMap({ label, fitPoints = [], className, children }: BaseMapP
         minZoom={4}
         maxZoom={17}
         zoomSnap={0.25}
+        keyboardPanDelta={40}
         zoomControl={false}
         attributionControl={false}
       >

@@ -1,9 +1,9 @@
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { GALICIA_CORNERS } from '@vieiro/common/geo/outline';
-import { divIcon, latLngBounds, type Marker as LeafletMarker } from 'leaflet';
+import { divIcon, latLngBounds, type Map as LeafletMap, type Marker as LeafletMarker } from 'leaflet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Marker, useMapEvent } from 'react-leaflet';
+import { Marker, useMapEvents } from 'react-leaflet';
 import { BaseMap } from '../../components/map/BaseMap';
 import { NumberInput } from './fields';
 import { parseNumber } from './formValues';
@@ -41,7 +41,7 @@ export function PositionInput(): ReactNode {
         <GuideLayer />
         <PositionPin position={position} onSelect={selectPosition} />
       </BaseMap>
-      <p className="muted small">Click the map, drag the pin, or type the coordinates.</p>
+      <p className="muted small">Click the map, drag the pin, or type the coordinates. By keyboard, move the map with the arrow keys and press Enter.</p>
       <div className="columns">
         <NumberInput name="lat" isRequired placeholder="42.88060" />
         {/* A phone's decimal keypad has no minus sign. */}
@@ -57,7 +57,12 @@ interface PositionPinProps {
 }
 
 function PositionPin({ position, onSelect }: PositionPinProps): ReactNode {
-  const map = useMapEvent('click', (event) => onSelect(event.latlng));
+  const map: LeafletMap = useMapEvents({
+    click: ({ latlng }) => onSelect(latlng),
+    keydown: ({ originalEvent: { key, target } }) => {
+      if (key === 'Enter' && target === map.getContainer()) onSelect(map.getCenter());
+    },
+  });
   const { lat, lng } = position ?? {};
   useEffect(() => {
     if (lat && lng) map.panInside([lat, lng], { padding: [40, 40], animate: false });

@@ -26,3 +26,7 @@
     color: var(--color-danger);
   }
 }
+/* Keeps the focused control, or the caret of a text area, clear of the bar. */
+html:has(.saveBar) {
+  scroll-padding-bottom: 10rem;
+}
