@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, Outlet, useLocation } from 'react-router';
 import { queryClient } from '../api/queryClient';
-import { LinkButton } from '../components/Button';
+import { Button, LinkButton } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { EmptyState } from '../components/States';
 import { signOut } from './auth';
@@ -20,9 +20,12 @@ export function RequireAccount(): ReactNode {
     <>
       <Outlet key={account.id} />
       {isExpired && (
-        <Dialog title={t('expired.title')} onClose={signOut}>
+        <Dialog title={t('expired.title')}>
           <p className="muted">{t('expired.text')}</p>
           <SignInForm email={account.email} onSignedIn={() => queryClient.invalidateQueries()} />
+          <Button variant="quiet" onClick={signOut}>
+            {t('signOut')}
+          </Button>
         </Dialog>
       )}
     </>

@@ -3,8 +3,8 @@ import axios from 'axios';
 import { queryClient } from '../api/queryClient';
 import {
   getSessionState,
-  loadSessionState,
   markSessionExpired,
+  markSignedOut,
   subscribeToSession,
   tokenStore,
 } from './tokenStore';
@@ -16,12 +16,12 @@ export const auth = createAuthClient({
     axios.create({ baseURL: import.meta.env.VITE_API_URL, timeout: REFRESH_TIMEOUT_MS }),
   tokenStore,
   getTimeMs: Date.now,
-  onSessionEnded: (error) => (error.isAccountDeleted ? loadSessionState() : markSessionExpired()),
+  onSessionEnded: (error) => (error.isAccountDeleted ? markSignedOut() : markSessionExpired()),
 });
 
 export async function signOut(): Promise<void> {
   await auth.endSession();
-  loadSessionState();
+  markSignedOut();
 }
 
 let cachedAccountId = getSessionState().account?.id;

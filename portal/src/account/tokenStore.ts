@@ -2,6 +2,8 @@
 import type { Account, TokenPair, TokenStore } from '@vieiro/common/accounts/authClient';
 
 const STORAGE_KEY = 'vieiro.session';
+/** Tells the other tabs that the tokens were removed on purpose, and did not just expire. */
+const SIGN_OUT_KEY = 'vieiro.signedOutAt';
 
 export interface SessionState {
   account: Account | null;
@@ -30,8 +32,14 @@ export function subscribeToSession(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-export function loadSessionState(): void {
+function loadSessionState(): void {
   setSessionState({ account: readTokens()?.account ?? null, isExpired: false });
+}
+
+/** Closes the account's pages in every tab. Call it after the tokens are removed. */
+export function markSignedOut(): void {
+  localStorage.setItem(SIGN_OUT_KEY, String(Date.now()));
+  loadSessionState();
 }
 
 export function markSessionExpired(): void {
@@ -47,6 +55,7 @@ export const tokenStore: TokenStore = {
   },
 };
 
-window.addEventListener('storage', ({ key }) => {
-  if (key === STORAGE_KEY || key === null) loadSessionState();
+window.addEventListener('storage', ({ key, newValue }) => {
+  if (key === STORAGE_KEY && newValue === null) markSessionExpired();
+  else if (key === STORAGE_KEY || key === SIGN_OUT_KEY || key === null) loadSessionState();
 });

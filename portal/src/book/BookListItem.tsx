@@ -69,7 +69,7 @@ export function BookListItem({ book }: { book: Book }): ReactNode {
       </div>
       {isUnfinished(book) && (
         <label className="stack tight muted small">
-          <progress className={styles.progress} max={100} value={book.progressPercent} />
+          <progress max={100} value={book.progressPercent} />
           {book.status === 'queued'
             ? t('list.queued')
             : t('list.rendering', { percent: book.progressPercent })}

@@ -101,26 +101,3 @@
   flex: 1 1 12rem;
   min-width: 0;
 }
-
-.progress {
-  width: 100%;
-  height: 8px;
-  overflow: hidden;
-  border: 0;
-  border-radius: var(--radius-pill);
-  background: var(--color-surface-variant);
-  appearance: none;
-
-  &::-webkit-progress-bar {
-    background: none;
-  }
-
-  &::-webkit-progress-value {
-    background: var(--color-accent);
-    transition: width 400ms;
-  }
-
-  &::-moz-progress-bar {
-    background: var(--color-accent);
-  }
-}

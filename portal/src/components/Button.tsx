@@ -18,7 +18,12 @@ function ignoreClick(event: MouseEvent): void {
 /** A natively disabled button drops the keyboard focus, so this one is only marked and inert. */
 function BaseButton({ disabled, onClick, ...buttonProps }: ComponentProps<'button'>): ReactNode {
   return (
-    <button type="button" aria-disabled={disabled} onClick={disabled ? ignoreClick : onClick} {...buttonProps} />
+    <button
+      type="button"
+      aria-disabled={disabled}
+      onClick={disabled ? ignoreClick : onClick}
+      {...buttonProps}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
+import { Link, type LinkProps } from 'react-router';
 import styles from './Card.module.css';
 
 interface CardProps {
@@ -21,4 +22,8 @@ export function Card({ title, actions, className, children }: CardProps): ReactN
       {children}
     </section>
   );
+}
+
+export function LinkCard({ className, ...linkProps }: LinkProps): ReactNode {
+  return <Link className={clsx(styles.card, styles.link, className)} {...linkProps} />;
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorStatus } from '../api/errors';
 import { Button } from './Button';
 import { Dialog, DialogActions } from './Dialog';
-import { ErrorNotice } from './Notice';
+import { ErrorNotice, Notice } from './Notice';
 
 interface ConfirmDialogProps {
   title: string;
@@ -13,6 +14,8 @@ interface ConfirmDialogProps {
   isBusy?: boolean;
   /** The failure of the confirmed action. */
   error?: unknown;
+  /** Explains an `error` with status 409. */
+  conflictText?: string;
   onConfirm: () => void;
   onClose: () => void;
 }
@@ -22,7 +25,11 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   return (
     <Dialog title={props.title} onClose={props.onClose}>
       <p className="muted">{props.text}</p>
-      <ErrorNotice error={props.error} />
+      {props.conflictText && hasErrorStatus(props.error, 409) ? (
+        <Notice tone="danger">{props.conflictText}</Notice>
+      ) : (
+        <ErrorNotice error={props.error} />
+      )}
       <DialogActions>
         <Button variant="quiet" onClick={props.onClose}>
           {props.cancelLabel ?? t('actions.cancel')}

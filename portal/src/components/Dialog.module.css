@@ -16,6 +16,7 @@
   align-items: center;
   justify-content: space-between;
   gap: var(--space-sm);
+  min-height: var(--touch-size);
   margin-right: calc(-1 * var(--space-md));
 
   & h2 {

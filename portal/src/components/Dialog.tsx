@@ -6,7 +6,8 @@ import styles from './Dialog.module.css';
 
 interface DialogProps {
   title: string;
-  onClose: () => void;
+  /** Without it, the user cannot dismiss the dialog. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
@@ -27,11 +28,17 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   }, []);
 
   return (
-    <dialog ref={dialogRef} className={styles.dialog} aria-labelledby={titleId} onCancel={onClose}>
+    <dialog
+      ref={dialogRef}
+      className={styles.dialog}
+      aria-labelledby={titleId}
+      onCancel={onClose}
+      onClose={onClose ? undefined : ({ currentTarget }) => currentTarget.showModal()}
+    >
       <div className="stack">
         <div className={styles.header}>
           <h2 id={titleId}>{title}</h2>
-          <IconButton icon={X} label={t('actions.close')} onClick={onClose} />
+          {onClose && <IconButton icon={X} label={t('actions.close')} onClick={onClose} />}
         </div>
         {children}
       </div>

@@ -6,7 +6,7 @@ import { useErrorMessage } from '../hooks/useErrorMessage';
 import { Button } from './Button';
 import styles from './States.module.css';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   text?: string;

@@ -115,6 +115,9 @@ export const TOPIC_LABELS: Record<Schemas['FeedbackMessage']['topic'], string> =
   idea: 'Idea',
 };
 
+/** The choice of a list's filter that the overview links to. */
+export const UNTRANSLATED_CHOICE = { untranslated: 'Lacking a language' };
+
 export const PLATFORM_LABELS = { android: 'Android', ios: 'iOS' };
 
 /** Indexed by a schedule rule's day number. */

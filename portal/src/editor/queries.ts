@@ -12,6 +12,7 @@ type ResourceFilters = operations['searchResourceDrafts']['parameters']['query']
 type FeedbackFilters = operations['listFeedbackMessages']['parameters']['query'];
 
 export const PAGE_SIZE = 25;
+export const PHOTO_UPLOAD_KEY = ['photoUpload'];
 
 export const overviewQuery = queryOptions({
   queryKey: ['editor', 'overview'],

@@ -67,19 +67,6 @@
 
 .route {
   display: flex;
-  align-items: center;
-  gap: var(--space-md);
-  height: 100%;
-  padding: var(--space-md);
-  border: 1px solid var(--color-border);
-  border-radius: var(--radius-card);
-  background: var(--color-surface);
-  color: inherit;
-  text-decoration: none;
-
-  &:hover {
-    border-color: var(--color-accent);
-  }
 
   & svg {
     flex: none;

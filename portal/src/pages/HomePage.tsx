@@ -5,11 +5,10 @@ import { adaptColor, PALETTES } from '@vieiro/common/tokens';
 import { BookOpen, Route, Smartphone } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { officialRoutesQuery } from '../api/contentQueries';
 import { LinkButton } from '../components/Button';
-import { Card } from '../components/Card';
+import { Card, LinkCard } from '../components/Card';
 import { GaliciaSketch } from '../components/GaliciaSketch';
 import { PageHeading } from '../components/PageHeading';
 import { useColorScheme } from '../hooks/useColorScheme';
@@ -68,7 +67,7 @@ export function HomePage(): ReactNode {
           <ul className={styles.routes}>
             {routes.map((route, index) => (
               <li key={route.id}>
-                <Link to={`/routes/new?route=${route.id}`} className={styles.route}>
+                <LinkCard to={`/routes/new?route=${route.id}`} className={styles.route}>
                   <GaliciaSketch
                     lines={[
                       { points: lines[index]!.points, color: adaptColor(route.color, scheme) },
@@ -82,7 +81,7 @@ export function HomePage(): ReactNode {
                       {t('common:stageCount', { count: route.stageIds.length })}
                     </p>
                   </div>
-                </Link>
+                </LinkCard>
               </li>
             ))}
           </ul>

@@ -4,12 +4,13 @@ import type { RouteChoice } from '@vieiro/common/plan/dayPlan';
 import { buildWalkPath, type WalkPath } from '@vieiro/common/walk/path';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Guide } from '../api/contentQueries';
 import { Card } from '../components/Card';
 import { Checkbox } from '../components/Field';
 import { QueryView } from '../components/States';
 import { PlanDays } from './PlanDays';
 import { PlanForm } from './PlanForm';
-import { useResourceLoader, type Guide } from './queries';
+import { useResourceLoader } from './queries';
 import { listChoiceStages, RouteChoiceFields } from './RouteChoiceFields';
 import type { DraftProps } from './useRouteDraft';
 

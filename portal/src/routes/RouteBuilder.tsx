@@ -1,10 +1,11 @@
 import { CalendarDays, FileUp, ListChecks } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Guide } from '../api/contentQueries';
 import { Notice } from '../components/Notice';
 import { GpxPicker } from './gpx/GpxPicker';
 import { PlanPanel } from './PlanPanel';
-import type { Guide, SavedRoute } from './queries';
+import type { SavedRoute } from './queries';
 import styles from './routes.module.css';
 import { SaveRouteCard } from './SaveRouteCard';
 import { StagePicker } from './StagePicker';

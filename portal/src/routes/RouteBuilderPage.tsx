@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { api, readData } from '../api/client';
+import { guideQuery } from '../api/contentQueries';
 import { hasErrorStatus } from '../api/errors';
 import { Page } from '../components/Page';
 import { QueryView } from '../components/States';
 import { NotFoundPage } from '../pages/NotFoundPage';
-import { guideQuery } from './queries';
 import { RouteBuilder } from './RouteBuilder';
 
 export function RouteBuilderPage(): ReactNode {

@@ -4,9 +4,9 @@ import type { RouteChoice } from '@vieiro/common/plan/dayPlan';
 import { listWalkStages } from '@vieiro/common/routes/routeStages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Guide } from '../api/contentQueries';
 import { SelectField } from '../components/Field';
 import { useLanguage } from '../hooks/useLanguage';
-import type { Guide } from './queries';
 import type { DraftProps } from './useRouteDraft';
 
 export function listChoiceStages({ routes, stages }: Guide, choice: RouteChoice): Stage[] {

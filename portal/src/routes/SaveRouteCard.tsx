@@ -79,7 +79,10 @@ export function SaveRouteCard({
     onSuccess: (_response, { name }) => returnToList(name),
   });
   const deletion = useMutation({
-    mutationFn: (id: string) => api.DELETE('/personal-routes/{id}', { params: { path: { id } } }),
+    mutationFn: ({ id, revision }: SavedRoute) =>
+      api.DELETE('/personal-routes/{id}', {
+        params: { path: { id }, query: { baseRevision: revision } },
+      }),
     onSuccess: () => returnToList(),
   });
   const submitTo = (target: SavedRoute | null) =>
@@ -129,7 +132,8 @@ export function SaveRouteCard({
           isDestructive
           isBusy={deletion.isPending}
           error={deletion.error}
-          onConfirm={() => deletion.mutate(savedRoute.id)}
+          conflictText={t('deletion.conflict')}
+          onConfirm={() => deletion.mutate(savedRoute)}
           onClose={() => setIsDeleting(false)}
         />
       )}

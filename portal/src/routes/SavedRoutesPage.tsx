@@ -5,14 +5,16 @@ import { sumDaysKm } from '@vieiro/common/walk/days';
 import { ChevronRight, Plus, Route } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, useLocation } from 'react-router';
+import { useLocation } from 'react-router';
+import { guideQuery, type Guide } from '../api/contentQueries';
 import { LinkButton } from '../components/Button';
+import { LinkCard } from '../components/Card';
 import { GaliciaSketch } from '../components/GaliciaSketch';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { EmptyState, QueryView } from '../components/States';
 import { useFormat } from '../hooks/useFormat';
-import { guideQuery, savedRoutesQuery, type Guide, type SavedRoute } from './queries';
+import { savedRoutesQuery, type SavedRoute } from './queries';
 import styles from './routes.module.css';
 import { useWalkLines } from './useWalkLines';
 
@@ -34,7 +36,7 @@ function SavedRouteItem({ route, guide }: { route: SavedRoute; guide: Guide }): 
     plan: [route.plan && formatDateWithYear(route.plan.startDate), t('dayCount', { count })],
   }[getPersonalRouteKind(route)];
   return (
-    <Link to={`/routes/${route.id}`} className={styles.savedRoute}>
+    <LinkCard to={`/routes/${route.id}`} className={styles.savedRoute}>
       <GaliciaSketch lines={lines} size={96} />
       <div>
         <h2>{route.name}</h2>
@@ -46,7 +48,7 @@ function SavedRouteItem({ route, guide }: { route: SavedRoute; guide: Guide }): 
         )}
       </div>
       <ChevronRight size={20} />
-    </Link>
+    </LinkCard>
   );
 }
 

@@ -1,28 +1,9 @@
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
-import type { Resource, Route, Schemas, Stage } from '@vieiro/common/api/types';
+import type { Resource, Schemas, Stage } from '@vieiro/common/api/types';
 import { api, publicApi, readData } from '../api/client';
-import { CONTENT_STALE_TIME_MS, officialRoutesQuery } from '../api/contentQueries';
+import { CONTENT_STALE_TIME_MS } from '../api/contentQueries';
 
 export type SavedRoute = Schemas['PersonalRoute'];
-
-export interface Guide {
-  routes: Route[];
-  stages: Stage[];
-}
-
-async function fetchRouteStages({ id: routeId }: Route): Promise<Stage[]> {
-  const call = publicApi.GET('/content/routes/{routeId}', { params: { path: { routeId } } });
-  return (await readData(call)).stages;
-}
-
-export const guideQuery = queryOptions({
-  queryKey: ['content', 'guide'],
-  queryFn: async ({ client }): Promise<Guide> => {
-    const routes = await client.fetchQuery(officialRoutesQuery);
-    return { routes, stages: (await Promise.all(routes.map(fetchRouteStages))).flat() };
-  },
-  staleTime: CONTENT_STALE_TIME_MS,
-});
 
 export const savedRoutesQuery = queryOptions({
   queryKey: ['personalRoutes'],

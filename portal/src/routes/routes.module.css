@@ -7,19 +7,6 @@
 .savedRoute {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr) auto;
-  align-items: center;
-  gap: var(--space-md);
-  height: 100%;
-  padding: var(--space-md);
-  border: 1px solid var(--color-border);
-  border-radius: var(--radius-card);
-  background: var(--color-surface);
-  color: inherit;
-  text-decoration: none;
-
-  &:hover {
-    border-color: var(--color-accent);
-  }
 
   & h2 {
     font-size: 1.0625rem;

@@ -4,7 +4,8 @@ import type { PersonalRouteKind, PersonalWalk } from '@vieiro/common/plan/person
 import { listDayStageIds } from '@vieiro/common/walk/days';
 import { useMemo, useState } from 'react';
 import { useSearchParams } from 'react-router';
-import type { Guide, SavedRoute } from './queries';
+import type { Guide } from '../api/contentQueries';
+import type { SavedRoute } from './queries';
 
 export type RouteCourse = Pick<
   SavedRoute,

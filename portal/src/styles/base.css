@@ -63,6 +63,29 @@ h3 {
   accent-color: var(--color-accent);
 }
 
+progress {
+  width: 100%;
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: var(--radius-pill);
+  background: var(--color-surface-variant);
+  appearance: none;
+
+  &::-webkit-progress-bar {
+    background: none;
+  }
+
+  &::-webkit-progress-value {
+    background: var(--color-accent);
+    transition: width 400ms;
+  }
+
+  &::-moz-progress-bar {
+    background: var(--color-accent);
+  }
+}
+
 :focus-visible {
   outline: 3px solid var(--color-accent);
   outline-offset: 2px;

@@ -13,8 +13,9 @@ import {
   type RowData,
   type SortingState,
 } from '@tanstack/react-table';
-import { ArrowDown, ArrowUp, ChevronsUpDown } from 'lucide-react';
+import { ArrowDown, ArrowUp, ChevronsUpDown, SearchX } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { EmptyState } from '../../components/States';
 import styles from './DataTable.module.css';
 
 const features = tableFeatures({
@@ -57,6 +58,15 @@ export function DataTable<Row extends RowData>({
     state: { sorting },
     onSortingChange: (updater) => setSorting(functionalUpdate(updater, sorting)),
   });
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="Nothing matches"
+        text="Try fewer words or another filter."
+      />
+    );
+  }
   return (
     <div className={styles.frame}>
       <table className={styles.table} aria-label={label}>

@@ -1,8 +1,7 @@
-import { ChevronLeft, ChevronRight, SearchX } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { IconButton } from '../../components/Button';
 import { SelectField, TextField } from '../../components/Field';
-import { EmptyState } from '../../components/States';
 import { PAGE_SIZE } from '../queries';
 import { useFilters } from '../useFilters';
 import styles from './ListControls.module.css';
@@ -17,19 +16,29 @@ export function FilterBar({ children }: { children: ReactNode }): ReactNode {
 
 export function SearchFilter({ placeholder }: { placeholder: string }): ReactNode {
   const filters = useFilters();
+  const search = filters.getValue('search');
+  const inputRef = useRef<HTMLInputElement>(null);
+
+  // The URL lags behind typing, so the input follows it only after a link or the back button.
+  useEffect(() => {
+    const input = inputRef.current;
+    if (input && input !== document.activeElement) input.value = search;
+  }, [search]);
+
   return (
     <TextField
+      ref={inputRef}
       label="Search"
       type="search"
       placeholder={placeholder}
       maxLength={200}
-      defaultValue={filters.getValue('search')}
+      defaultValue={search}
       onChange={(event) => filters.setValues({ search: event.target.value })}
     />
   );
 }
 
-interface ChoiceFilterProps {
+export interface ChoiceFilterProps {
   name: string;
   label: string;
   /** The label of the choice that applies while the URL has no value. */
@@ -56,12 +65,6 @@ export function Options({ choices }: { choices: Record<string, string> }): React
       {label}
     </option>
   ));
-}
-
-export function NoMatches(): ReactNode {
-  return (
-    <EmptyState icon={SearchX} title="Nothing matches" text="Try fewer words or another filter." />
-  );
 }
 
 /** Stays visible on a page past the end, which a resolved or deleted last row leaves behind. */

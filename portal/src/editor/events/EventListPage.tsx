@@ -1,25 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 import { localizeText } from '@vieiro/common/languages';
 import { TYPE_COLORS } from '@vieiro/common/tokens';
-import { PartyPopper, Plus } from 'lucide-react';
+import { PartyPopper } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { api, readData } from '../../api/client';
-import { LinkButton } from '../../components/Button';
-import { Page } from '../../components/Page';
-import { EmptyState, QueryView } from '../../components/States';
 import { Badge, TranslationBadge } from '../components/Badge';
 import { createTableHelper, DataTable } from '../components/DataTable';
-import { ChoiceFilter, FilterBar, NoMatches, SearchFilter } from '../components/ListControls';
+import { ListPage } from '../components/ListPage';
 import { RecordLink } from '../components/RecordLink';
 import { Timestamp } from '../components/Timestamp';
-import { EVENT_KIND_LABELS } from '../labels';
+import { EVENT_KIND_LABELS, UNTRANSLATED_CHOICE } from '../labels';
 import { matchesSearch } from '../matchesSearch';
 import { useFilters } from '../useFilters';
 import type { EventDraft } from './eventValues';
 
 const SUBSET_LABELS = {
   unconfirmed: 'Unconfirmed',
-  untranslated: 'Lacking a language',
+  ...UNTRANSLATED_CHOICE,
   cancelled: 'Cancelled',
   past: 'Past',
 };
@@ -88,37 +85,22 @@ export function EventListPage(): ReactNode {
   }
 
   return (
-    <Page
+    <ListPage
       title="Events"
       subtitle="Yearly festivals appear by themselves, unconfirmed until you check the date."
-      actions={
-        <LinkButton to="new" icon={Plus}>
-          New event
-        </LinkButton>
-      }
+      createLabel="New event"
+      searchPlaceholder="Title or town"
+      choiceFilters={[
+        { name: 'subset', label: 'Show', defaultLabel: 'Upcoming', choices: SUBSET_LABELS },
+      ]}
+      emptyState={{
+        icon: PartyPopper,
+        title: 'No events yet',
+        text: 'Add a festival, a concert or a workshop with “New event”.',
+      }}
+      query={query}
     >
-      <FilterBar>
-        <SearchFilter placeholder="Title or town" />
-        <ChoiceFilter name="subset" label="Show" defaultLabel="Upcoming" choices={SUBSET_LABELS} />
-      </FilterBar>
-      <QueryView query={query}>
-        {(events) => {
-          if (events.length === 0)
-            return (
-              <EmptyState
-                icon={PartyPopper}
-                title="No events yet"
-                text="Add a festival, a concert or a workshop with “New event”."
-              />
-            );
-          const rows = events.filter(isListed);
-          return rows.length === 0 ? (
-            <NoMatches />
-          ) : (
-            <DataTable label="Events" columns={COLUMNS} rows={rows} />
-          );
-        }}
-      </QueryView>
-    </Page>
+      {(events) => <DataTable label="Events" columns={COLUMNS} rows={events.filter(isListed)} />}
+    </ListPage>
   );
 }

@@ -11,6 +11,8 @@ import { TextField } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { buildFormData, FileButton } from '../components/FileButton';
+import { FileDropZone } from '../components/FileDropZone';
+import { PHOTO_UPLOAD_KEY } from '../queries';
 import { FieldError } from './fields';
 import styles from './GalleryInput.module.css';
 
@@ -60,75 +62,77 @@ export function GalleryInput(): ReactNode {
     }
     return failures;
   }
-  const upload = useMutation({ mutationFn: addPhotos });
+  const upload = useMutation({ mutationKey: PHOTO_UPLOAD_KEY, mutationFn: addPhotos });
 
   function movePhoto(photo: Photo, newIndex: number): void {
     field.onChange(photos.filter((other) => other !== photo).toSpliced(newIndex, 0, photo));
   }
 
   return (
-    <Card
-      title="Photos"
-      actions={
-        <FileButton
-          icon={ImagePlus}
-          accept="image/jpeg,image/png,image/webp"
-          isBusy={upload.isPending}
-          onSelect={upload.mutate}
-        >
-          Add photos
-        </FileButton>
-      }
-    >
-      {upload.data?.map((failure) => (
-        <Notice key={failure} tone="danger">
-          {failure}
-        </Notice>
-      ))}
-      {photos.length === 0 ? (
-        <p className="muted">
-          No photos yet. Add JPEG, PNG or WebP files of up to 25 MB that you may publish. Their
-          location data is removed.
-        </p>
-      ) : (
-        <ol className={styles.gallery}>
-          {photos.map((photo, index) => (
-            <li key={photo.url} className="stack tight">
-              <img src={API_URL + photo.url} alt={`Photo ${index + 1}`} />
-              <TextField
-                ref={index === uncreditedIndex ? field.ref : undefined}
-                label={`Credit of photo ${index + 1}`}
-                placeholder="Author, licence"
-                value={photo.credit}
-                aria-invalid={fieldState.invalid && !photo.credit.trim()}
-                onChange={(event) =>
-                  field.onChange(photos.with(index, { ...photo, credit: event.target.value }))
-                }
-              />
-              <div className={styles.actions}>
-                <IconButton
-                  icon={ArrowLeft}
-                  label={`Move photo ${index + 1} earlier`}
-                  disabled={index === 0}
-                  onClick={() => movePhoto(photo, index - 1)}
+    <FileDropZone isBusy={upload.isPending} onDrop={upload.mutate}>
+      <Card
+        title="Photos"
+        actions={
+          <FileButton
+            icon={ImagePlus}
+            accept="image/jpeg,image/png,image/webp"
+            isBusy={upload.isPending}
+            onSelect={upload.mutate}
+          >
+            Add photos
+          </FileButton>
+        }
+      >
+        {upload.data?.map((failure) => (
+          <Notice key={failure} tone="danger">
+            {failure}
+          </Notice>
+        ))}
+        {photos.length === 0 ? (
+          <p className="muted">
+            No photos yet. Add or drop JPEG, PNG or WebP files of up to 25 MB that you may publish.
+            Their location data is removed.
+          </p>
+        ) : (
+          <ol className={styles.gallery}>
+            {photos.map((photo, index) => (
+              <li key={photo.url} className="stack tight">
+                <img src={API_URL + photo.url} alt={`Photo ${index + 1}`} draggable={false} />
+                <TextField
+                  ref={index === uncreditedIndex ? field.ref : undefined}
+                  label={`Credit of photo ${index + 1}`}
+                  placeholder="Author, licence"
+                  value={photo.credit}
+                  aria-invalid={fieldState.invalid && !photo.credit.trim()}
+                  onChange={(event) =>
+                    field.onChange(photos.with(index, { ...photo, credit: event.target.value }))
+                  }
                 />
-                <IconButton
-                  icon={ArrowRight}
-                  label={`Move photo ${index + 1} later`}
-                  disabled={index === photos.length - 1}
-                  onClick={() => movePhoto(photo, index + 1)}
-                />
-                <IconButton
-                  icon={Trash2}
-                  label={`Remove photo ${index + 1}`}
-                  onClick={() => field.onChange(photos.toSpliced(index, 1))}
-                />
-              </div>
-            </li>
-          ))}
-        </ol>
-      )}
-      <FieldError message={fieldState.error?.message} />
-    </Card>
+                <div className={styles.actions}>
+                  <IconButton
+                    icon={ArrowLeft}
+                    label={`Move photo ${index + 1} earlier`}
+                    disabled={index === 0}
+                    onClick={() => movePhoto(photo, index - 1)}
+                  />
+                  <IconButton
+                    icon={ArrowRight}
+                    label={`Move photo ${index + 1} later`}
+                    disabled={index === photos.length - 1}
+                    onClick={() => movePhoto(photo, index + 1)}
+                  />
+                  <IconButton
+                    icon={Trash2}
+                    label={`Remove photo ${index + 1}`}
+                    onClick={() => field.onChange(photos.toSpliced(index, 1))}
+                  />
+                </div>
+              </li>
+            ))}
+          </ol>
+        )}
+        <FieldError message={fieldState.error?.message} />
+      </Card>
+    </FileDropZone>
   );
 }

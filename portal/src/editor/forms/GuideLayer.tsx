@@ -4,9 +4,7 @@ import { decodeGeometry, type Coordinate } from '@vieiro/common/geo/coordinates'
 import { adaptColor, PALETTES } from '@vieiro/common/tokens';
 import { memo, useState, type ReactNode } from 'react';
 import { CircleMarker, Polyline, Tooltip, useMap, useMapEvent } from 'react-leaflet';
-import { publicApi, readData } from '../../api/client';
-import { CONTENT_STALE_TIME_MS, officialRoutesQuery } from '../../api/contentQueries';
-import { queryClient } from '../../api/queryClient';
+import { guideQuery, type Guide } from '../../api/contentQueries';
 import { useColorScheme } from '../../hooks/useColorScheme';
 
 const MIN_VILLAGE_ZOOM = 12;
@@ -20,32 +18,19 @@ interface StageLine {
   villages: Village[];
 }
 
-async function fetchStageLines(): Promise<StageLine[]> {
-  const routes = await queryClient.fetchQuery(officialRoutesQuery);
-  const linesByRoute = await Promise.all(
-    routes.map(async ({ id: routeId, color }) => {
-      const { stages } = await readData(
-        publicApi.GET('/content/routes/{routeId}', { params: { path: { routeId } } }),
-      );
-      return stages.map(({ id, geometry, villages }) => ({
-        id,
-        color,
-        points: decodeGeometry(geometry),
-        villages,
-      }));
-    }),
-  );
-  return linesByRoute.flat();
+function listStageLines({ routes, stages }: Guide): StageLine[] {
+  return stages.map(({ id, routeId, geometry, villages }) => ({
+    id,
+    color: routes.find((route) => route.id === routeId)!.color,
+    points: decodeGeometry(geometry),
+    villages,
+  }));
 }
 
 /** Draws the published tracks and, when zoomed in, their villages: the map has no tiles. */
 export const GuideLayer = memo(function GuideLayer(): ReactNode {
   const scheme = useColorScheme();
-  const { data: lines = [] } = useQuery({
-    queryKey: ['content', 'stageLines'],
-    queryFn: fetchStageLines,
-    staleTime: CONTENT_STALE_TIME_MS,
-  });
+  const { data: lines = [] } = useQuery({ ...guideQuery, select: listStageLines });
   const map = useMap();
   const [, setBounds] = useState(() => map.getBounds());
   useMapEvent('moveend', () => setBounds(map.getBounds()));

@@ -1,6 +1,11 @@
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { GALICIA_CORNERS } from '@vieiro/common/geo/outline';
-import { divIcon, latLngBounds, type Map as LeafletMap, type Marker as LeafletMarker } from 'leaflet';
+import {
+  divIcon,
+  latLngBounds,
+  type Map as LeafletMap,
+  type Marker as LeafletMarker,
+} from 'leaflet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Marker, useMapEvents } from 'react-leaflet';
@@ -41,7 +46,10 @@ export function PositionInput(): ReactNode {
         <GuideLayer />
         <PositionPin position={position} onSelect={selectPosition} />
       </BaseMap>
-      <p className="muted small">Click the map, drag the pin, or type the coordinates. By keyboard, move the map with the arrow keys and press Enter.</p>
+      <p className="muted small">
+        Click the map, drag the pin, or type the coordinates. By keyboard, move the map with the
+        arrow keys and press Enter.
+      </p>
       <div className="columns">
         <NumberInput name="lat" isRequired placeholder="42.88060" />
         {/* A phone's decimal keypad has no minus sign. */}

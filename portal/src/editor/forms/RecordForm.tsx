@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsMutating, useQuery } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { Check } from 'lucide-react';
 import { Fragment, type ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { QueryView } from '../../components/States';
 import { SAVED_STATE, UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { FailureNotice } from '../components/FailureNotice';
 import { getFieldLabel } from '../labels';
+import { PHOTO_UPLOAD_KEY } from '../queries';
 import type { FormValues } from './changes';
 import { ConflictPanel } from './ConflictPanel';
 import styles from './RecordForm.module.css';
@@ -48,10 +49,13 @@ function SaveBar<Draft, Values extends FormValues>({
   savedText,
 }: Pick<RecordFormProps<Draft, Values>, 'state' | 'savedText'>): ReactNode {
   const isDirty = !isEqual(useWatch(), state.storedValues);
+  const isUploading = useIsMutating({ mutationKey: PHOTO_UPLOAD_KEY }) > 0;
+  const canSave = !isUploading && (isDirty || state.conflict !== null);
   const invalidNames = Object.keys(useFormState().errors);
   const wasJustCreated = isEqual(useLocation().state, SAVED_STATE);
 
   function getStatusText(): string {
+    if (isUploading) return 'Uploading photos…';
     if (invalidNames.length > 0)
       return `Not saved. Check: ${invalidNames.map(getFieldLabel).join(', ')}`;
     if (isDirty) return 'Unsaved changes';
@@ -65,11 +69,11 @@ function SaveBar<Draft, Values extends FormValues>({
         <p role="status" data-invalid={invalidNames.length > 0}>
           {getStatusText()}
         </p>
-        <Button type="submit" icon={Check} isBusy={state.isSaving} disabled={!isDirty}>
+        <Button type="submit" icon={Check} isBusy={state.isSaving} disabled={!canSave}>
           Save
         </Button>
       </div>
-      <UnsavedChangesGuard isDirty={isDirty} />
+      <UnsavedChangesGuard isDirty={isDirty || isUploading} />
     </div>
   );
 }

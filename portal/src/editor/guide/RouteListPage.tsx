@@ -3,13 +3,11 @@ import type { Schemas } from '@vieiro/common/api/types';
 import { localizeText } from '@vieiro/common/languages';
 import { Route } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Page } from '../../components/Page';
-import { EmptyState, QueryView } from '../../components/States';
 import { TranslationBadge } from '../components/Badge';
 import { createTableHelper, DataTable } from '../components/DataTable';
-import { FilterBar, NoMatches, SearchFilter } from '../components/ListControls';
+import { ListPage } from '../components/ListPage';
 import { RecordLink } from '../components/RecordLink';
-import { formatCount } from '../labels';
+import { formatCount, UNTRANSLATED_CHOICE } from '../labels';
 import { matchesSearch } from '../matchesSearch';
 import { routesQuery } from '../queries';
 import { useFilters } from '../useFilters';
@@ -39,35 +37,32 @@ const COLUMNS = helper.columns([
 ]);
 
 export function RouteListPage(): ReactNode {
-  const search = useFilters().getValue('search');
+  const filters = useFilters();
+  const query = useQuery(routesQuery);
+
+  function isListed({ fields, missingLanguages }: Schemas['RouteDraft']): boolean {
+    return (
+      (!filters.getValue('subset') || missingLanguages.length > 0) &&
+      matchesSearch(filters.getValue('search'), Object.values(fields.name))
+    );
+  }
+
   return (
-    <Page
+    <ListPage
       title="Routes"
       subtitle="Names, descriptions and notes. The lines come from the catalog and the imports."
+      searchPlaceholder="Route name"
+      choiceFilters={[
+        { name: 'subset', label: 'Show', defaultLabel: 'All routes', choices: UNTRANSLATED_CHOICE },
+      ]}
+      emptyState={{
+        icon: Route,
+        title: 'No routes yet',
+        text: 'Ask the operator to run “vieiro load-catalog”.',
+      }}
+      query={query}
     >
-      <FilterBar>
-        <SearchFilter placeholder="Route name" />
-      </FilterBar>
-      <QueryView query={useQuery(routesQuery)}>
-        {(routes) => {
-          if (routes.length === 0)
-            return (
-              <EmptyState
-                icon={Route}
-                title="No routes yet"
-                text="Ask the operator to run “vieiro load-catalog”."
-              />
-            );
-          const rows = routes.filter(({ fields }) =>
-            matchesSearch(search, Object.values(fields.name)),
-          );
-          return rows.length === 0 ? (
-            <NoMatches />
-          ) : (
-            <DataTable label="Routes" columns={COLUMNS} rows={rows} />
-          );
-        }}
-      </QueryView>
-    </Page>
+      {(routes) => <DataTable label="Routes" columns={COLUMNS} rows={routes.filter(isListed)} />}
+    </ListPage>
   );
 }

@@ -4,12 +4,11 @@ import { localizeText } from '@vieiro/common/languages';
 import { Footprints } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { api, readData } from '../../api/client';
-import { Page } from '../../components/Page';
-import { QueryView } from '../../components/States';
 import { TranslationBadge } from '../components/Badge';
 import { createTableHelper, DataTable } from '../components/DataTable';
-import { ChoiceFilter, FilterBar, NoMatches, SearchFilter } from '../components/ListControls';
+import { ListPage } from '../components/ListPage';
 import { RecordLink } from '../components/RecordLink';
+import { UNTRANSLATED_CHOICE } from '../labels';
 import { matchesSearch } from '../matchesSearch';
 import { routesQuery } from '../queries';
 import { useFilters } from '../useFilters';
@@ -60,32 +59,29 @@ export function StageListPage(): ReactNode {
     );
   }
 
+  function toStageRow(stage: Schemas['StageSummary']): StageRow {
+    const color = routes.find(({ id }) => id === stage.routeId)?.fields.color;
+    return { ...stage, routeName: routeNames[stage.routeId], color };
+  }
+
   return (
-    <Page title="Stages" subtitle="Descriptions, official figures and photos.">
-      <FilterBar>
-        <SearchFilter placeholder="Start or end town" />
-        <ChoiceFilter name="route" label="Route" defaultLabel="All routes" choices={routeNames} />
-        <ChoiceFilter
-          name="subset"
-          label="Show"
-          defaultLabel="All stages"
-          choices={{ untranslated: 'Lacking a language' }}
+    <ListPage
+      title="Stages"
+      subtitle="Descriptions, official figures and photos."
+      searchPlaceholder="Start or end town"
+      choiceFilters={[
+        { name: 'route', label: 'Route', defaultLabel: 'All routes', choices: routeNames },
+        { name: 'subset', label: 'Show', defaultLabel: 'All stages', choices: UNTRANSLATED_CHOICE },
+      ]}
+      query={query}
+    >
+      {(stages) => (
+        <DataTable
+          label="Stages"
+          columns={COLUMNS}
+          rows={stages.filter(isListed).map(toStageRow)}
         />
-      </FilterBar>
-      <QueryView query={query}>
-        {(stages) => {
-          const rows = stages.filter(isListed).map((stage) => ({
-            ...stage,
-            routeName: routeNames[stage.routeId],
-            color: routes.find(({ id }) => id === stage.routeId)?.fields.color,
-          }));
-          return rows.length === 0 ? (
-            <NoMatches />
-          ) : (
-            <DataTable label="Stages" columns={COLUMNS} rows={rows} />
-          );
-        }}
-      </QueryView>
-    </Page>
+      )}
+    </ListPage>
   );
 }

@@ -12,7 +12,6 @@ import { QueryView } from '../../components/States';
 import { useEditorMutation } from '../queries';
 import { getJobTitle, isJobRunning, POLL_INTERVAL_MS } from './importJobs';
 import { ImportReportView } from './ImportReportView';
-import styles from './imports.module.css';
 
 type ImportJob = Schemas['ImportJob'];
 
@@ -100,7 +99,6 @@ function JobStatus({ status, error, progress }: ImportJob): ReactNode {
   return (
     <Card title={status === 'checking' ? 'Checking the files' : 'Applying the import'}>
       <progress
-        className={styles.progress}
         aria-label="Progress"
         value={progress ? progress.finishedCount + 0.5 : 0}
         max={progress?.stepCount ?? 1}

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Schemas } from '@vieiro/common/api/types';
 import { FileText, FileUp } from 'lucide-react';
-import type { DragEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import templateUrl from '../../../../docs/place-list-template.csv?url';
 import { api, readData } from '../../api/client';
@@ -10,6 +10,7 @@ import { QueryView } from '../../components/States';
 import { createTableHelper, DataTable } from '../components/DataTable';
 import { FailureNotice } from '../components/FailureNotice';
 import { buildFormData, FileButton } from '../components/FileButton';
+import { FileDropZone } from '../components/FileDropZone';
 import { RecordLink } from '../components/RecordLink';
 import { Timestamp } from '../components/Timestamp';
 import { useEditorMutation } from '../queries';
@@ -56,19 +57,9 @@ export function ImportListPage(): ReactNode {
     upload.mutate(files, { onSuccess: (job) => navigate(job.id) });
   }
 
-  function handleDrop(event: DragEvent): void {
-    event.preventDefault();
-    if (event.dataTransfer.files.length > 0 && !upload.isPending)
-      startUpload([...event.dataTransfer.files]);
-  }
-
   return (
     <Page title="Imports" subtitle="Files are checked first. Nothing changes until you apply them.">
-      <div
-        className={styles.dropZone}
-        onDragOver={(event) => event.preventDefault()}
-        onDrop={handleDrop}
-      >
+      <FileDropZone className={styles.dropZone} isBusy={upload.isPending} onDrop={startUpload}>
         <h2>Drop files here</h2>
         <p className="muted">
           Tracks (GPX, KML, KMZ), registers and lists of places (CSV, XLSX, JSON), OpenStreetMap
@@ -80,7 +71,7 @@ export function ImportListPage(): ReactNode {
         <a href={templateUrl} download="place-list-template.csv">
           Download the CSV template for a list of places
         </a>
-      </div>
+      </FileDropZone>
       <FailureNotice error={upload.error} />
       <QueryView query={query}>
         {(jobs) =>

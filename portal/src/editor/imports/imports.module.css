@@ -15,24 +15,6 @@
     font-size: 0.875rem;
   }
 }
-.progress {
-  width: 100%;
-  height: 10px;
-  overflow: hidden;
-  border: 0;
-  border-radius: var(--radius-pill);
-  background: var(--color-surface-variant);
-  appearance: none;
-  &::-webkit-progress-bar {
-    background: none;
-  }
-  &::-webkit-progress-value {
-    background: var(--color-accent);
-  }
-  &::-moz-progress-bar {
-    background: var(--color-accent);
-  }
-}
 .counts {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));

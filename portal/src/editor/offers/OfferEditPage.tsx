@@ -6,7 +6,6 @@ import { Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useNavigate, useSearchParams } from 'react-router';
 import { api, readData } from '../../api/client';
-import { hasErrorStatus } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Page } from '../../components/Page';
@@ -138,11 +137,8 @@ function DeleteOfferButton({ id, revision }: OfferDraft): ReactNode {
           isDestructive
           isBusy={deletion.isPending}
           error={deletion.error}
-          text={
-            hasErrorStatus(deletion.error, 409)
-              ? 'Another editor has changed this offer. Reload the page to see it first.'
-              : 'It leaves the app at once. This cannot be undone.'
-          }
+          text="It leaves the app at once. This cannot be undone."
+          conflictText="Another editor has changed this offer. Reload the page to see it first."
           onConfirm={() =>
             deletion.mutate(undefined, {
               onSuccess: () => navigate(BACK_LINK.to, { state: SAVED_STATE }),

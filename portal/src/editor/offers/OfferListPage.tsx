@@ -3,24 +3,21 @@ import type { Schemas } from '@vieiro/common/api/types';
 import { localizeText } from '@vieiro/common/languages';
 import { toMadridTime } from '@vieiro/common/time/madrid';
 import { TYPE_COLORS } from '@vieiro/common/tokens';
-import { Plus, Tag } from 'lucide-react';
+import { Tag } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { api, readData } from '../../api/client';
-import { LinkButton } from '../../components/Button';
-import { Page } from '../../components/Page';
-import { EmptyState, QueryView } from '../../components/States';
 import { Badge, TranslationBadge } from '../components/Badge';
 import { createTableHelper, DataTable } from '../components/DataTable';
-import { ChoiceFilter, FilterBar, NoMatches, SearchFilter } from '../components/ListControls';
+import { ListPage } from '../components/ListPage';
 import { RecordLink } from '../components/RecordLink';
 import { Timestamp } from '../components/Timestamp';
-import { getResourceName } from '../labels';
+import { getResourceName, UNTRANSLATED_CHOICE } from '../labels';
 import { matchesSearch } from '../matchesSearch';
 import { useFilters } from '../useFilters';
 
 type OfferDraft = Schemas['OfferDraft'];
 
-const SUBSET_LABELS = { untranslated: 'Lacking a language', expired: 'Expired' };
+const SUBSET_LABELS = { ...UNTRANSLATED_CHOICE, expired: 'Expired' };
 
 function getStatus({
   fields,
@@ -83,42 +80,22 @@ export function OfferListPage(): ReactNode {
   }
 
   return (
-    <Page
+    <ListPage
       title="Offers"
       subtitle="An offer goes live on its first day, without publishing."
-      actions={
-        <LinkButton to="new" icon={Plus}>
-          New offer
-        </LinkButton>
-      }
+      createLabel="New offer"
+      searchPlaceholder="Title, business or town"
+      choiceFilters={[
+        { name: 'subset', label: 'Show', defaultLabel: 'Not expired', choices: SUBSET_LABELS },
+      ]}
+      emptyState={{
+        icon: Tag,
+        title: 'No offers yet',
+        text: 'Post one for a business with “New offer”.',
+      }}
+      query={query}
     >
-      <FilterBar>
-        <SearchFilter placeholder="Title, business or town" />
-        <ChoiceFilter
-          name="subset"
-          label="Show"
-          defaultLabel="Not expired"
-          choices={SUBSET_LABELS}
-        />
-      </FilterBar>
-      <QueryView query={query}>
-        {(offers) => {
-          if (offers.length === 0)
-            return (
-              <EmptyState
-                icon={Tag}
-                title="No offers yet"
-                text="Post one for a business with “New offer”."
-              />
-            );
-          const rows = offers.filter(isListed);
-          return rows.length === 0 ? (
-            <NoMatches />
-          ) : (
-            <DataTable label="Offers" columns={COLUMNS} rows={rows} />
-          );
-        }}
-      </QueryView>
-    </Page>
+      {(offers) => <DataTable label="Offers" columns={COLUMNS} rows={offers.filter(isListed)} />}
+    </ListPage>
   );
 }

@@ -4,6 +4,7 @@ import { RotateCw, Send } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { api, readData } from '../../api/client';
 import { hasErrorStatus } from '../../api/errors';
+import { queryClient } from '../../api/queryClient';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorNotice, Notice } from '../../components/Notice';
@@ -16,13 +17,19 @@ import { PackageHistory } from './PackageHistory';
 
 type PublicationTarget = { draftSha256: string } | { restoredVersion: number };
 
-function publishPackage(target: PublicationTarget): Promise<Schemas['PublicationResult']> {
+function requestPublication(target: PublicationTarget): Promise<Schemas['PublicationResult']> {
   if ('draftSha256' in target) return readData(api.POST('/editor/packages', { body: target }));
   return readData(
     api.POST('/editor/packages/{version}/restore', {
       params: { path: { version: target.restoredVersion } },
     }),
   );
+}
+
+async function publishPackage(target: PublicationTarget): Promise<Schemas['PublicationResult']> {
+  const result = await requestPublication(target);
+  void queryClient.invalidateQueries({ queryKey: ['content'] });
+  return result;
 }
 
 function getConfirmationTexts(

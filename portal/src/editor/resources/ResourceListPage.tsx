@@ -1,23 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import type { SortingState } from '@tanstack/react-table';
 import type { Schemas } from '@vieiro/common/api/types';
-import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { LinkButton } from '../../components/Button';
-import { Page } from '../../components/Page';
-import { QueryView } from '../../components/States';
 import { Badge, TranslationBadge } from '../components/Badge';
 import { createTableHelper, DataTable } from '../components/DataTable';
-import {
-  ChoiceFilter,
-  FilterBar,
-  NoMatches,
-  Pager,
-  SearchFilter,
-} from '../components/ListControls';
+import { Pager } from '../components/ListControls';
+import { ListPage } from '../components/ListPage';
 import { getResourceTitleProps, RecordLink } from '../components/RecordLink';
 import { Timestamp } from '../components/Timestamp';
-import { formatCount, TYPE_LABELS } from '../labels';
+import { formatCount, TYPE_LABELS, UNTRANSLATED_CHOICE } from '../labels';
 import { buildResourcesQuery, PAGE_SIZE } from '../queries';
 import { useFilters } from '../useFilters';
 
@@ -25,7 +16,7 @@ type Resource = Schemas['ResourceSummary'];
 
 const SUBSET_LABELS = {
   corrected: 'With corrections',
-  untranslated: 'Lacking a language',
+  ...UNTRANSLATED_CHOICE,
   hidden: 'Hidden',
   retired: 'Dropped by their source',
 };
@@ -83,45 +74,31 @@ export function ResourceListPage(): ReactNode {
   }
 
   return (
-    <Page
+    <ListPage
       title="Places"
       subtitle="Hostels, food, sights, services and health care."
-      actions={
-        <LinkButton to="new" icon={Plus}>
-          New place
-        </LinkButton>
-      }
+      createLabel="New place"
+      searchPlaceholder="Name or town"
+      choiceFilters={[
+        { name: 'type', label: 'Type', defaultLabel: 'All types', choices: TYPE_LABELS },
+        { name: 'subset', label: 'Show', defaultLabel: 'All places', choices: SUBSET_LABELS },
+      ]}
+      query={query}
     >
-      <FilterBar>
-        <SearchFilter placeholder="Name or town" />
-        <ChoiceFilter name="type" label="Type" defaultLabel="All types" choices={TYPE_LABELS} />
-        <ChoiceFilter
-          name="subset"
-          label="Show"
-          defaultLabel="All places"
-          choices={SUBSET_LABELS}
-        />
-      </FilterBar>
-      <QueryView query={query}>
-        {({ items, totalCount }) => (
-          <div className="stack">
-            <p role="status" className="muted small">
-              {formatCount(totalCount, 'place')}
-            </p>
-            {items.length === 0 ? (
-              <NoMatches />
-            ) : (
-              <DataTable
-                label="Places"
-                columns={COLUMNS}
-                rows={items}
-                serverSorting={[sort ? [{ id: sort, desc: descending }] : [], setSorting]}
-              />
-            )}
-            <Pager totalCount={totalCount} />
-          </div>
-        )}
-      </QueryView>
-    </Page>
+      {({ items, totalCount }) => (
+        <div className="stack">
+          <p role="status" className="muted small">
+            {formatCount(totalCount, 'place')}
+          </p>
+          <DataTable
+            label="Places"
+            columns={COLUMNS}
+            rows={items}
+            serverSorting={[sort ? [{ id: sort, desc: descending }] : [], setSorting]}
+          />
+          <Pager totalCount={totalCount} />
+        </div>
+      )}
+    </ListPage>
   );
 }
