@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
 import { createAccount, generateCredentials } from '../support/accounts';
-import { openPortal, PORTAL_VARIANTS, signInPortal } from '../support/portal';
+import { clickButton, openPortal, PORTAL_VARIANTS, signInPortal } from '../support/portal';
 import { buildGpxFile, savePersonalRoute, writeDiaryEntry } from '../support/portalData';
 import { expect, test as baseTest } from '../support/screenshots';
 import { API_URL } from '../support/stack';
@@ -9,10 +8,6 @@ const test = baseTest.extend<{ capture: (name: string, heightPt?: number) => Pro
   capture: ({ captureScreen }, provide) =>
     provide((name, heightPt) => captureScreen(name, { heightPt, variants: PORTAL_VARIANTS })),
 });
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('signed out', async ({ page, capture }) => {
   await openPortal(page);

@@ -3,18 +3,14 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Schemas } from '@vieiro/common/api/types';
 import { randomUUID } from 'node:crypto';
 import { createEditor, type TestAccount } from './accounts';
+import { test as baseTest } from './fixtures';
+import { signInPortal, type UploadFile } from './portal';
 import { API_URL } from './stack';
 
 export interface TestHostel {
   name: string;
   /** The same in the API and in the portal. */
   path: string;
-}
-
-interface UploadFile {
-  name: string;
-  mimeType: string;
-  buffer: Buffer;
 }
 
 /** A review, a publication and an import each process the whole guide. */
@@ -55,12 +51,16 @@ export async function createHostel(): Promise<TestHostel> {
   return { name, path: `/editor/resources/${id}` };
 }
 
+export function fetchHostel({ path }: TestHostel): Promise<Schemas['ResourceDraft']> {
+  return callEditorApi('GET', path);
+}
+
 export async function updateHostel(
-  { path }: TestHostel,
+  hostel: TestHostel,
   update: Partial<Schemas['ResourceUpdate']>,
 ): Promise<void> {
-  const { revision } = await callEditorApi<Schemas['ResourceDraft']>('GET', path);
-  await callEditorApi('PATCH', path, { revision, changes: {}, ...update });
+  const { revision } = await fetchHostel(hostel);
+  await callEditorApi('PATCH', hostel.path, { revision, changes: {}, ...update });
 }
 
 export async function publishDraft(): Promise<void> {
@@ -90,3 +90,25 @@ export async function chooseFile(page: Page, buttonName: string, file: UploadFil
 export function buildTextFile(name: string, text: string): UploadFile {
   return { name, mimeType: 'text/plain', buffer: Buffer.from(text) };
 }
+
+/** A part of the page; each `heightPx` gives a different photo. */
+export async function buildPhotoFile(page: Page, heightPx: number): Promise<UploadFile> {
+  const clip = { x: 0, y: 0, width: 400, height: heightPx };
+  const buffer = await page.screenshot({ type: 'jpeg', clip });
+  return { name: `photo-${heightPx}.jpg`, mimeType: 'image/jpeg', buffer };
+}
+
+export const test = baseTest.extend<{ hostel: TestHostel; portal: Page }>({
+  // eslint-disable-next-line no-empty-pattern
+  hostel: async ({}, provide) => {
+    const hostel = await createHostel();
+    await provide(hostel);
+    await updateHostel(hostel, { isHidden: true });
+  },
+  /** The portal, open on the hostel's form. */
+  portal: async ({ openIsolatedPage, hostel }, provide) => {
+    const portal = await openIsolatedPage();
+    await signInPortal(portal, await getEditor(), hostel.path);
+    await provide(portal);
+  },
+});

@@ -1,9 +1,16 @@
-/** Opens the portal and describes its screenshot variants. */
-import { expect, type Page } from '@playwright/test';
+/** Opens and operates the portal, and describes its screenshot variants. */
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import type { Language } from '@vieiro/common/languages';
+import { readFile, writeFile } from 'node:fs/promises';
 import type { Credentials } from './accounts';
 import type { Variant } from './screenshots';
 import { PORTAL_URL } from './stack';
+
+export interface UploadFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
 
@@ -30,6 +37,43 @@ export async function signInPortal(
   await openPortal(page, path);
   await submitSignInForm(page, credentials);
   await expect(page.getByRole('link', { name: 'Account', exact: true })).toBeVisible();
+}
+
+export function clickButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses Tab until `target` has the focus, and fails after `maxPressCount` presses. */
+export async function tabTo(target: Locator, maxPressCount: number): Promise<void> {
+  for (let pressCount = 0; pressCount < maxPressCount; pressCount++) {
+    if (await target.evaluate((element) => element.matches(':focus'))) return;
+    await target.page().keyboard.press('Tab');
+  }
+  await expect(target).toBeFocused();
+}
+
+export async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
+  await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Drags a file in from outside the browser. Unlike a synthetic event, this reaches a file input. */
+export async function dropFile(target: Locator, { name, buffer }: UploadFile): Promise<void> {
+  const filePath = test.info().outputPath(name);
+  await writeFile(filePath, buffer);
+  const position = await getCenter(target);
+  const session = await target.page().context().newCDPSession(target.page());
+  const data = { items: [], files: [filePath], dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await session.send('Input.dispatchDragEvent', { type, data, ...position });
+  }
+}
+
+/** Clicks `control` and returns the text of the file that it downloads. */
+export async function downloadText(control: Locator): Promise<string> {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return readFile(await download.path(), 'utf8');
 }
 
 function createLanguageSetter(language: Language): Variant['apply'] {

@@ -1,45 +1,22 @@
-import type { Page } from '@playwright/test';
-import type { Schemas } from '@vieiro/common/api/types';
-import { readFile } from 'node:fs/promises';
 import {
   BUILD_TIMEOUT,
+  buildPhotoFile,
   buildTextFile,
-  callEditorApi,
   chooseFile,
-  createHostel,
-  getEditor,
+  fetchHostel,
   getSectionLink,
   pressSave,
   publishDraft,
   saveForm,
+  test,
   updateHostel,
-  type TestHostel,
 } from '../support/editor';
 import { openResource } from '../support/explore';
-import { test as baseTest, expect } from '../support/fixtures';
-import { signInPortal } from '../support/portal';
+import { expect } from '../support/fixtures';
+import { clickButton, downloadText, dropFile, getCenter } from '../support/portal';
 import { API_URL } from '../support/stack';
 
-const test = baseTest.extend<{ hostel: TestHostel; portal: Page }>({
-  // eslint-disable-next-line no-empty-pattern
-  hostel: async ({}, provide) => {
-    const hostel = await createHostel();
-    await provide(hostel);
-    await updateHostel(hostel, { isHidden: true });
-  },
-  /** The portal, open on the hostel's form. */
-  portal: async ({ openIsolatedPage, hostel }, provide) => {
-    const portal = await openIsolatedPage();
-    await signInPortal(portal, await getEditor(), hostel.path);
-    await provide(portal);
-  },
-});
-
 test.afterAll(publishDraft);
-
-function fetchHostel({ path }: TestHostel): Promise<Schemas['ResourceDraft']> {
-  return callEditorApi('GET', path);
-}
 
 test('a corrected phone, a new photo and an offer reach the app after publishing', async ({
   portal,
@@ -144,6 +121,68 @@ test('a place is created at the position clicked on the map', async ({ portal })
   await saveForm(portal);
 });
 
+test('dragging the pin south lowers the latitude', async ({ portal, hostel }) => {
+  const { x, y } = await getCenter(portal.locator('.leaflet-marker-draggable'));
+
+  await portal.mouse.move(x, y);
+  await portal.mouse.down();
+  await portal.mouse.move(x, y + 100, { steps: 4 });
+  await portal.mouse.up();
+  await saveForm(portal);
+
+  const { lat, lng } = (await fetchHostel(hostel)).fields;
+  expect([lat, lng]).toEqual([expect.closeTo(42.5155, 3), expect.closeTo(-7.514, 3)]);
+});
+
+test('dropped photos are stored in the order that the keyboard gives them', async ({
+  portal,
+  hostel,
+}) => {
+  const gallery = portal.getByRole('region', { name: 'Photos' });
+  for (const [index, credit] of ['Ana', 'Brais', 'Carme'].entries()) {
+    await dropFile(gallery, await buildPhotoFile(portal, 300 + index));
+    await portal.getByLabel(`Credit of photo ${index + 1}`).fill(credit);
+  }
+
+  await portal.getByRole('button', { name: 'Move photo 1 later' }).press('Enter');
+  await portal.keyboard.press('Enter');
+
+  await expect(portal.getByRole('button', { name: 'Move photo 3 later' })).toBeFocused();
+  await saveForm(portal);
+  const { photos } = await fetchHostel(hostel);
+  expect(photos.map(({ credit }) => credit)).toEqual(['Brais', 'Carme', 'Ana']);
+});
+
+test('a form cannot be saved while a photo is uploading', async ({ portal }) => {
+  await portal.route(`${API_URL}/editor/photos`, () => undefined);
+  await portal.getByLabel('Address', { exact: true }).fill('Rúa Nova 1');
+
+  await chooseFile(portal, 'Add photos', await buildPhotoFile(portal, 300));
+
+  await expect(portal.getByRole('button', { name: 'Save', exact: true })).toBeDisabled();
+});
+
+test('a deleted offer leaves the list', async ({ portal, hostel }) => {
+  await portal.getByRole('link', { name: 'Post an offer' }).click();
+  await portal.getByLabel('Title in Spanish').fill('Cena incluida');
+  await portal.getByLabel('Last day').fill('2099-12-31');
+  await saveForm(portal);
+
+  await clickButton(portal, 'Delete');
+  await clickButton(portal, 'Delete offer');
+
+  await portal.getByLabel('Search').fill(hostel.name);
+  await expect(portal.getByText('Nothing matches')).toBeVisible();
+});
+
+test('a dropped import file that cannot be read is named', async ({ portal }) => {
+  await getSectionLink(portal, 'Imports').click();
+
+  await dropFile(portal.getByText('Drop files here'), buildTextFile('track.gpx', '<gpx><trk>'));
+
+  await expect(portal.getByRole('alert')).toContainText(/Nothing was imported.*track\.gpx/);
+});
+
 test('an event takes the town of its venue, and can be cancelled', async ({ portal, hostel }) => {
   await getSectionLink(portal, 'Events').click();
   await portal.getByRole('link', { name: 'New event' }).click();
@@ -165,9 +204,7 @@ test('an event takes the town of its venue, and can be cancelled', async ({ port
 
 test('the filled-in template is imported after its dry run', async ({ portal, hostel }) => {
   await getSectionLink(portal, 'Imports').click();
-  const download = portal.waitForEvent('download');
-  await portal.getByRole('link', { name: /CSV template/ }).click();
-  const header = (await readFile(await (await download).path(), 'utf8')).trim();
+  const header = (await downloadText(portal.getByRole('link', { name: /CSV template/ }))).trim();
   const cells: Record<string, string> = {
     name: hostel.name,
     category: 'private_hostel',
@@ -203,4 +240,15 @@ test('feedback shows markup as text, links to its place and can be resolved', as
   await portal.getByRole('button', { name: 'Resolve' }).click();
 
   await expect(portal.getByText('No open messages')).toBeVisible();
+});
+
+test('the CSV export holds a formula as text', async ({ portal, hostel, request }) => {
+  await request.post(`${API_URL}/feedback`, {
+    data: { topic: 'idea', text: `=1+1 ${hostel.name}` },
+  });
+  await getSectionLink(portal, 'Feedback').click();
+
+  const csv = await downloadText(portal.getByRole('button', { name: 'Export CSV' }));
+
+  expect(csv).toContain(`'=1+1 ${hostel.name}`);
 });

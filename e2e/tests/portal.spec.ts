@@ -5,16 +5,19 @@ import {
   generateCredentials,
   readMailedCode,
   signInPhone,
+  type TestAccount,
 } from '../support/accounts';
 import { addEntry } from '../support/diary';
 import { expect, test } from '../support/fixtures';
-import { openPortal, signInPortal, submitSignInForm } from '../support/portal';
+import {
+  clickButton,
+  dropFile,
+  openPortal,
+  signInPortal,
+  submitSignInForm,
+} from '../support/portal';
 import { buildGpxFile, savePersonalRoute, writeDiaryEntry } from '../support/portalData';
 import { API_URL } from '../support/stack';
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function submitMailedCodeForm(
   page: Page,
@@ -27,6 +30,12 @@ async function submitMailedCodeForm(
   await clickButton(page, 'Send me a code');
   await page.getByLabel('Code').fill(await readMailedCode(email, previousCode));
   await clickButton(page, 'Confirm');
+}
+
+/** Changes the password to "a-new-password" from outside the browser. */
+async function endOtherSessions(page: Page, { headers, password }: TestAccount): Promise<void> {
+  const data = { currentPassword: password, newPassword: 'a-new-password' };
+  await page.request.put(`${API_URL}/account/password`, { headers, data });
 }
 
 test('a route built on the portal appears in the app and opens offline', async ({
@@ -113,6 +122,13 @@ test('a bad GPX file names its problem and keeps the loaded line', async ({ page
   await expect(page.getByRole('link', { name: /^Over the hills/ })).toContainText('18 km');
 });
 
+test('a dropped GPX file becomes the line', async ({ page }) => {
+  await signInPortal(page, await createAccount(), '/routes/new');
+  await page.getByRole('radio', { name: 'GPX' }).check();
+  await dropFile(page.getByText('Choose a GPX file'), buildGpxFile());
+  await expect(page.getByLabel('Name of the route')).toHaveValue('Over the hills');
+});
+
 test('an edit that conflicts with another device is saved as a new route', async ({ page }) => {
   const account = await createAccount();
   const id = await savePersonalRoute(account, 'Spring', ['french-3']);
@@ -136,6 +152,16 @@ test('a deleted route leaves the list', async ({ page }) => {
   await expect(page.getByText('Where will you walk?')).toBeVisible();
 });
 
+test('a route that another device has changed is not deleted unseen', async ({ page }) => {
+  const account = await createAccount();
+  const id = await savePersonalRoute(account, 'Spring', ['french-3']);
+  await signInPortal(page, account, `/routes/${id}`);
+  await clickButton(page, 'Delete');
+  await savePersonalRoute(account, 'Summer', ['french-4'], id);
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('alert')).toContainText('changed on another device');
+});
+
 test('leaving an unsaved route asks first', async ({ page }) => {
   await signInPortal(page, await createAccount(), '/routes/new');
   await clickButton(page, 'Add all stages');
@@ -148,15 +174,42 @@ test('an unsaved route survives the end of the session', async ({ page }) => {
   const account = await createAccount();
   await signInPortal(page, account, '/routes/new?route=french');
   await page.getByLabel('Name of the route').fill('Autumn');
-  await page.request.put(`${API_URL}/account/password`, {
-    headers: account.headers,
-    data: { currentPassword: account.password, newPassword: 'a-new-password' },
-  });
+  await endOtherSessions(page, account);
   await clickButton(page, 'Save route');
   await page.getByLabel('Password').fill('a-new-password');
   await clickButton(page, 'Sign in');
   await clickButton(page, 'Save route');
   await expect(page.getByRole('link', { name: /^Autumn/ })).toBeVisible();
+});
+
+test('an unsaved route survives the end of the session in another tab', async ({
+  page,
+  context,
+}) => {
+  const account = await createAccount();
+  await signInPortal(page, account, '/routes/new?route=french');
+  await page.getByLabel('Name of the route').fill('Autumn');
+  await endOtherSessions(page, account);
+  await openPortal(await context.newPage(), '/routes');
+  await expect(page.getByRole('dialog', { name: 'Sign in again' })).toBeVisible();
+  await expect(page.getByLabel('Name of the route')).toHaveValue('Autumn');
+});
+
+test('Escape does not dismiss the request to sign in again', async ({ page }) => {
+  const account = await createAccount();
+  await signInPortal(page, account, '/routes/new?route=french');
+  await endOtherSessions(page, account);
+  await clickButton(page, 'Save route');
+  await page.getByLabel('Password').press('Escape');
+  await expect(page.getByRole('dialog', { name: 'Sign in again' })).toBeVisible();
+});
+
+test("signing out closes the account's pages in another tab", async ({ page, context }) => {
+  await signInPortal(page, await createAccount(), '/routes');
+  const otherTab = await context.newPage();
+  await openPortal(otherTab, '/account');
+  await clickButton(otherTab, 'Sign out');
+  await expect(page).toHaveURL(/\/sign-in$/);
 });
 
 test('a mailed code creates an account', async ({ page }) => {
