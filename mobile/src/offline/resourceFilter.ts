@@ -28,8 +28,10 @@ export interface SqlCondition {
   params: SqlValue[];
 }
 
+const NO_MATCH: SqlCondition = { sql: 'FALSE', params: [] };
+
 export function matchAny(column: string, values: SqlValue[]): SqlCondition {
-  if (values.length === 0) return { sql: 'FALSE', params: [] };
+  if (values.length === 0) return NO_MATCH;
   return { sql: `${column} IN (SELECT value FROM json_each(?))`, params: [JSON.stringify(values)] };
 }
 
@@ -40,9 +42,15 @@ export function joinConditions(operator: 'AND' | 'OR', conditions: SqlCondition[
   };
 }
 
+/** SQLite uses no index for `x OR FALSE`, so empty alternatives are left out. */
+function joinAlternatives(alternatives: SqlCondition[]): SqlCondition {
+  const conditions = alternatives.filter((condition) => condition !== NO_MATCH);
+  return conditions.length > 0 ? joinConditions('OR', conditions) : NO_MATCH;
+}
+
 /** instr has no wildcards, so every character of the prefix is a literal. */
 function matchSearchTerm({ prefix, categories }: SearchTerm): SqlCondition {
-  return joinConditions('OR', [
+  return joinAlternatives([
     { sql: 'instr(search_text, ?)', params: [prefix] },
     matchAny('category', categories),
   ]);
@@ -59,16 +67,13 @@ function matchStages(stageIds: string[]): SqlCondition {
 async function matchOpen(database: SqlExecutor, timeMs: number): Promise<SqlCondition> {
   const isOpen = createOpenPredicate(timeMs, await getContentList(database, 'publicHolidays'));
   // One row crosses from SQLite far faster than hundreds.
-  const entries = await selectJsonRow<[id: number, availability: Availability][]>(
+  const rows = await selectJsonRow<{ id: number; data: Availability }[]>(
     database,
-    `SELECT concat('[', group_concat(concat('[', id, ',', data, ']')), ']') AS data
+    `SELECT concat('[', group_concat(concat('{"id":', id, ',"data":', data, '}')), ']') AS data
       FROM availabilities`,
   );
-  const openEntries = (entries ?? []).filter(([, availability]) => isOpen(availability));
-  return matchAny(
-    'availability_id',
-    openEntries.map(([id]) => id),
-  );
+  const openIds = rows!.filter(({ data }) => isOpen(data)).map(({ id }) => id);
+  return matchAny('availability_id', openIds);
 }
 
 export async function buildCondition(
@@ -78,7 +83,7 @@ export async function buildCondition(
   const conditions: SqlCondition[] = [{ sql: 'TRUE', params: [] }];
   if (kinds) {
     conditions.push(
-      joinConditions('OR', [matchAny('type', kinds.types), matchAny('category', kinds.categories)]),
+      joinAlternatives([matchAny('type', kinds.types), matchAny('category', kinds.categories)]),
     );
   }
   if (isOfficialHostel) {

@@ -51,57 +51,78 @@ function listNearestIds(
   );
 }
 
-/** Reads stage by stage until the page is full. At one km mark, hostels and named places lead. */
-async function listIdsAlongRoute(
+/** The matches among the resources that exactly these stages pass. */
+interface MatchGroup {
+  stageSetId: number;
+  stageIds: string[];
+  matchCount: number;
+}
+
+async function listMatchGroups(
   database: SqlExecutor,
   { sql, params }: SqlCondition,
+): Promise<MatchGroup[]> {
+  const groups = await selectJsonRow<MatchGroup[]>(
+    database,
+    `SELECT json_group_array(
+        json_object('stageSetId', id, 'stageIds', json(data), 'matchCount', match_count)
+      ) AS data FROM (
+        SELECT stage_set_id AS id, count(*) AS match_count
+          FROM resource_index WHERE ${sql} GROUP BY stage_set_id
+      ) JOIN stage_sets USING (id)`,
+    params,
+  );
+  return groups!;
+}
+
+function sumMatchCounts(groups: MatchGroup[]): number {
+  return groups.reduce((sum, { matchCount }) => sum + matchCount, 0);
+}
+
+/** At one km mark, hostels and named places lead. */
+function listIdsOnStage(
+  database: SqlExecutor,
+  { sql, params }: SqlCondition,
+  stageId: string,
+  limit: number,
+): Promise<string[]> {
+  return selectIds(
+    database,
+    `SELECT id FROM placements CROSS JOIN resource_index ON key = resource_key
+      WHERE stage_id = ? AND ${sql} ORDER BY km, type <> 'hostel', name = '' LIMIT ?`,
+    [stageId, ...params, limit],
+  );
+}
+
+/** Reads stage by stage until the page is full, and skips the stages that add no match. */
+async function listIdsAlongRoute(
+  database: SqlExecutor,
+  condition: SqlCondition,
+  groups: MatchGroup[],
   stageIds: string[],
   limit: number,
 ): Promise<string[]> {
-  const ids = new Set<string>();
+  const ids: string[] = [];
+  let unreadGroups = groups;
+  const matchGroups = (selectedGroups: MatchGroup[]) => {
+    const stageSetIds = selectedGroups.map(({ stageSetId }) => stageSetId);
+    return joinConditions('AND', [matchAny('stage_set_id', stageSetIds), condition]);
+  };
   for (const stageId of stageIds) {
-    const stageResourceIds = await selectIds(
-      database,
-      `SELECT id FROM placements CROSS JOIN resource_index ON key = resource_key
-        WHERE stage_id = ? AND ${sql} ORDER BY km, type <> 'hostel', name = '' LIMIT ?`,
-      [stageId, ...params, limit],
-    );
-    stageResourceIds.forEach((id) => ids.add(id));
-    if (ids.size >= limit) return [...ids].slice(0, limit);
+    const stageGroups = unreadGroups.filter((group) => group.stageIds.includes(stageId));
+    if (stageGroups.length === 0) continue;
+    const stageLimit = Math.min(limit - ids.length, sumMatchCounts(stageGroups));
+    ids.push(...(await listIdsOnStage(database, matchGroups(stageGroups), stageId, stageLimit)));
+    if (ids.length === limit) return ids;
+    unreadGroups = unreadGroups.filter((group) => !stageGroups.includes(group));
   }
+  const { sql, params } = matchGroups(unreadGroups);
   const otherIds = await selectIds(
     database,
-    `SELECT id FROM resource_index WHERE ${sql} AND id NOT IN (SELECT value FROM json_each(?))
-      ORDER BY route_order LIMIT ?`,
-    [...params, JSON.stringify([...ids]), limit - ids.size],
+    `SELECT id FROM resource_index WHERE ${sql} ORDER BY route_order LIMIT ?`,
+    [...params, limit - ids.length],
   );
   return [...ids, ...otherIds];
-}
-
-interface MatchSummary {
-  totalCount: number;
-  /** The stage sets and the stages that have a match; later queries skip all others. */
-  stageSetIds: number[];
-  stageIds: string[];
-}
-
-async function summarizeMatches(
-  database: SqlExecutor,
-  { sql, params }: SqlCondition,
-): Promise<MatchSummary> {
-  const summary = await selectJsonRow<MatchSummary>(
-    database,
-    `SELECT json_object('totalCount', total_count, 'stageSetIds', json(set_ids), 'stageIds', json((
-        SELECT json_group_array(DISTINCT stage.value) FROM json_each(set_ids) AS set_id
-          JOIN stage_sets ON stage_sets.id = set_id.value, json_each(stage_sets.data) AS stage
-      ))) AS data
-      FROM (
-        SELECT count(*) AS total_count, json_group_array(DISTINCT stage_set_id) AS set_ids
-          FROM resource_index WHERE ${sql}
-      )`,
-    params,
-  );
-  return summary!;
 }
 
 async function countMatches(database: SqlExecutor, { sql, params }: SqlCondition): Promise<number> {
@@ -130,14 +151,9 @@ export async function searchResources(
     );
     return { resources: await listResourcesById(database, ids), totalCount };
   }
-  const { totalCount, stageSetIds, stageIds } = await summarizeMatches(database, condition);
-  const ids = await listIdsAlongRoute(
-    database,
-    joinConditions('AND', [matchAny('stage_set_id', stageSetIds), condition]),
-    order.stageIds.filter((stageId) => stageIds.includes(stageId)),
-    Math.min(limit, totalCount),
-  );
-  return { resources: await listResourcesById(database, ids), totalCount };
+  const groups = await listMatchGroups(database, condition);
+  const ids = await listIdsAlongRoute(database, condition, groups, order.stageIds, limit);
+  return { resources: await listResourcesById(database, ids), totalCount: sumMatchCounts(groups) };
 }
 
 /** Returns what the map needs of every resource that matches `filter`. */
@@ -162,6 +178,6 @@ export type CategoryEntry = Pick<Resource, 'type' | 'category'>;
 /** Returns the categories that have resources, the most frequent first. */
 export function listCategories(database: SqlExecutor): Promise<CategoryEntry[]> {
   return database.execute<CategoryEntry>(
-    'SELECT type, category FROM resource_index GROUP BY category ORDER BY count(*) DESC',
+    'SELECT type, category FROM resource_index GROUP BY type, category ORDER BY count(*) DESC',
   );
 }

@@ -2,6 +2,9 @@ import type { Resource } from '@vieiro/common/api/types';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { Database } from '../../src/native/services';
 import { listFavouriteIds, setFavourite } from '../../src/offline/favourites';
+import { installPackage } from '../../src/offline/contentPackage';
+import { migrateDatabase } from '../../src/offline/migrateDatabase';
+import { MIGRATIONS } from '../../src/offline/migrations';
 import { listResourcesNearStages } from '../../src/offline/walkResources';
 import {
   listCategories,
@@ -15,7 +18,7 @@ import {
   EMPTY_SELECTION,
   type ExploreSelection,
 } from '../../src/utils/explore/selection';
-import { buildResource } from '../support/contentFixtures';
+import { buildPackage, buildResource } from '../support/contentFixtures';
 import { createEmptyDatabase } from '../support/fakeServices';
 import { installContent } from '../support/installContent';
 
@@ -147,6 +150,15 @@ describe('order', () => {
     ]);
   });
 
+  it('fills the page when an earlier stage has already listed a shared resource', async () => {
+    const database = await createDatabase([
+      buildPlace('stage-end', placeAt(['french-3', 22], ['french-4', 22])),
+      buildPlace('second-day', placeAt(['french-4', 30])),
+      buildPlace('beyond-page', placeAt(['french-4', 31])),
+    ]);
+    expect((await search(database, {}, { limit: 2 })).ids).toEqual(['stage-end', 'second-day']);
+  });
+
   it('sorts by distance, where a degree of longitude is shorter than one of latitude', async () => {
     const database = await createDatabase([
       buildPlace('north', { lat: 42.81, lng: -7.6 }),
@@ -195,4 +207,14 @@ describe('after a content update', () => {
       'A',
     ]);
   });
+});
+
+it('finds the resources that database version 6 stored', async () => {
+  const database = await createEmptyDatabase();
+  await migrateDatabase(database, MIGRATIONS.slice(0, 6));
+  const resources = [buildPlace('morgade', { schedule: AFTERNOONS }), buildPlace('ferreiros')];
+  await installPackage(database, buildPackage({ resources }), { sizeBytes: 0, lang: 'en' });
+  await migrateDatabase(database);
+  const page = await search(database, { query: 'morg', types: ['food'], toggles: ['openNow'] });
+  expect(page).toEqual({ ids: ['morgade'], totalCount: 1 });
 });
