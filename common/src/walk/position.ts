@@ -54,6 +54,10 @@ export function resolveMarkKm(path: WalkPath, mark: Coordinate & { km: number })
   return isUnchanged ? mark.km : projectOntoPath(path, mark, mark.km).km;
 }
 
+function isNearVillage(villages: Coordinate[], position: Coordinate): boolean {
+  return villages.some((village) => computeDistanceM(village, position) < MAX_VILLAGE_DISTANCE_M);
+}
+
 function isOnStage(stage: Stage, offsetM: number): boolean {
   return offsetM <= (stage.trackQuality === 'surveyed' ? MAX_OFFSET_M : MAX_APPROXIMATE_OFFSET_M);
 }
@@ -64,6 +68,8 @@ export function locateOnPath(
   position: Coordinate,
   previousKm?: number,
 ): TrackProjection | null {
+  // A pilgrim who is planning at home never needs the index.
+  if (!indexesByPath.has(path) && !isNearVillage(path.villages, position)) return null;
   const projection = projectOntoPath(path, position, previousKm);
   return isOnStage(getLegAtKm(path, projection.km).stage, projection.offsetM) ? projection : null;
 }
@@ -75,9 +81,7 @@ export function findStageAtPosition(
   preferredStageIds: string[] = [],
 ): Stage | null {
   const matches = stages
-    .filter(({ villages }) =>
-      villages.some((village) => computeDistanceM(village, position) < MAX_VILLAGE_DISTANCE_M),
-    )
+    .filter(({ villages }) => isNearVillage(villages, position))
     .map((stage) => ({
       stage,
       ...scanTrackSegments(buildTrackSegments([buildStageTrack(stage)]), position),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SPACING } from '@vieiro/common/tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -17,7 +17,11 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderProps): ReactNode {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  kind = 'pushed',
+  actions,
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -43,7 +47,7 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
       {kind !== 'modal' && <SosButton />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

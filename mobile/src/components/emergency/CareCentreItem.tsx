@@ -1,5 +1,6 @@
+import type { Resource } from '@vieiro/common/api/types';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResourceName } from '../../hooks/explore/useResourceName';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -13,11 +14,11 @@ import { CATEGORY_ICONS, TYPE_STYLES } from '../resource/resourceStyle';
 interface CareCentreItemProps {
   centre: CareCentre;
   isNearestOutOfHours: boolean;
-  onPress: () => void;
+  onPress: (resource: Resource) => void;
   onCall: (phone: string) => void;
 }
 
-export function CareCentreItem({
+export const CareCentreItem = memo(function CareCentreItem({
   centre: { resource, distanceM },
   isNearestOutOfHours,
   onPress,
@@ -34,7 +35,7 @@ export function CareCentreItem({
       Icon={CATEGORY_ICONS[category]}
       color={TYPE_STYLES.emergency.color}
       title={name}
-      onPress={onPress}
+      onPress={() => onPress(resource)}
       accessory={
         phone ? (
           <IconButton
@@ -61,4 +62,4 @@ export function CareCentreItem({
       )}
     </PlaceRow>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { addDays, toMadridTime } from '@vieiro/common/time/madrid';
 import { listDayStageIds, type WalkDay } from '@vieiro/common/walk/days';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/device/useCurrentTime';
 import { useUpcomingEvents } from '../../hooks/live/useEvents';
@@ -14,7 +14,7 @@ const MAX_EVENT_COUNT = 4;
 const UNPLANNED_RANGE_DAYS = 60;
 
 /** The events within 2 km of the day's stages when it is walked. Renders nothing without any. */
-export function StageEvents({ day }: { day: WalkDay }): ReactNode {
+export const StageEvents = memo(function StageEvents({ day }: { day: WalkDay }): ReactNode {
   const { t } = useTranslation('listings');
   const stageIds = listDayStageIds([day]);
   const today = toMadridTime(useCurrentTime()).date;
@@ -22,10 +22,10 @@ export function StageEvents({ day }: { day: WalkDay }): ReactNode {
     day.date && day.date >= today
       ? { first: addDays(day.date, -1), last: addDays(day.date, 1) }
       : { first: today, last: addDays(today, UNPLANNED_RANGE_DAYS) };
-  const events = useUpcomingEvents().events.filter((event) => isEventInRange(event, range));
-  const listings = useEventListings(events)
-    .filter((listing) => listing.stageIds.some((stageId) => stageIds.includes(stageId)))
-    .slice(0, MAX_EVENT_COUNT);
+  const events = useUpcomingEvents()
+    .events.filter((event) => event.stageIds.some((stageId) => stageIds.includes(stageId)))
+    .filter((event) => isEventInRange(event, range));
+  const listings = useEventListings(events.slice(0, MAX_EVENT_COUNT));
   if (listings.length === 0) return null;
   return (
     <ListGroup title={t('events.onStage')}>
@@ -34,4 +34,4 @@ export function StageEvents({ day }: { day: WalkDay }): ReactNode {
       ))}
     </ListGroup>
   );
-}
+});

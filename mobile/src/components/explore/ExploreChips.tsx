@@ -1,5 +1,5 @@
 import { adaptColor } from '@vieiro/common/tokens';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResourceCategories } from '../../hooks/explore/useExplore';
 import { useTheme } from '../../styles/theme';
@@ -23,7 +23,10 @@ export interface SelectionProps {
 }
 
 /** A row of types and, once something is chosen, a row that narrows them. */
-export function ExploreChips({ selection, onChange }: SelectionProps): ReactNode {
+export const ExploreChips = memo(function ExploreChips({
+  selection,
+  onChange,
+}: SelectionProps): ReactNode {
   const { t } = useTranslation(['resource', 'explore']);
   const { scheme } = useTheme();
   const allCategories = useResourceCategories(selection.types.length > 0);
@@ -75,4 +78,4 @@ export function ExploreChips({ selection, onChange }: SelectionProps): ReactNode
       )}
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useActiveWalk } from '../../hooks/walk/useActiveWalk';
@@ -16,7 +16,7 @@ import type { SelectionProps } from './ExploreChips';
 import { TOGGLE_ICONS } from './toggleIcons';
 
 /** The filter button and its sheet. A change applies at once. */
-export function ExploreFilters({
+export const ExploreFilters = memo(function ExploreFilters({
   selection,
   onChange,
   countText,
@@ -76,7 +76,7 @@ export function ExploreFilters({
       </Sheet>
     </>
   );
-}
+});
 
 const useStyles = defineStyles((colors) => ({
   button: { width: 48, height: 48, backgroundColor: colors.surface },

@@ -48,10 +48,12 @@ export function ExploreMap({ results, origin, resetKey, onShowList }: ExploreMap
   const layers = useAllRouteLayers();
   const pointsQuery = useResourcePoints(filter);
   const points = pointsQuery.data;
+  // Thousands of pins are unnamed, so each category is translated once.
+  const categoryNames = useMemo(() => t('resource:category', { returnObjects: true }), [t]);
   const pins = useMemo(
     () => [
       ...(points ?? []).map((point) =>
-        buildResourcePin(point, point.name || t(`resource:category.${point.category}`)),
+        buildResourcePin(point, point.name || categoryNames[point.category]),
       ),
       // An offer would lie exactly on its business's pin, whose page shows it.
       ...listings
@@ -61,7 +63,7 @@ export function ExploreMap({ results, origin, resetKey, onShowList }: ExploreMap
           return { id: getListingRowId(listing), label: title, lat, lng, ...TYPE_STYLES[type] };
         }),
     ],
-    [listings, points, t],
+    [categoryNames, listings, points],
   );
 
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);

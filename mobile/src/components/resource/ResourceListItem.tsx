@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Resource } from '@vieiro/common/api/types';
 import { shortenTownName } from '@vieiro/common/routes/routeStages';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResourceName } from '../../hooks/explore/useResourceName';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -21,7 +21,7 @@ interface ResourceListItemProps {
   onPress?: () => void;
 }
 
-export function ResourceListItem({
+export const ResourceListItem = memo(function ResourceListItem({
   resource,
   timeMs,
   distanceM,
@@ -54,4 +54,4 @@ export function ResourceListItem({
       <ResourceStatusText resource={resource} timeMs={timeMs} />
     </PlaceRow>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { SPACING } from '@vieiro/common/tokens';
 import type { WalkDay } from '@vieiro/common/walk/days';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -11,7 +11,13 @@ import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 
-export function DayHeader({ walk, day }: { walk: LoadedWalk; day: WalkDay }): ReactNode {
+export const DayHeader = memo(function DayHeader({
+  walk,
+  day,
+}: {
+  walk: LoadedWalk;
+  day: WalkDay;
+}): ReactNode {
   const { t } = useTranslation('guide');
   const { formatDateWithWeekday } = useFormat();
   const localizeText = useLocalizeText();
@@ -45,7 +51,7 @@ export function DayHeader({ walk, day }: { walk: LoadedWalk; day: WalkDay }): Re
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titleRow: {

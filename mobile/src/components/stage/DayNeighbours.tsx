@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatFromTo } from '../../hooks/format/useFormatFromTo';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
@@ -15,7 +15,7 @@ const NEIGHBOURS = [
 ] as const;
 
 /** Replaces the screen, so that Back returns to where the first day was opened. */
-export function DayNeighbours({
+export const DayNeighbours = memo(function DayNeighbours({
   walk,
   dayIndex,
 }: {
@@ -45,4 +45,4 @@ export function DayNeighbours({
       })}
     </ListGroup>
   );
-}
+});

@@ -11,6 +11,7 @@ import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { useTheme } from '../../styles/theme';
 import { selectHighlights } from '../../utils/mapHighlights';
 import { getDayColor } from '../../utils/routeMapLayers';
+import { DeferredMount } from '../common/DeferredMount';
 import { HeroScreen } from '../common/HeroScreen';
 import { QueryFallback } from '../common/QueryFallback';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -104,9 +105,11 @@ export function DayPage({ walk, day }: { walk: LoadedWalk; day: WalkDay }): Reac
         onChange={setTab}
       />
       {renderTab()}
-      <StageEvents day={day} />
-      <ApproximateLineNotice days={[day]} />
-      <DayNeighbours walk={walk} dayIndex={dayIndex} />
+      <DeferredMount>
+        <StageEvents day={day} />
+        <ApproximateLineNotice days={[day]} />
+        <DayNeighbours walk={walk} dayIndex={dayIndex} />
+      </DeferredMount>
     </HeroScreen>
   );
 }

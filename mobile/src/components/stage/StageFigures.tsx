@@ -1,7 +1,7 @@
 import type { WalkDay } from '@vieiro/common/walk/days';
 import { estimateDurationMin } from '@vieiro/common/walk/effort';
 import type { WalkPath } from '@vieiro/common/walk/path';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -9,7 +9,13 @@ import { selectPaceKmh } from '../../store/walkSlice';
 import { FigureRow, type Figure } from '../common/FigureRow';
 
 /** A figure that is not the official one is labelled as measured or estimated. */
-export function StageFigures({ path, day }: { path: WalkPath; day: WalkDay }): ReactNode {
+export const StageFigures = memo(function StageFigures({
+  path,
+  day,
+}: {
+  path: WalkPath;
+  day: WalkDay;
+}): ReactNode {
   const { t } = useTranslation('guide');
   const { formatDistance, formatDuration, formatElevation } = useFormat();
   const paceKmh = useAppSelector(selectPaceKmh);
@@ -39,4 +45,4 @@ export function StageFigures({ path, day }: { path: WalkPath; day: WalkDay }): R
     );
   }
   return <FigureRow figures={figures} />;
-}
+});

@@ -3,7 +3,7 @@ import { shortenTownName } from '@vieiro/common/routes/routeStages';
 import { SPACING } from '@vieiro/common/tokens';
 import type { WalkDay } from '@vieiro/common/walk/days';
 import { findNearestVillage } from '@vieiro/common/walk/path';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -20,7 +20,10 @@ interface StageProfileCardProps {
   onSelectKm: (km: number | null) => void;
 }
 
-export function StageProfileCard({ day, ...profileProps }: StageProfileCardProps): ReactNode {
+export const StageProfileCard = memo(function StageProfileCard({
+  day,
+  ...profileProps
+}: StageProfileCardProps): ReactNode {
   const { t } = useTranslation('guide');
   const { formatDistance, formatElevation } = useFormat();
   const { elevationsM, stage } = day;
@@ -68,7 +71,7 @@ export function StageProfileCard({ day, ...profileProps }: StageProfileCardProps
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.md },

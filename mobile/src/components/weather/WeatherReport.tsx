@@ -1,6 +1,6 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNetworkState } from '../../hooks/device/useNetworkState';
@@ -40,7 +40,7 @@ function AgeNotice({ forecast, error, retry }: WeatherReportProps): ReactNode {
   );
 }
 
-export function WeatherReport(props: WeatherReportProps): ReactNode {
+export const WeatherReport = memo(function WeatherReport(props: WeatherReportProps): ReactNode {
   const { t } = useTranslation('weather');
   const { formatMoment } = useWeatherFormat();
   const links = useResourceLinks();
@@ -76,4 +76,4 @@ export function WeatherReport(props: WeatherReportProps): ReactNode {
       <LinkFailureSheet links={links} />
     </>
   );
-}
+});

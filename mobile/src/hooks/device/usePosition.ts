@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { PositionFix } from '../../native/services';
 import { setLastFix } from '../../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
@@ -19,23 +19,24 @@ export function usePosition(isEnabled = true): PositionState {
   const { location } = useServices();
   const dispatch = useAppDispatch();
   const permission = usePermission('location');
-  const isFocused = useIsFocused();
   const isForeground = useAppSelector((state) => state.device.isForeground);
   const isAllowed = isEnabled && permission.status === 'granted';
   const fix = useAppSelector((state) => (isAllowed ? state.device.lastFix : null));
   const [hasFailed, setHasFailed] = useState(false);
 
-  const isWatching = isAllowed && isFocused && isForeground;
-  useEffect(() => {
-    if (!isWatching) return undefined;
-    return location.watchPosition(
-      (nextFix) => {
-        setHasFailed(false);
-        dispatch(setLastFix(nextFix));
-      },
-      () => setHasFailed(true),
-    );
-  }, [dispatch, isWatching, location]);
+  const isWatching = isAllowed && isForeground;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isWatching) return undefined;
+      return location.watchPosition(
+        (nextFix) => {
+          setHasFailed(false);
+          dispatch(setLastFix(nextFix));
+        },
+        () => setHasFailed(true),
+      );
+    }, [dispatch, isWatching, location]),
+  );
 
   return { fix, hasFailed, permission };
 }

@@ -88,7 +88,8 @@ export function useExploreResults(
     },
   });
 
-  const allListings = useLiveListings();
+  // Formatting their dates would delay the first page, which has no listings.
+  const allListings = useLiveListings(selection.query !== '' || selection.types.length > 0);
   const listings = useMemo(
     () => filterListings(allListings, selection, walkStageIds),
     [allListings, selection, walkStageIds],

@@ -1,5 +1,5 @@
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { buildCallUrl, buildDirectionsUrl, buildWebsiteUrl } from '../../utils/resourceLinks';
 import { useServices } from '../useServices';
 
@@ -17,16 +17,18 @@ export function useResourceLinks(): ResourceLinks {
   const { links, device } = useServices();
   const [failedTarget, setFailedTarget] = useState<string | null>(null);
 
-  function openUrl(url: string, target: string): void {
-    links.openUrl(url).catch(() => setFailedTarget(target));
-  }
+  return useMemo(() => {
+    function openUrl(url: string, target: string): void {
+      links.openUrl(url).catch(() => setFailedTarget(target));
+    }
 
-  return {
-    callPhone: (phone) => openUrl(buildCallUrl(phone), phone),
-    openDirections: ({ lat, lng }) =>
-      openUrl(buildDirectionsUrl({ lat, lng }, device.platform), `${lat}, ${lng}`),
-    openWebsite: (website) => openUrl(buildWebsiteUrl(website), website),
-    failedTarget,
-    clearFailure: () => setFailedTarget(null),
-  };
+    return {
+      callPhone: (phone) => openUrl(buildCallUrl(phone), phone),
+      openDirections: ({ lat, lng }) =>
+        openUrl(buildDirectionsUrl({ lat, lng }, device.platform), `${lat}, ${lng}`),
+      openWebsite: (website) => openUrl(buildWebsiteUrl(website), website),
+      failedTarget,
+      clearFailure: () => setFailedTarget(null),
+    };
+  }, [device.platform, failedTarget, links]);
 }

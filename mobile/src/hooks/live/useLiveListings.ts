@@ -7,6 +7,8 @@ import { useLocalizeText } from '../format/useLanguage';
 import { useFormatEventDate, useUpcomingEvents } from './useEvents';
 import { useActiveOffers, useFormatOfferEnd, type PlacedOffer } from './useOffers';
 
+const NO_ITEMS: never[] = [];
+
 export function useEventListings(events: GuideEvent[]): ExploreListing[] {
   const { t } = useTranslation('listings');
   const navigation = useNavigation();
@@ -52,9 +54,11 @@ export function useOfferListings(offers: PlacedOffer[]): ExploreListing[] {
   );
 }
 
-/** The upcoming events by start, then the active offers by expiry. */
-export function useLiveListings(): ExploreListing[] {
-  const events = useEventListings(useUpcomingEvents().events);
-  const offers = useOfferListings(useActiveOffers().offers);
-  return useMemo(() => [...events, ...offers], [events, offers]);
+/** The upcoming events by start, then the active offers by expiry; none unless `isEnabled`. */
+export function useLiveListings(isEnabled: boolean): ExploreListing[] {
+  const { events } = useUpcomingEvents();
+  const { offers } = useActiveOffers();
+  const eventListings = useEventListings(isEnabled ? events : NO_ITEMS);
+  const offerListings = useOfferListings(isEnabled ? offers : NO_ITEMS);
+  return useMemo(() => [...eventListings, ...offerListings], [eventListings, offerListings]);
 }

@@ -42,6 +42,7 @@ export function useWeather(place: WeatherPlace | null): Weather {
     staleTime: 0,
     refetchInterval: AGE_CHECK_INTERVAL_MS,
   });
+  const { refetch } = refreshQuery;
   const snapshot = storedQuery.data?.snapshot;
   return {
     forecast: useMemo(
@@ -50,7 +51,7 @@ export function useWeather(place: WeatherPlace | null): Weather {
     ),
     isLoading: storedQuery.isFetching || refreshQuery.isFetching,
     error: refreshQuery.error,
-    retry: () => void refreshQuery.refetch(),
+    retry: useCallback(() => void refetch(), [refetch]),
   };
 }
 

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Resource } from '@vieiro/common/api/types';
 import { shortenTownName } from '@vieiro/common/routes/routeStages';
 import { SPACING } from '@vieiro/common/tokens';
-import { Fragment, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -33,7 +33,8 @@ const VISIBLE_ROW_COUNT = 3;
 
 export function EmergencyScreen(): ReactNode {
   const { t } = useTranslation('emergency');
-  const { emergencyNumbers, careCentres } = useEmergencyContacts();
+  // The stored contacts replace the bundled ones in a background render, which never delays 112.
+  const { emergencyNumbers, careCentres } = useDeferredValue(useEmergencyContacts());
   const position = usePosition();
   const origin = useStableOrigin(position.fix);
   const lastVillage = useLastVillage();
@@ -50,7 +51,7 @@ export function EmergencyScreen(): ReactNode {
       <CareCentreItem
         centre={centre}
         isNearestOutOfHours={centre === nearestOutOfHours}
-        onPress={() => setOpenResource(centre.resource)}
+        onPress={setOpenResource}
         onCall={links.callPhone}
       />
     );
