@@ -2,13 +2,13 @@
 
 import gzip
 import hashlib
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from vieiro.content.models import PackageRow
-from vieiro.content.schemas import ContentPackage
+from vieiro.content.schemas import ContentPackage, Resource
 
 
 def serialize_package(package: ContentPackage) -> bytes:
@@ -26,6 +26,15 @@ def decompress_package(archive: bytes) -> ContentPackage:
 def compute_content_digest(package: ContentPackage) -> str:
     content = package.model_dump_json(exclude={"version", "published_at"}, exclude_none=True)
     return hashlib.sha256(content.encode()).hexdigest()
+
+
+def index_resources(resources: Iterable[Resource]) -> dict[str, Resource]:
+    """Keys each resource by its id, and by the ids of the resources that were merged into it."""
+    return {
+        resource_id: resource
+        for resource in resources
+        for resource_id in [resource.id, *(resource.former_ids or [])]
+    }
 
 
 def find_latest_package(session: Session) -> PackageRow | None:

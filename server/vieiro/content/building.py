@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from vieiro.clock import to_local_date
+from vieiro.content.archive import index_resources
 from vieiro.content.models import EmergencyNumberRow, RouteRow
 from vieiro.content.schemas import (
     PACKAGE_SCHEMA_VERSION,
@@ -79,13 +80,13 @@ def build_events(
 ) -> list[Event]:
     """Returns the events that will take place, without links to what the package lacks."""
     stage_ids = {stage.id for stage in stages}
-    resource_ids = {resource.id for resource in resources}
+    resources_by_id = index_resources(resources)
     rows = list_upcoming_events(session, now)
     events = [Event.model_validate(row) for row in rows if not row.cancelled]
     for event in events:
         event.stage_ids = [stage_id for stage_id in event.stage_ids if stage_id in stage_ids]
-        if event.resource_id not in resource_ids:
-            event.resource_id = None
+        resource = resources_by_id.get(event.resource_id or "")
+        event.resource_id = resource.id if resource else None
     return events
 
 

@@ -62,5 +62,10 @@ async def get_published_content(request: Request) -> PublishedContent:
     return await get_package_cache(request).get_latest()
 
 
-# List this before SessionDependency, so that a request never holds two transaction permits.
+async def find_published_content(request: Request) -> PublishedContent | None:
+    return await get_package_cache(request).find_latest()
+
+
+# List these before SessionDependency, so that a request never holds two transaction permits.
 PublishedContentDependency = Annotated[PublishedContent, Depends(get_published_content)]
+OptionalContentDependency = Annotated[PublishedContent | None, Depends(find_published_content)]

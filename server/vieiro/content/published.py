@@ -4,7 +4,7 @@ import threading
 from collections.abc import Callable, Mapping, Sequence
 from functools import cached_property
 
-from vieiro.content.archive import compress_package, decompress_package
+from vieiro.content.archive import compress_package, decompress_package, index_resources
 from vieiro.content.schemas import ContentPackage, ContentVersion, Resource
 from vieiro.errors import NotFoundError
 
@@ -28,7 +28,7 @@ class PublishedContent:
 
     @cached_property
     def resources_by_id(self) -> dict[str, Resource]:
-        return {resource.id: resource for resource in self.package.resources}
+        return index_resources(self.package.resources)
 
     def get_routes_section(self) -> bytes:
         return self._get_whole_lists(

@@ -4,7 +4,7 @@ from collections.abc import Iterator, Mapping
 from typing import Any
 
 import numpy as np
-from sqlalchemy import insert, select, update
+from sqlalchemy import delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from vieiro.resources.candidates import Candidate
@@ -136,14 +136,21 @@ def _retire_resources(
 
 
 def _transfer_edits(session: Session, row: ResourceRow, successor: ResourceRow) -> None:
-    photos = update(PhotoRow).where(PhotoRow.resource_id == row.id)
-    session.execute(photos.values(resource_id=successor.id))
+    _transfer_photos(session, row, successor)
     if row.corrected_at is None:
         return
     successor.corrections = row.corrections | successor.corrections
     successor.corrected_at = max(row.corrected_at, successor.corrected_at or row.corrected_at)
     successor.revision += 1
     refresh_query_columns(successor)
+
+
+def _transfer_photos(session: Session, row: ResourceRow, successor: ResourceRow) -> None:
+    """A gallery holds each photo once, so one that the successor already has is dropped."""
+    is_in_gallery = PhotoRow.resource_id == row.id
+    successor_keys = select(PhotoRow.media_key).where(PhotoRow.resource_id == successor.id)
+    session.execute(delete(PhotoRow).where(is_in_gallery, PhotoRow.media_key.in_(successor_keys)))
+    session.execute(update(PhotoRow).where(is_in_gallery).values(resource_id=successor.id))
 
 
 def _store_record_assignments(session: Session, clusters: Clusters) -> None:
