@@ -19,6 +19,7 @@ from vieiro.content.building import build_events, build_package, list_public_hol
 from vieiro.content.locking import lock_content
 from vieiro.content.models import PackageRow
 from vieiro.content.package_cache import VERSION_TTL_S
+from vieiro.content.photo_retention import remove_expired_photos
 from vieiro.content.schemas import ContentPackage
 from vieiro.content.validation import find_problems
 from vieiro.database import run_after_commit
@@ -55,6 +56,7 @@ def restore_content_package(session: Session, version: int, now: dt.datetime) ->
     if earlier_row is None:
         raise NotFoundError(f"Content package version={version} does not exist")
     package = decompress_package(earlier_row.archive)
+    remove_expired_photos(session, package, now)
     package.version = get_next_version(session)
     package.published_at = now
     package.events = build_events(session, package.stages, package.resources, now)

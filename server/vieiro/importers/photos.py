@@ -13,7 +13,8 @@ from vieiro.importers import limits
 from vieiro.importers.errors import FileError, RowError
 from vieiro.importers.formats import FileContent, PhotoEntry
 from vieiro.importers.schemas import RejectedRow
-from vieiro.media.images import InvalidImageError, build_content_photo_key, convert_image
+from vieiro.media.images import InvalidImageError, convert_image
+from vieiro.media.keys import build_content_photo_key
 from vieiro.resources.editing import get_resource
 from vieiro.resources.models import PhotoRow
 from vieiro.resources.text import fold_text

@@ -1,6 +1,5 @@
 """Converts untrusted image files to the JPEGs that the server stores."""
 
-import hashlib
 import io
 
 from PIL import Image, ImageOps
@@ -32,8 +31,3 @@ def convert_image(original: bytes) -> bytes:
     output = io.BytesIO()
     upright_image.save(output, "JPEG", quality=JPEG_QUALITY, comment=b"")
     return output.getvalue()
-
-
-def build_content_photo_key(original: bytes) -> str:
-    """Names a public photo after its digest, so that the same file is stored once."""
-    return f"content/{hashlib.sha256(original).hexdigest()[:20]}.jpg"

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Response
 
 from vieiro.dependencies import ServicesDependency
+from vieiro.media.keys import CONTENT_PHOTO_PREFIX
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -25,5 +26,5 @@ PHOTO_HEADERS = {
 async def get_content_photo(
     name: Annotated[str, Path(pattern=PHOTO_NAME_PATTERN)], services: ServicesDependency
 ) -> Response:
-    photo = await services.media_store.read(f"content/{name}")
+    photo = await services.media_store.read(f"{CONTENT_PHOTO_PREFIX}/{name}")
     return Response(photo, headers=PHOTO_HEADERS, media_type=mimetypes.guess_type(name)[0])

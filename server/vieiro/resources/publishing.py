@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from vieiro.content.schemas import Municipality, Placement, Resource, Source, Stage, StagePhoto
+from vieiro.media.keys import MEDIA_URL_PREFIX
 from vieiro.resources.boundaries import list_package_municipalities
 from vieiro.resources.categories import CARE_CATEGORIES, RESOURCE_TYPES
 from vieiro.resources.models import PhotoRow, ResourceRow, SourceRow
@@ -45,7 +46,7 @@ def build_resource_content(session: Session, stages: Sequence[Stage]) -> Resourc
 
 
 def get_photo_url(photo: PhotoRow) -> str:
-    return f"/media/{photo.media_key}"
+    return MEDIA_URL_PREFIX + photo.media_key
 
 
 def _list_package_resources(

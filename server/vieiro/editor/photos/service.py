@@ -1,6 +1,6 @@
 """The photo galleries of resources and stages.
 
-A file outlives its gallery row, because earlier package versions still link to it.
+A file outlives its gallery row, because published packages link to it; pruning deletes it later.
 """
 
 from collections.abc import Sequence
@@ -11,12 +11,11 @@ from sqlalchemy.orm import Session
 
 from vieiro.editor.photos.schemas import GalleryPhoto, UploadedPhoto
 from vieiro.errors import InvalidInputError, NotFoundError
-from vieiro.media.images import build_content_photo_key, convert_image
+from vieiro.media.images import convert_image
+from vieiro.media.keys import MEDIA_URL_PREFIX, build_content_photo_key
 from vieiro.media.store import MediaStore
 from vieiro.resources.models import PhotoRow
 from vieiro.resources.publishing import get_photo_url
-
-MEDIA_URL_PREFIX = "/media/"
 
 
 def store_photo(media_store: MediaStore, original: bytes) -> UploadedPhoto:
