@@ -5,7 +5,6 @@ import json
 import typer
 
 from vieiro.accounts import cli as account_cli
-from vieiro.app import create_api
 from vieiro.catalog import cli as catalog_cli
 from vieiro.console import begin_command_transaction
 from vieiro.content import cli as content_cli
@@ -37,4 +36,7 @@ def migrate_database() -> None:
 @app.command("export-openapi")
 def export_openapi() -> None:
     """Print the API's OpenAPI document."""
+    # Building the routers takes over a second, which no other command needs to spend.
+    from vieiro.app import create_api
+
     typer.echo(json.dumps(create_api().openapi(), indent=2))

@@ -12,6 +12,7 @@ from vieiro.content.corrections import JsonObject
 from vieiro.content.publishing import get_next_version
 from vieiro.content.schemas import ContentPackage
 from vieiro.content.validation import find_problems
+from vieiro.garbage_collection import pause_garbage_collection
 from vieiro.schemas import ApiModel
 
 PackageList = Literal["routes", "stages", "resources", "events", "municipalities", "sources"]
@@ -52,6 +53,7 @@ class DraftReview(ApiModel):
     problems: list[str]
 
 
+@pause_garbage_collection()
 def review_draft(session: Session, now: dt.datetime) -> DraftReview:
     """Builds the next package without publishing it, and compares it with the latest version.
 

@@ -24,6 +24,7 @@ from vieiro.content.schemas import ContentPackage
 from vieiro.content.validation import find_problems
 from vieiro.database import run_after_commit
 from vieiro.errors import InvalidInputError, NotFoundError
+from vieiro.garbage_collection import pause_garbage_collection
 
 MAX_REPORTED_PROBLEMS = 20
 
@@ -33,6 +34,7 @@ class Publication(NamedTuple):
     is_new: bool
 
 
+@pause_garbage_collection()
 def publish_content_package(session: Session, now: dt.datetime) -> Publication:
     """Returns the latest version, with is_new False, when the content is unchanged."""
     lock_content(session)

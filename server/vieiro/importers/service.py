@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from vieiro.catalog.schemas import CatalogStage
 from vieiro.content.locking import lock_content
+from vieiro.garbage_collection import pause_garbage_collection
 from vieiro.importers.errors import FileError, ImportFailedError, UnrecognisedFileError
 from vieiro.importers.formats import FileContent
 from vieiro.importers.limits import MAX_FILE_COUNT
@@ -31,6 +32,7 @@ from vieiro.resources.records import store_source
 ProgressCallback = Callable[[str, int, int], object]
 
 
+@pause_garbage_collection()
 def import_path(
     session: Session,
     path: Path,

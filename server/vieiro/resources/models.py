@@ -44,6 +44,10 @@ class ResourceRow(Base):
     category: Mapped[ResourceCategory] = mapped_column(String)
     search_text: Mapped[str]
 
+    def get_value(self, field_name: str) -> Any:  # noqa: ANN401
+        """Return one field as JSON, with its correction applied."""
+        return self.corrections.get(field_name, self.merged_fields.get(field_name))
+
     def build_fields(self) -> ResourceFields:
         """Return the merged fields with the editors' corrections applied."""
         return ResourceFields.model_validate(self.merged_fields | self.corrections)

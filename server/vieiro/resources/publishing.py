@@ -14,7 +14,6 @@ from vieiro.resources.boundaries import list_package_municipalities
 from vieiro.resources.categories import CARE_CATEGORIES, RESOURCE_TYPES
 from vieiro.resources.models import PhotoRow, ResourceRow, SourceRow
 from vieiro.resources.placements import compute_placements
-from vieiro.resources.schemas import ResourceFields
 from vieiro.resources.town_aliases import add_town_aliases
 
 COORDINATE_DECIMALS = 5
@@ -57,15 +56,15 @@ def _list_package_resources(
         photos_by_resource_id[photo.resource_id].append(photo)
     query = select(ResourceRow).where(~ResourceRow.is_retired, ~ResourceRow.is_hidden)
     rows = session.scalars(query).all()
-    all_fields = [row.build_fields() for row in rows]
-    all_placements = compute_placements(stages, [(item.lat, item.lng) for item in all_fields])
+    # Two thirds of the rows are far from every stage, so only the others' fields are validated.
+    coordinates = [(row.get_value("lat"), row.get_value("lng")) for row in rows]
     former_ids = _group_former_ids(session)
     resources = [
         build_package_resource(
-            row, fields, placements, photos_by_resource_id.get(row.id, []), former_ids.get(row.id)
+            row, placements, photos_by_resource_id.get(row.id, []), former_ids.get(row.id)
         )
-        for row, fields, placements in zip(rows, all_fields, all_placements, strict=True)
-        if placements or _is_published_everywhere(row, fields)
+        for row, placements in zip(rows, compute_placements(stages, coordinates), strict=True)
+        if placements or _is_published_everywhere(row)
     ]
     add_town_aliases(resources, (village for stage in stages for village in stage.villages))
     # Neighbours in this order share most of their text, which shrinks the gzipped package.
@@ -81,18 +80,18 @@ def _group_former_ids(session: Session) -> dict[str, list[str]]:
     return former_ids
 
 
-def _is_published_everywhere(row: ResourceRow, fields: ResourceFields) -> bool:
-    is_official_hostel = fields.category == "public_hostel" and bool(fields.official)
-    return row.is_curated or is_official_hostel or fields.category in CARE_CATEGORIES
+def _is_published_everywhere(row: ResourceRow) -> bool:
+    is_official_hostel = row.category == "public_hostel" and bool(row.get_value("official"))
+    return row.is_curated or is_official_hostel or row.category in CARE_CATEGORIES
 
 
 def build_package_resource(
     row: ResourceRow,
-    fields: ResourceFields,
     placements: list[Placement],
     photos: Sequence[PhotoRow],
     former_ids: list[str] | None,
 ) -> Resource:
+    fields = row.build_fields()
     phones = fields.phones or []
     source_time = dt.datetime.combine(row.source_date, dt.time(), dt.UTC)
     return Resource(

@@ -7,6 +7,7 @@ import numpy as np
 from sqlalchemy import delete, insert, select, update
 from sqlalchemy.orm import Session
 
+from vieiro.garbage_collection import pause_garbage_collection
 from vieiro.resources.candidates import Candidate
 from vieiro.resources.identifiers import assign_resource_ids
 from vieiro.resources.matching import match_candidates
@@ -19,6 +20,7 @@ from vieiro.resources.towns import TownLocator
 Clusters = Mapping[str, list[Candidate]]
 
 
+@pause_garbage_collection()
 def rebuild_resources(session: Session) -> Clusters:
     """Match and merge every record, write what changed, and return the records by resource id.
 
