@@ -53,6 +53,26 @@ def test_a_hostel_and_a_guesthouse_of_one_house_are_both_listed(importer):
     assert importer.run(importer.write_csv("reat.csv", rows)).resource_count == 2
 
 
+@pytest.mark.parametrize(
+    ("registered_name", "signposted_name"),
+    [("HOSPEDERIA VIA LUCIS", "Casa Diocesana Via Lucis"), ("PARADOR DE ALBA", "Parador Nacional")],
+)
+def test_a_generic_word_does_not_tell_two_lodgings_apart(
+    importer, registered_name, signposted_name
+):
+    importer.write_csv("reat.csv", [build_reat_row(denominacion=registered_name)])
+    importer.write_geojson("lodging.geojson", [build_waypoint(name=signposted_name, lat=42.8015)])
+    assert importer.run().resource_count == 1
+
+
+@pytest.mark.parametrize(("name", "expected"), [("Casa O Muíño", 1), ("Casa Valiña", 2)])
+def test_distant_lodgings_with_one_phone_merge_only_if_named_alike(importer, name, expected):
+    importer.write_csv("reat.csv", [build_reat_row(telefono="982000001")])
+    waypoint = build_waypoint(name=name, lat=42.812, contact={"phone": "982000001"})
+    importer.write_geojson("lodging.geojson", [waypoint])
+    assert importer.run().resource_count == expected
+
+
 def test_a_catalog_resource_keeps_its_id_and_name_and_gains_missing_fields(importer, guide):
     guide.resources = [build_resource(external_ids=["osm:node/1"])]
     guide.load()

@@ -16,7 +16,8 @@ _GENERIC_WORDS = PARTICLES | frozenset(
         "hospedaje", "hospedaxe", "apartamento", "apartamentos", "camping", "rural", "turismo",
         "casa", "pr", "p", "h", "restaurante", "restaurant", "bar", "cafe", "cafeteria", "meson",
         "panaderia", "supermercado", "supermercados", "centro", "saude", "salud", "consultorio",
-        "pac", "punto", "atencion", "continuada", "farmacia", "estacion", "d",
+        "pac", "punto", "atencion", "continuada", "farmacia", "estacion", "d", "hospederia",
+        "hospedaria", "nacional",
     ]
 )  # fmt: skip
 

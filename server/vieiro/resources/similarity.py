@@ -12,6 +12,7 @@ from vieiro.geo.distance import FloatArray, build_planar_points
 from vieiro.resources.candidates import Candidate, build_match_name
 
 MIN_NAME_SCORE = 86
+MIN_SAME_PHONE_NAME_SCORE = 75
 # At the same door, a name that shares a long fragment with the other is enough.
 MIN_FRAGMENT_SCORE = 80
 MIN_FRAGMENT_LENGTH = 5
@@ -25,11 +26,13 @@ class MatchRadii(NamedTuple):
     contained_name_m: float = 25
     same_phone_m: float = 25
     missing_name_m: float = 8
+    # One owner often answers for several houses, so beyond same_phone_m the names must be alike.
+    same_phone_and_name_m: float = 0
 
 
 # Registers geocode an address, so their positions are often far from the door.
 _RADII_BY_GROUP = {
-    "accommodation": MatchRadii(1000, 120, 40, 15),
+    "accommodation": MatchRadii(1000, 120, 40, 15, 1500),
     "attraction": MatchRadii(400, 150),
     "care": MatchRadii(1500, 300, 0, 60),
     "pharmacy": MatchRadii(350, 60, 350, 350),
@@ -101,21 +104,26 @@ def _rank_pairs(
     """Return the index of each pair's strongest evidence, or -1 where it has none."""
     shorter_lengths = np.minimum(first.name_lengths, second.name_lengths)
 
-    def score_names(scorer: Callable[..., float], radius_m: float) -> FloatArray:
-        is_scored = (distances_m <= radius_m) & (shorter_lengths > 0)
+    def score_names(
+        scorer: Callable[..., float], radius_m: float, is_eligible: NDArray[np.bool_] | bool = True
+    ) -> FloatArray:
+        is_scored = (distances_m <= radius_m) & (shorter_lengths > 0) & is_eligible
         scores = np.zeros(len(distances_m))
         scores[is_scored] = process.cpdist(
             first.names[is_scored], second.names[is_scored], scorer=scorer
         )
         return scores
 
+    has_same_phone = (first.phones == second.phones) & (first.phones != "")
     evidence = [
         (first.names == second.names) & (shorter_lengths > 0) & (distances_m <= radii.equal_name_m),
         score_names(fuzz.ratio, radii.equal_name_m / 2) >= MIN_NAME_SCORE,
         score_names(fuzz.token_set_ratio, radii.contained_name_m) >= MIN_NAME_SCORE,
         (score_names(fuzz.partial_ratio, SAME_DOOR_RADIUS_M) >= MIN_FRAGMENT_SCORE)
         & (shorter_lengths >= MIN_FRAGMENT_LENGTH),
-        (first.phones == second.phones) & (first.phones != "") & (distances_m < radii.same_phone_m),
+        has_same_phone & (distances_m < radii.same_phone_m),
+        score_names(fuzz.token_set_ratio, radii.same_phone_and_name_m, has_same_phone)
+        >= MIN_SAME_PHONE_NAME_SCORE,
         first.is_public_hostel & second.is_public_hostel & (distances_m <= _PUBLIC_HOSTEL_RADIUS_M),
         (shorter_lengths == 0) & (distances_m <= radii.missing_name_m),
     ]
