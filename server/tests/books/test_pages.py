@@ -6,6 +6,8 @@ from vieiro.books.photo_layout import choose_row_lengths
 from vieiro.books.walk_map import OUTLINE_PATH
 from vieiro.settings import REPOSITORY_DIRECTORY
 
+POINTS_PER_MM = 72 / 25.4
+
 
 def test_cover_has_the_title_author_and_dates(client, services):
     write_entry(client, localDate="2027-05-18")
@@ -45,7 +47,23 @@ def test_longest_entry_is_printed_whole(client, services):
 def test_ten_portrait_photos_are_printed_and_one_is_on_the_cover(client, services):
     write_entry(client, "", photo_sizes=[(60, 80)] * 10)
 
-    assert [len(page.images) for page in read_pages(client, services)] == [1, 0, 6, 4, 0]
+    assert [len(page.images) for page in read_pages(client, services)] == [1, 0, 6, 4, 0, 0]
+
+
+def test_photo_fills_the_width_of_the_text(client, services):
+    write_entry(client, "", photo_sizes=[(80, 40)])
+
+    operations = read_pages(client, services)[2].get_contents().operations
+    [x_scale, _, _, _, left, _], _ = [item for item in operations if item[1] == b"cm"][-2]
+
+    assert (80 * x_scale / POINTS_PER_MM, left / POINTS_PER_MM) == pytest.approx((118, 15), abs=0.1)
+
+
+@pytest.mark.parametrize(("word_count", "expected"), [(10, 4), (600, 6), (1000, 6)])
+def test_back_cover_is_on_an_even_page(client, services, word_count, expected):
+    write_entry(client, "step " * word_count)
+
+    assert len(read_pages(client, services)) == expected
 
 
 def test_day_names_its_stage_and_distance(client, services, guide):

@@ -20,7 +20,7 @@ from vieiro.media.images import JPEG_QUALITY
 from vieiro.media.store import MediaStore
 
 ASSET_DIRECTORY = Path(__file__).parent / "assets"
-TYPESETTER_TIMEOUT_S = 300
+PROCESS_TIMEOUT_S = 240
 PRINT_PX_PER_MM = 240 / 25.4
 # The part of the progress bar that the photos take; the typesetting reports no progress.
 PHOTO_PROGRESS_PERCENT = 85
@@ -28,10 +28,7 @@ PHOTOS_PER_PROGRESS_REPORT = 5
 
 
 def write_print_photo(content: bytes, photo: PlacedPhoto, path: Path) -> None:
-    """Writes a one-page PDF of the photo, at no more than 240 dpi at its printed size.
-
-    Typst embeds a PDF unchanged, whereas it would keep every decoded JPEG in memory.
-    """
+    """Writes a one-page PDF of the photo, at no more than 240 dpi at its printed size."""
     width_px = math.ceil(photo.width_mm * PRINT_PX_PER_MM)
     height_px = math.ceil(photo.height_mm * PRINT_PX_PER_MM)
     with Image.open(io.BytesIO(content)) as image:
@@ -52,6 +49,12 @@ async def write_photos(
         write_print_photo(content, photo, directory / photo.file_name)
 
 
+def run_module(name: str, *paths: Path, stdin: bytes = b"") -> bytes:
+    """Runs a Python module in a child process and returns its standard output."""
+    command = [sys.executable, "-m", name, *map(str, paths)]
+    return subprocess.check_output(command, input=stdin, timeout=PROCESS_TIMEOUT_S)
+
+
 def render_pdf(
     document: BookDocument, media_store: MediaStore, report_progress: Callable[[int], None]
 ) -> bytes:
@@ -63,6 +66,6 @@ def render_pdf(
         shutil.copytree(ASSET_DIRECTORY, directory, dirs_exist_ok=True)
         (directory / "document.json").write_text(json.dumps(asdict(document)), encoding="utf-8")
         pdf_path = directory / "book.pdf"
-        command = [sys.executable, "-m", "vieiro.books.typesetter", str(directory / "book.typ")]
-        subprocess.run([*command, str(pdf_path)], check=True, timeout=TYPESETTER_TIMEOUT_S)
+        frames_json = run_module("vieiro.books.typesetter", directory / "book.typ", pdf_path)
+        run_module("vieiro.books.photo_overlay", pdf_path, stdin=frames_json)
         return pdf_path.read_bytes()

@@ -1,6 +1,7 @@
 """Usage: python -m vieiro.books.typesetter SOURCE_PATH PDF_PATH
 
-Typst keeps a cache for the life of its process, so each book is compiled in a new one.
+Writes the PDF and prints its photo frames as JSON. Typst keeps a cache for the life of its
+process, so each book is compiled in a new one.
 """
 
 import sys
@@ -16,14 +17,17 @@ FONT_PACKAGES = (
 )
 
 
-def compile_pdf(source_path: str, pdf_path: str) -> None:
+def compile_pdf(source_path: str, pdf_path: str) -> str:
+    """Returns the photo frames as JSON."""
     fonts = typst.Fonts(
         include_system_fonts=False,
         include_embedded_fonts=False,
         font_paths=[str(files(package)) for package in FONT_PACKAGES],
     )
-    typst.compile(source_path, pdf_path, font_paths=fonts)
+    compiler = typst.Compiler(source_path, font_paths=fonts)
+    compiler.compile(output=pdf_path)
+    return compiler.query("<photo-frame>", field="value")
 
 
 if __name__ == "__main__":
-    compile_pdf(*sys.argv[1:])
+    sys.stdout.write(compile_pdf(*sys.argv[1:]))

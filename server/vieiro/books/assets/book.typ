@@ -85,6 +85,23 @@
   },
 )
 
+// Leaves room for a photo and reports it as a PhotoFrame of photo_overlay.py.
+#let reserve-photo-frame(photo) = {
+  let (width, height) = (photo.width_mm * 1mm, photo.height_mm * 1mm)
+  block(width: width, height: height, place(top + left, context {
+    let position = here().position()
+    let frame = (
+      file_name: photo.file_name,
+      page_number: position.page,
+      x: position.x.pt(),
+      y: position.y.pt(),
+      width: width.pt(),
+      height: height.pt(),
+    )
+    [#metadata(frame) <photo-frame>]
+  }))
+}
+
 #let typeset-entry(entry) = {
   for paragraph in entry.paragraphs {
     set text(dir: if paragraph.is_right_to_left { rtl } else { ltr })
@@ -96,11 +113,7 @@
       above: if index == 0 { 5.5mm } else { photo-gap },
       below: if index == entry.photo_rows.len() - 1 { 5.5mm } else { photo-gap },
       breakable: false,
-      align(center, stack(dir: ltr, spacing: photo-gap, ..row.map(photo => image(
-        photo.file_name,
-        width: photo.width_mm * 1mm,
-        height: photo.height_mm * 1mm,
-      )))),
+      align(center, stack(dir: ltr, spacing: photo-gap, ..row.map(reserve-photo-frame))),
     )
   }
 }
@@ -124,7 +137,7 @@
   day.entries.map(typeset-entry).join(entry-separator)
 }
 
-#let typeset-back-cover() = page(fill: colors.hero, footer: none, {
+#let typeset-back-cover() = page(fill: colors.hero, {
   set align(center)
   v(1fr)
   image("mark.svg", width: 28mm)
@@ -152,4 +165,8 @@
 #typeset-overview()
 #pagebreak()
 #typeset-days()
+
+// In a double-sided print, only an even page is on the outside of the last sheet.
+#set page(footer: none)
+#pagebreak(to: "even", weak: true)
 #typeset-back-cover()
