@@ -1,11 +1,12 @@
 import { createFileStore, type NativeFileSystem } from '../../src/native/adapters/fileAccess';
 
 /** Combines the restrictions of the library's Android and iOS implementations. */
-function createStore() {
+function createStore(freeBytes = 1e9) {
   const files = new Map<string, Buffer>();
   const directories = new Set<string>();
   const fileSystem = {
     exists: async (path: string) => files.has(path) || directories.has(path),
+    df: async () => ({ internal_free: freeBytes }),
     isDir: async (path: string) => directories.has(path),
     readFile: async (path: string) => files.get(path)!.toString('base64'),
     async mkdir(path: string) {
@@ -39,6 +40,15 @@ describe('createFileStore', () => {
     await store.appendBytes('content/package', Uint8Array.of(128));
 
     expect([...(await store.readBytes('content/package'))]).toEqual([0, 255, 128]);
+  });
+
+  it('refuses to append on a full disk', async () => {
+    const store = createStore(1000);
+    await store.writeBytes('content/package', Uint8Array.of(1));
+
+    await expect(store.appendBytes('content/package', Uint8Array.of(2))).rejects.toThrow(
+      'freeBytes=1000',
+    );
   });
 
   it('writes two files concurrently into one new directory', async () => {

@@ -37,12 +37,27 @@ describe('createLocationService', () => {
   });
 
   it('clears the native watch when the last subscriber leaves', () => {
-    const { service, geolocation } = createService();
+    const { service, geolocation, emitPosition } = createService();
+    const unsubscribe = service.watchPosition(jest.fn(), jest.fn());
+    emitPosition();
 
-    service.watchPosition(jest.fn(), jest.fn())();
+    unsubscribe();
 
     expect(geolocation.clearWatch.mock.calls).toEqual([[1000]]);
   });
+
+  it.each(['emitPosition', 'emitError'] as const)(
+    'clears a watch that is still starting only at its first event: %s',
+    (emitterName) => {
+      const { service, geolocation, ...emitters } = createService();
+      service.watchPosition(jest.fn(), jest.fn())();
+      const earlyCallCount = geolocation.clearWatch.mock.calls.length;
+
+      emitters[emitterName]();
+
+      expect([earlyCallCount, geolocation.clearWatch.mock.calls]).toEqual([0, [[1000]]]);
+    },
+  );
 });
 
 describe('after a location error', () => {

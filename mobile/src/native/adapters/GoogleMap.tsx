@@ -118,7 +118,12 @@ function GoogleViewport(props: MapProps & { size: Size }) {
       }}
     >
       {props.lines?.map((line) => (
-        <RouteLine key={line.id} line={line} metersPerPixel={metersPerPixel} />
+        // Android keeps a polyline's dash pattern when the prop is removed.
+        <RouteLine
+          key={`${line.id}-${line.isDashed}`}
+          line={line}
+          metersPerPixel={metersPerPixel}
+        />
       ))}
       {props.towns
         ?.filter(({ ringColor }) => ringColor)

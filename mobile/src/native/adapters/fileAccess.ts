@@ -6,6 +6,7 @@ export type NativeFileSystem = Pick<
   typeof FileSystem,
   | 'appendFile'
   | 'cp'
+  | 'df'
   | 'exists'
   | 'hash'
   | 'isDir'
@@ -16,6 +17,8 @@ export type NativeFileSystem = Pick<
   | 'unlink'
   | 'writeFile'
 >;
+
+const MIN_FREE_BYTES = 10_000_000;
 
 /** React Native's FormData uploads a file that is described by this object instead of a Blob. */
 interface FilePartForm {
@@ -63,6 +66,11 @@ export function createFileStore(fileSystem: NativeFileSystem, rootDirectory: str
     async appendBytes(path, bytes) {
       // iOS rejects appendFile if the file does not exist.
       if (!(await fileSystem.exists(resolvePath(path)))) return writeBytes(path, bytes);
+      // On iOS, appendFile raises an uncaught exception on a full disk, which ends the process.
+      const { internal_free: freeBytes } = await fileSystem.df();
+      if (freeBytes < bytes.length + MIN_FREE_BYTES) {
+        throw new Error(`freeBytes=${freeBytes} is too little to append to path=${path}`);
+      }
       await fileSystem.appendFile(resolvePath(path), fromByteArray(bytes), 'base64');
     },
 

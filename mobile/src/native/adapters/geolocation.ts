@@ -44,17 +44,28 @@ export function createLocationService(geolocation: NativeGeolocation): LocationS
 
   const subscribers = new Set<Subscriber>();
   let watchId: number | null = null;
+  let isWatchStarting = false;
   let lastFix: PositionFix | null = null;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startWatch(): void {
-    watchId ??= geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    if (watchId !== null) return;
+    isWatchStarting = true;
+    watchId = geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
   }
 
   function stopWatch(): void {
     clearTimeout(restartTimer);
     if (watchId !== null) geolocation.clearWatch(watchId);
     watchId = null;
+  }
+
+  /**
+   * Android registers a watch asynchronously, and one that is cleared before then runs until the
+   * process ends. A starting watch therefore stays until its first event.
+   */
+  function stopUnusedWatch(): void {
+    if (subscribers.size === 0 && !isWatchStarting) stopWatch();
   }
 
   function handlePosition({ coords, timestamp }: GeolocationResponse): void {
@@ -67,6 +78,8 @@ export function createLocationService(geolocation: NativeGeolocation): LocationS
     lastFix = fix;
     clearTimeout(restartTimer);
     subscribers.forEach((subscriber) => subscriber.onFix(fix));
+    isWatchStarting = false;
+    stopUnusedWatch();
   }
 
   function handleError({ code, message }: GeolocationError): void {
@@ -77,6 +90,8 @@ export function createLocationService(geolocation: NativeGeolocation): LocationS
     }, RESTART_DELAY_MS);
     const error = new Error(`Geolocation failed with code=${code}: ${message}`);
     subscribers.forEach((subscriber) => subscriber.onError(error));
+    isWatchStarting = false;
+    stopUnusedWatch();
   }
 
   return {
@@ -88,7 +103,7 @@ export function createLocationService(geolocation: NativeGeolocation): LocationS
 
       return () => {
         subscribers.delete(subscriber);
-        if (subscribers.size === 0) stopWatch();
+        stopUnusedWatch();
       };
     },
   };
