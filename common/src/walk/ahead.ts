@@ -82,7 +82,7 @@ export function listVillagesAhead(
 }
 
 /** Keeps a city's outskirts short. A closed service never displaces one that may be open. */
-function thinOutServices(arrivals: Arrival[]): Arrival[] {
+function filterServicesBySpacing(arrivals: Arrival[]): Arrival[] {
   const lastKmByGroup = new Map<string, number>();
   return arrivals.filter((arrival) => {
     const group = `${getServiceKind(arrival.resource)}/${isKnownClosed(arrival)}`;
@@ -103,5 +103,5 @@ export function listWaysideServices(
     .filter((item) => item.offsetM <= MAX_WAYSIDE_DETOUR_M && !villageServices.has(item))
     .filter(({ resource }) => getServiceKind(resource) !== null)
     .map((item) => estimateArrival(departure, item));
-  return thinOutServices(arrivals);
+  return filterServicesBySpacing(arrivals);
 }

@@ -1,6 +1,7 @@
 import type { Coordinate } from '../geo/coordinates';
 import { getElevationAtKm } from '../geo/stageTrack';
 import { escapeXml } from '../text/escapeXml';
+import { removeAccents } from '../text/foldText';
 import type { WalkDay } from './days';
 import { buildLegTrack, toStageKm, type Leg } from './path';
 
@@ -56,9 +57,6 @@ export function buildGpx({ name, days, formatDayName, credits = [] }: GpxDocumen
 
 /** Returns a name that every file system accepts, such as `Sarria-to-Portomarin.gpx`. */
 export function buildGpxFileName(name: string): string {
-  const words = name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .match(/[a-z0-9]+/gi);
+  const words = removeAccents(name).match(/[a-z0-9]+/gi);
   return `${(words ?? ['route']).join('-').slice(0, 60)}.gpx`;
 }

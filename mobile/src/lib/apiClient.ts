@@ -9,7 +9,6 @@ import axios, {
 } from 'axios';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
-const NETWORK_AUTHENTICATION_REQUIRED = 511;
 
 /** `device` is any failure that is not a request's, such as a full disk. */
 export type RequestFailure = 'offline' | 'timeout' | 'server' | 'refused' | 'device';
@@ -20,7 +19,10 @@ class OfflineError extends Error {}
 /** The API never sends HTML. A reverse proxy may, but only with a 413 or 5xx status. */
 function isCaptivePortalResponse({ status, headers }: AxiosResponse): boolean {
   const isHtml = String(headers['content-type']).includes('text/html');
-  return status === NETWORK_AUTHENTICATION_REQUIRED || (isHtml && status < 500 && status !== 413);
+  return (
+    status === HttpStatusCode.NetworkAuthenticationRequired ||
+    (isHtml && status < 500 && status !== 413)
+  );
 }
 
 function rejectCaptivePortal(response: AxiosResponse): AxiosResponse {

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../native/services';
 
-export async function getCursor(database: SqlExecutor, userId: string): Promise<number> {
+export async function getDiaryCursor(database: SqlExecutor, userId: string): Promise<number> {
   const [row] = await database.execute<{ cursor: number }>(
     'SELECT cursor FROM diary_cursors WHERE user_id = ?',
     [userId],
@@ -8,7 +8,7 @@ export async function getCursor(database: SqlExecutor, userId: string): Promise<
   return row?.cursor ?? 0;
 }
 
-export async function setCursor(
+export async function setDiaryCursor(
   database: SqlExecutor,
   userId: string,
   cursor: number,

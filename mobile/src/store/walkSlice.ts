@@ -46,12 +46,16 @@ export const walkSlice = createSlice({
   },
   selectors: {
     selectActiveWalk: (state) => state.activeWalk,
+    selectWalkedPersonalRouteId: ({ activeWalk }) =>
+      activeWalk && 'personalRouteId' in activeWalk.source
+        ? activeWalk.source.personalRouteId
+        : null,
     selectPaceKmh: (state) => state.paceKmh,
   },
 });
 
 export const { startWalk, setLastMark, replaceWalkSource, endWalk, setPace } = walkSlice.actions;
-export const { selectActiveWalk, selectPaceKmh } = walkSlice.selectors;
+export const { selectActiveWalk, selectWalkedPersonalRouteId, selectPaceKmh } = walkSlice.selectors;
 
 /** Equal for two sources that name the same walk. */
 export function getSourceKey(source: WalkSource): string {

@@ -1,11 +1,6 @@
-import { clampValue, type Point } from '@vieiro/common/geo/plane';
+import { clampValue, type Point, type Size } from '@vieiro/common/geo/plane';
 
 const MAX_SCALE = 4;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /** A scale about the view's centre, followed by a translation in view pixels. */
 export interface PhotoZoom extends Point {

@@ -1,11 +1,10 @@
 import type { Resource } from '@vieiro/common/api/types';
 import { listWeekHours } from '@vieiro/common/schedule/openingHours';
 import { MINUTES_PER_DAY } from '@vieiro/common/schedule/status';
-import { toMadridTime } from '@vieiro/common/time/madrid';
 import { LODGING_TYPES } from '@vieiro/common/walk/services';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { useCurrentDate } from '../../hooks/device/useCurrentTime';
 import { usePublicHolidays } from '../../hooks/explore/useResources';
 import { useFormat } from '../../hooks/format/useFormat';
 import { FigureRow, type Figure } from '../common/FigureRow';
@@ -14,7 +13,7 @@ import { FigureRow, type Figure } from '../common/FigureRow';
 export function ResourceFigures({ resource }: { resource: Resource }): ReactNode {
   const { t } = useTranslation('resource');
   const { formatNumber, formatPrice, formatMinuteOfDay } = useFormat();
-  const { date } = toMadridTime(useCurrentTime());
+  const date = useCurrentDate();
   const [today] = listWeekHours(resource, date, usePublicHolidays());
   const { type, bedCount, priceEur, reportedClosed } = resource;
   const [admission, ...laterIntervals] = today?.intervals ?? [];

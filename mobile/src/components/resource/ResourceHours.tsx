@@ -2,12 +2,11 @@ import type { Resource } from '@vieiro/common/api/types';
 import { listWeekHours, type DayHours } from '@vieiro/common/schedule/openingHours';
 import { MINUTES_PER_DAY } from '@vieiro/common/schedule/status';
 import { capitalizeText } from '@vieiro/common/text/capitalizeText';
-import { toMadridTime } from '@vieiro/common/time/madrid';
 import { SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { useCurrentDate } from '../../hooks/device/useCurrentTime';
 import { usePublicHolidays } from '../../hooks/explore/useResources';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useLocalizeText } from '../../hooks/format/useLanguage';
@@ -28,7 +27,7 @@ function useHoursRows(resource: Resource): HoursRow[] {
   const { t } = useTranslation(['resource', 'common']);
   const { formatDate, formatMinuteOfDay, formatWeekday } = useFormat();
   const sourceText = useLocalizeText()(resource.openingHours);
-  const { date } = toMadridTime(useCurrentTime());
+  const date = useCurrentDate();
   const days = listWeekHours(resource, date, usePublicHolidays());
 
   function formatHours({ intervals }: DayHours): string {

@@ -1,7 +1,7 @@
 import { addDays, toMadridTime } from '@vieiro/common/time/madrid';
 import { getDestination, type WalkDay } from '@vieiro/common/walk/days';
 import type { ReactNode } from 'react';
-import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { useCurrentDate } from '../../hooks/device/useCurrentTime';
 import { useWeather } from '../../hooks/weather/useWeather';
 import { WarningNotice } from './WarningNotice';
 
@@ -9,7 +9,7 @@ import { WarningNotice } from './WarningNotice';
 export function TodayWeatherWarning({ day }: { day: WalkDay }): ReactNode {
   const town = getDestination(day)?.name;
   const { forecast } = useWeather(town ? { town } : null);
-  const tomorrow = addDays(toMadridTime(useCurrentTime()).date, 1);
+  const tomorrow = addDays(useCurrentDate(), 1);
   const warning = forecast?.warnings?.find(
     ({ startsAt }) => toMadridTime(Date.parse(startsAt)).date <= tomorrow,
   );

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@vieiro/common/time/madrid';
+import { MINUTE_MS, toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '../useServices';
 
@@ -17,4 +17,10 @@ export function useCurrentTime(resolutionMs = MINUTE_MS): number {
     [clock, resolutionMs],
   );
   return useSyncExternalStore(subscribeToTimer, getRoundedTimeMs);
+}
+
+/** Returns today's date in Europe/Madrid, and renders again when it changes. */
+export function useCurrentDate(): IsoDate {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToTimer, () => toMadridTime(clock.getTimeMs()).date);
 }

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { GuideEvent } from '@vieiro/common/api/types';
-import { toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
+import type { IsoDate } from '@vieiro/common/time/madrid';
 import { useCallback, useMemo } from 'react';
 import { EVENTS_QUERY_KEY, listEvents, syncEvents } from '../../lib/events/eventSync';
 import { getEventDates } from '../../utils/eventDates';
 import { useContentQuery } from '../content/useContentQuery';
-import { useCurrentTime } from '../device/useCurrentTime';
+import { useCurrentDate, useCurrentTime } from '../device/useCurrentTime';
 import { useFormat } from '../format/useFormat';
 import { useRuntime } from '../useRuntime';
 import { useRemoteSync } from './useRemoteSync';
@@ -34,7 +34,7 @@ export function useUpcomingEvents(): { events: GuideEvent[]; query: UseQueryResu
 /** Returns a function that says when an event is, with the year unless it is the current one. */
 export function useFormatEventDate(): (event: GuideEvent) => string {
   const format = useFormat();
-  const currentYear = toMadridTime(useCurrentTime()).date.slice(0, 4);
+  const currentYear = useCurrentDate().slice(0, 4);
   return useCallback(
     (event) => {
       const { first, last } = getEventDates(event);

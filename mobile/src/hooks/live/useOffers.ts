@@ -1,12 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { toMadridTime } from '@vieiro/common/time/madrid';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CONTENT_QUERY_KEY } from '../../lib/content/contentUpdater';
 import { getStoredOffers, isOfferActive, syncOffers, type Offer } from '../../lib/offers/offerSync';
 import { getResource } from '../../offline/resources';
 import { useContentQuery } from '../content/useContentQuery';
-import { useCurrentTime } from '../device/useCurrentTime';
+import { useCurrentDate } from '../device/useCurrentTime';
 import { useFormat } from '../format/useFormat';
 import { useRuntime } from '../useRuntime';
 import { useRemoteSync } from './useRemoteSync';
@@ -30,7 +29,7 @@ export function useOfferSync(): void {
 /** The last fetched offers that are valid today. The query fails if none was ever fetched. */
 export function useActiveOffers(): { offers: PlacedOffer[]; query: UseQueryResult<unknown> } {
   const runtime = useRuntime();
-  const today = toMadridTime(useCurrentTime()).date;
+  const today = useCurrentDate();
   const query = useContentQuery({
     key: [OFFERS_QUERY_KEY],
     sections: [],
@@ -55,7 +54,7 @@ export function useActiveOffers(): { offers: PlacedOffer[]; query: UseQueryResul
 export function useFormatOfferEnd(): (offer: Offer) => string {
   const { t } = useTranslation('listings');
   const { formatDate } = useFormat();
-  const today = toMadridTime(useCurrentTime()).date;
+  const today = useCurrentDate();
   return useCallback(
     ({ validTo }) =>
       validTo === today ? t('offers.lastDay') : t('offers.until', { date: formatDate(validTo) }),

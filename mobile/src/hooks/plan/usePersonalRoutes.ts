@@ -9,7 +9,7 @@ import {
   listPersonalRoutes,
   type PersonalRouteSummary,
 } from '../../offline/personalRoutes';
-import { endWalk, getSourceKey, selectActiveWalk } from '../../store/walkSlice';
+import { endWalk, selectWalkedPersonalRouteId } from '../../store/walkSlice';
 import { useAccountId } from '../account/useAccountId';
 import { useRuntime } from '../useRuntime';
 import { WALK_QUERY_KEY } from '../walk/useWalk';
@@ -58,8 +58,7 @@ export function useDeletePersonalRoute(): UseMutationResult<void, Error, string>
   return useMutation({
     mutationFn: (id) => deletePersonalRoute(services.database, id),
     onSuccess: (_, id) => {
-      const source = selectActiveWalk(store.getState())?.source;
-      if (source && getSourceKey(source) === id) store.dispatch(endWalk());
+      if (selectWalkedPersonalRouteId(store.getState()) === id) store.dispatch(endWalk());
       void invalidatePersonalRoutes(queryClient);
     },
   });

@@ -1,10 +1,10 @@
 import { buildPlanDays, resolveStops } from '@vieiro/common/plan/dayPlan';
 import type { PathStop, PlanStop } from '@vieiro/common/plan/dayPlan';
-import { addDays, toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
+import { addDays, type IsoDate } from '@vieiro/common/time/madrid';
 import type { WalkDay } from '@vieiro/common/walk/days';
 import { useMemo, useState } from 'react';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
-import { useCurrentTime } from '../device/useCurrentTime';
+import { useCurrentDate } from '../device/useCurrentTime';
 
 export interface PlanDraft {
   today: IsoDate;
@@ -19,7 +19,7 @@ export interface PlanDraft {
 
 /** The plan being edited. */
 export function usePlanDraft({ path, personalRoute }: LoadedWalk): PlanDraft {
-  const today = toMadridTime(useCurrentTime()).date;
+  const today = useCurrentDate();
   const [initial] = useState(
     () => personalRoute?.plan ?? { startDate: addDays(today, 1), stops: [] as PlanStop[] },
   );

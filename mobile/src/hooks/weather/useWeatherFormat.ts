@@ -2,7 +2,7 @@ import { capitalizeText } from '@vieiro/common/text/capitalizeText';
 import { addDays, getWeekdayIndex, toMadridTime, type IsoDate } from '@vieiro/common/time/madrid';
 import { useTranslation } from 'react-i18next';
 import type { WeatherWarning } from '../../utils/weather/forecast';
-import { useCurrentTime } from '../device/useCurrentTime';
+import { useCurrentDate } from '../device/useCurrentTime';
 import { useFormat } from '../format/useFormat';
 
 const UNKNOWN_VALUE = '–';
@@ -22,7 +22,7 @@ export interface WeatherFormatter {
 export function useWeatherFormat(): WeatherFormatter {
   const { t } = useTranslation('weather');
   const format = useFormat();
-  const today = toMadridTime(useCurrentTime()).date;
+  const today = useCurrentDate();
 
   function formatDayName(date: IsoDate): string {
     if (date === today) return t('today');

@@ -6,7 +6,7 @@ import {
   insertStoredPhoto,
   type PhotoReference,
 } from '../../offline/diaryPhotos';
-import { getCursor, setCursor } from '../../offline/diaryCursors';
+import { getDiaryCursor, setDiaryCursor } from '../../offline/diaryCursors';
 import { buildEntry, isSameContent, type DiaryEntry } from '../../utils/diary/entry';
 import { classifyRequestFailure } from '../apiClient';
 import { DIARY_PHOTO_QUERY_KEY, invalidateDiary, type DiaryContext } from './context';
@@ -57,7 +57,7 @@ export async function putRemoteEntry(
 /** Leaves entries with local changes alone: their upload detects the conflict. */
 async function pullPage(context: SyncContext): Promise<{ hasMore: boolean }> {
   const { services, userId, api } = context;
-  const changes = await api.listChanges(await getCursor(services.database, userId));
+  const changes = await api.listChanges(await getDiaryCursor(services.database, userId));
   if (changes.entries.length + changes.deletedIds.length === 0) return changes;
   await services.database.runTransaction(async (transaction) => {
     for (const remote of changes.entries) {
@@ -69,7 +69,7 @@ async function pullPage(context: SyncContext): Promise<{ hasMore: boolean }> {
       const stored = await getEntry(transaction, id);
       if (stored?.syncState === 'synced') await purgeEntry(transaction, id);
     }
-    await setCursor(transaction, userId, changes.cursor);
+    await setDiaryCursor(transaction, userId, changes.cursor);
   });
   void invalidateDiary(context);
   await removeUnusedPhotos(services);

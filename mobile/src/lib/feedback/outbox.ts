@@ -1,5 +1,5 @@
 import { getErrorStatus } from '@vieiro/common/api/errors';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import {
   insertOutboxItem,
   listOutboxItems,
@@ -19,7 +19,7 @@ export async function enqueueMessage(
   { services, store, queryClient }: Runtime,
   message: OutboxMessage,
 ): Promise<string> {
-  const id = createUuid();
+  const id = generateUuid();
   const context = {
     sentAt: new Date(services.clock.getTimeMs()).toISOString(),
     platform: services.device.platform,

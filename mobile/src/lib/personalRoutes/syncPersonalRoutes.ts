@@ -18,7 +18,7 @@ import {
   type ServerRouteRevision,
 } from '../../offline/personalRouteSync';
 import { selectAccount } from '../../store/accountSlice';
-import { endWalk, getSourceKey, replaceWalkSource, selectActiveWalk } from '../../store/walkSlice';
+import { endWalk, replaceWalkSource, selectWalkedPersonalRouteId } from '../../store/walkSlice';
 import { classifyRequestFailure, isWriteConflict, isWriteSuperseded } from '../apiClient';
 import type { Runtime } from '../createRuntime';
 import { buildCopyName } from './planEditing';
@@ -42,11 +42,6 @@ async function commitChange(
   onChange();
 }
 
-function isBeingWalked({ store }: SyncContext, routeId: string): boolean {
-  const source = selectActiveWalk(store.getState())?.source;
-  return source !== undefined && getSourceKey(source) === routeId;
-}
-
 async function pullChanges(context: SyncContext): Promise<void> {
   const { api, services, store, userId } = context;
   const params = { since: await getRouteCursor(services.database, userId) };
@@ -56,7 +51,7 @@ async function pullChanges(context: SyncContext): Promise<void> {
     for (const route of routes) await applyServerRevision(transaction, route);
     await setRouteCursor(transaction, userId, Math.max(...routes.map(({ revision }) => revision)));
   });
-  const walkedRoute = routes.find(({ id }) => isBeingWalked(context, id));
+  const walkedRoute = routes.find(({ id }) => id === selectWalkedPersonalRouteId(store.getState()));
   if (walkedRoute && !(await getPersonalRoute(services.database, userId, walkedRoute.id))) {
     store.dispatch(endWalk());
   }
@@ -97,7 +92,7 @@ async function resolveConflict(
     // An earlier pull has skipped the server's version, so the next one starts over.
     await setRouteCursor(transaction, context.userId, 0);
   });
-  if (isBeingWalked(context, routeId))
+  if (selectWalkedPersonalRouteId(context.store.getState()) === routeId)
     context.store.dispatch(replaceWalkSource({ personalRouteId: newId }));
 }
 

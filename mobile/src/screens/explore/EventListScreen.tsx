@@ -1,5 +1,5 @@
 import type { GuideEvent } from '@vieiro/common/api/types';
-import { addDays, toMadridTime } from '@vieiro/common/time/madrid';
+import { addDays } from '@vieiro/common/time/madrid';
 import { SPACING } from '@vieiro/common/tokens';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { ListingList } from '../../components/explore/ListingList';
-import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { useCurrentDate } from '../../hooks/device/useCurrentTime';
 import { useFormat } from '../../hooks/format/useFormat';
 import { useUpcomingEvents } from '../../hooks/live/useEvents';
 import { useEventListings } from '../../hooks/live/useLiveListings';
@@ -27,7 +27,7 @@ interface DateOption {
 function useDateOptions(events: GuideEvent[]): DateOption[] {
   const { t } = useTranslation(['listings', 'weather']);
   const { formatMonth } = useFormat();
-  const today = toMadridTime(useCurrentTime()).date;
+  const today = useCurrentDate();
   const tomorrow = addDays(today, 1);
   return [
     { id: ANY_DATE, label: t('events.anyDate') },
