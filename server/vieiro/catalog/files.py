@@ -20,10 +20,23 @@ class CatalogError(InvalidInputError):
         super().__init__(": ".join(part for part in (str(path), field, problem) if part))
 
 
+class UniqueKeyLoader(SafeLoader):  # type: ignore[misc, valid-type]
+    """Refuses a repeated key, of which PyYAML would keep only the last value."""
+
+    def construct_mapping(self, node: yaml.MappingNode, deep: bool = False) -> object:
+        keys = set()
+        for key_node, _ in node.value:
+            if key_node.value in keys:
+                line_number = key_node.start_mark.line + 1
+                raise ValueError(f"line {line_number}: duplicate key {key_node.value}")
+            keys.add(key_node.value)
+        return super().construct_mapping(node, deep)
+
+
 def load_yaml(path: Path) -> object:
     try:
-        return yaml.load(path.read_bytes(), Loader=SafeLoader)
-    except (OSError, ValueError, yaml.YAMLError) as error:
+        return yaml.load(path.read_bytes(), Loader=UniqueKeyLoader)
+    except (OSError, TypeError, ValueError, yaml.YAMLError) as error:
         raise CatalogError(path, "", str(error)) from error
 
 
@@ -46,6 +59,8 @@ def read_optional_file(path: Path, schema: type[T]) -> T:
 
 
 def list_files(directory: Path) -> list[Path]:
+    if path := next(directory.rglob("*.yml"), None):
+        raise CatalogError(path, "", "the extension must be .yaml")
     return sorted(directory.rglob("*.yaml"))
 
 

@@ -4,7 +4,7 @@ from pathlib import Path
 
 from vieiro.catalog.entries import EmergencyNumberEntry, MunicipalityEntry, SourceEntry
 from vieiro.catalog.festivals import read_festivals
-from vieiro.catalog.files import read_file, require_known_ids
+from vieiro.catalog.files import CatalogError, list_files, read_file, require_known_ids
 from vieiro.catalog.resources import read_resources
 from vieiro.catalog.routes import read_routes
 from vieiro.catalog.schemas import Catalog, CatalogStage
@@ -28,6 +28,7 @@ def read_catalog(directory: Path = CATALOG_DIRECTORY) -> Catalog:
         path = directory / "routes" / f"{route.id}.yaml"
         require_known_ids(path, "source_ids", route.source_ids, source_ids)
     check_municipality_ids(directory, stages, {entry.id for entry in municipalities})
+    check_text_file_names(directory)
 
     return Catalog(
         routes=routes,
@@ -38,6 +39,14 @@ def read_catalog(directory: Path = CATALOG_DIRECTORY) -> Catalog:
         sources=[Source.model_validate(entry) for entry in sources],
         emergency_numbers=[EmergencyNumber.model_validate(entry) for entry in emergency_numbers],
     )
+
+
+def check_text_file_names(directory: Path) -> None:
+    """Texts are optional and found by id, so a misspelt file name would go unnoticed."""
+    for kind in ("routes", "stages"):
+        for path in list_files(directory / "texts" / kind):
+            if not (directory / kind / path.name).exists():
+                raise CatalogError(path, "", f"{kind}/{path.name} does not exist")
 
 
 def check_municipality_ids(
