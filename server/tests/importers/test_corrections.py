@@ -1,7 +1,7 @@
 import pytest
 
 from tests.content.builders import build_resource
-from tests.importers.source_rows import build_shop
+from tests.importers.source_rows import build_sergas_row, build_shop
 from vieiro.errors import ConflictError, InvalidInputError
 from vieiro.resources.editing import (
     correct_resource,
@@ -106,3 +106,14 @@ def test_a_created_resource_keeps_its_id_when_an_import_lists_it(importer, guide
     row = guide.run(create_resource, values)
     import_cafe(importer)
     assert [resource.id for resource in importer.publish_resources()] == [row.id]
+
+
+def test_a_renamed_health_centre_keeps_its_id(importer):
+    others = [
+        build_sergas_row(identifier=f"{index}/85/B", kind="Farmacias", lat=42.5 + index / 100)
+        for index in range(10)
+    ]
+    first = importer.import_resource(importer.write_csv("a.csv", [build_sergas_row(), *others]))
+    renamed_row = build_sergas_row(name="CENTRO SAUDE ARCA")
+    second = importer.import_resource(importer.write_csv("a.csv", [renamed_row, *others]))
+    assert (second.id, second.name) == (first.id, {"gl": "Centro de saúde Arca"})

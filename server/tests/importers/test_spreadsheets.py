@@ -5,6 +5,7 @@ import pytest
 
 from vieiro.importers.errors import ImportFailedError, RowError
 from vieiro.importers.rows import Row
+from vieiro.importers.sources.editors import PLACE_LIST_FORMAT
 from vieiro.settings import REPOSITORY_DIRECTORY
 
 HEADER = "name,category,latitude,longitude,phone,beds,price\n"
@@ -52,6 +53,16 @@ def test_a_resaved_list_gives_the_same_records(importer, text):
     assert importer.run_file(importer.write("list.csv", text)).unchanged_count == 1
 
 
+def test_a_misspelt_optional_column_is_reported(importer):
+    report = importer.run_file(importer.write("list.csv", LIST.replace("phone", "telephone")))
+    assert report.warnings == ["the column telephone is unknown and was left out"]
+
+
+def test_the_documented_template_has_no_unknown_column():
+    header = (REPOSITORY_DIRECTORY / "docs" / "place-list-template.csv").read_text()
+    assert PLACE_LIST_FORMAT.list_unknown_columns(header.strip().split(",")) == []
+
+
 def test_a_workbook_gives_the_same_records(importer):
     importer.run(importer.write("list.csv", LIST))
     workbook = openpyxl.Workbook()
@@ -95,6 +106,7 @@ def test_an_oversized_file_is_refused_unread(importer):
         ("Sol,cafe,-7.58,42.8,,,", "latitude=-7.58, longitude=42.8 is outside Galicia; the two"),
         ("Sol,disco,42.8,-7.58,,,", "category='disco' is not one of"),
         ("Sol,cafe,42.8,-7.58,9.82E+08,,", "phone='9.82E+08' is not valid"),
+        ("Sol,cafe,42.8,-7.58,982000001 / 98200,,", "phone='982000001 / 98200' is not valid"),
         ("Sol,cafe,42.8,-7.58,,2.5,", "beds='2.5' is not a count"),
         ("Sol,cafe,42.8,-7.58,,,-1", "price_eur: Input should be greater"),
         ("Albergue Lua,private_hostel,42.8,-7.5,,,", "the row has the same identifier as line 2"),

@@ -49,6 +49,8 @@ class Format:
     name: str
     publisher: Publisher | None
     required_columns: tuple[str, ...]
+    # Declared for a file that a person writes, where any other column may be a misspelt one.
+    optional_columns: tuple[str, ...] | None = None
     column_aliases: Mapping[str, str] = field(default_factory=dict)
     get_key: Callable[[Row], str]
     convert_row: Callable[[Row], Place | PhotoEntry | Base | None]
@@ -64,6 +66,11 @@ class Format:
     def list_missing_columns(self, header: Iterable[str]) -> list[str]:
         columns = set(map(self.resolve_column, header))
         return [column for column in self.required_columns if column not in columns]
+
+    def list_unknown_columns(self, columns: Iterable[str]) -> list[str]:
+        if self.optional_columns is None:
+            return []
+        return sorted(set(columns) - {"", *self.required_columns, *self.optional_columns})
 
 
 class Table(NamedTuple):

@@ -41,7 +41,7 @@ def _build_rows(file: osmium.io.File) -> Iterator[Row]:
         else:
             continue
         values: dict[str, object] = {**dict(item.tags), "osm_id": osm_id}
-        if points := [(item.lat, item.lon) for item in locations if item.valid()]:
-            values["latitude"] = fmean(lat for lat, _ in set(points))
-            values["longitude"] = fmean(lng for _, lng in set(points))
+        if points := {(location.lat, location.lon) for location in locations if location.valid()}:
+            values["latitude"] = fmean(lat for lat, _ in points)
+            values["longitude"] = fmean(lng for _, lng in points)
         yield Row(osm_id, values)

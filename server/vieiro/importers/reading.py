@@ -66,11 +66,15 @@ def _read_table(table: Table, file_name: str, date: dt.date) -> FileContent:
         stated_date=table.stated_date,
     )
     locations_by_key: dict[str, str] = {}
+    columns: set[str] = set()
     row_count = 0
     for row_count, row in enumerate(table.rows, start=1):
         if row_count > MAX_ROW_COUNT:
             raise FileError(f"the file has more than {MAX_ROW_COUNT} rows")
         _read_row(row, table.format, content, locations_by_key)
+        columns.update(row.values)
+    for column in table.format.list_unknown_columns(columns):
+        content.report.warnings.append(f"the column {column} is unknown and was left out")
     rejected_rows = content.report.rejected_rows
     if row_count == 0:
         content.report.warnings.append("the file has no rows")

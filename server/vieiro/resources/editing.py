@@ -16,7 +16,7 @@ from vieiro.geo.region import REGION_BOUNDS
 from vieiro.resources.identifiers import generate_resource_id
 from vieiro.resources.models import ResourceRow
 from vieiro.resources.opening_hours import parse_opening_hours
-from vieiro.resources.phones import parse_phones
+from vieiro.resources.phones import parse_phones_strictly
 from vieiro.resources.rebuilding import build_query_values, refresh_query_columns
 from vieiro.resources.records import store_records, store_source
 from vieiro.resources.schemas import Dataset, Record, ResourceFields
@@ -113,7 +113,7 @@ def _normalize_values(values: Mapping[str, Any]) -> dict[str, Any]:
         raise InvalidInputError(f"Unknown resource fields: {', '.join(sorted(unknown_names))}")
     normalized_values = dict(values)
     if values.get("phones"):
-        phone_lists = [parse_phones(text) for text in values["phones"]]
+        phone_lists = [parse_phones_strictly(text) for text in values["phones"]]
         if not all(phone_lists):
             raise InvalidInputError(f"phones={values['phones']} has an invalid number")
         normalized_values["phones"] = [phone for phones in phone_lists for phone in phones]

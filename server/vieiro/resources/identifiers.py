@@ -2,7 +2,7 @@
 
 import base64
 import hashlib
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 
 from vieiro.resources.candidates import Candidate
 from vieiro.resources.merging import sort_by_priority
@@ -11,9 +11,13 @@ MIN_ID_LENGTH = 6
 
 
 def assign_resource_ids(
-    clusters: Sequence[list[Candidate]], stored_ids: Collection[str]
+    clusters: Sequence[list[Candidate]], stored_ids: Collection[str], retired_ids: Mapping[str, str]
 ) -> dict[str, list[Candidate]]:
-    """Key each cluster by its fixed id, else an id that its records had, else a new id."""
+    """Key each cluster by its fixed id, else an id that its records had, else a new id.
+
+    `retired_ids` maps the external ids of retired records to their resource ids, for a record that
+    replaces one under another key, as a renamed health centre does.
+    """
     clusters_by_id: dict[str, list[Candidate]] = {}
     remaining_clusters = []
     for cluster in clusters:
@@ -32,7 +36,12 @@ def assign_resource_ids(
 
     used_ids = {*stored_ids, *clusters_by_id}
     for cluster in new_clusters:
-        resource_id = generate_resource_id(f"{cluster[0].dataset_id}:{cluster[0].key}", used_ids)
+        external_ids = [external_id for item in cluster for external_id in item.external_ids]
+        previous_ids = [retired_ids[item] for item in external_ids if item in retired_ids]
+        resource_id = next((item for item in previous_ids if item not in clusters_by_id), None)
+        if resource_id is None:
+            seed = f"{cluster[0].dataset_id}:{cluster[0].key}"
+            resource_id = generate_resource_id(seed, used_ids)
         used_ids.add(resource_id)
         clusters_by_id[resource_id] = cluster
     return clusters_by_id

@@ -29,7 +29,9 @@ def rebuild_resources(session: Session) -> Clusters:
     candidates = _load_candidates(session)
     links = {row.external_id: row.linked_external_id for row in session.query(IdentifierLinkRow)}
     rows = {row.id: row for row in session.scalars(select(ResourceRow))}
-    clusters = assign_resource_ids(match_candidates(candidates, links), rows)
+    clusters = assign_resource_ids(
+        match_candidates(candidates, links), rows, _load_retired_ids(session)
+    )
 
     new_rows = []
     for resource_id, fields in _merge_clusters(session, clusters):
@@ -67,6 +69,17 @@ def _load_candidates(session: Session) -> list[Candidate]:
         values["fields"] = ResourceFields.model_validate(row.fields)
         candidates.append(Candidate(**values))
     return sorted(candidates, key=lambda candidate: (candidate.dataset_id, candidate.key))
+
+
+def _load_retired_ids(session: Session) -> dict[str, str]:
+    """Return the resource id of each retired record, by external id."""
+    query = select(RecordRow.external_ids, RecordRow.resource_id).where(RecordRow.is_retired)
+    return {
+        external_id: row.resource_id
+        for row in session.execute(query.order_by(RecordRow.date, RecordRow.key))
+        for external_id in row.external_ids
+        if row.resource_id
+    }
 
 
 def _merge_clusters(session: Session, clusters: Clusters) -> Iterator[tuple[str, ResourceFields]]:

@@ -9,7 +9,7 @@ from vieiro.importers.formats import Format, PhotoEntry, Place, Publisher
 from vieiro.importers.rows import Row, normalize_column_name
 from vieiro.importers.sources.values import build_place, parse_hours, parse_website
 from vieiro.resources.editing import EDITOR_SOURCE
-from vieiro.resources.phones import parse_phones
+from vieiro.resources.phones import parse_phones_strictly
 from vieiro.resources.schemas import Dataset
 from vieiro.resources.seasons import parse_season
 from vieiro.resources.text import fold_text
@@ -32,7 +32,7 @@ def _parse_checked_values(row: Row) -> dict[str, Any]:
     """Unlike a publisher, an editor can fix a value, so an unreadable one rejects the row."""
     values = {}
     for column, field_name, parse_value, example in [
-        ("phone", "phones", parse_phones, "982 000 001"),
+        ("phone", "phones", parse_phones_strictly, "982 000 001"),
         ("website", "website", parse_website, "https://example.org"),
         ("season", "season", parse_season, "01/03-31/10"),
     ]:
@@ -81,11 +81,16 @@ PLACE_LIST_FORMAT = Format(
     name="Editor's list",
     publisher=Publisher(**EDITOR_SOURCE),
     required_columns=("name", "category", "latitude", "longitude"),
+    optional_columns=(
+        "reference", "address", "town", "phone", "website", "opening_hours", "season", "beds",
+        "price", "price_date", "facilities",
+        *(f"description_{language}" for language in get_args(Language)),
+    ),
     column_aliases={"lat": "latitude", "lng": "longitude", "lon": "longitude"},
     get_key=_get_place_key,
     convert_row=_convert_place_row,
     dataset=Dataset("editor-list", "curated"),
-)
+)  # fmt: skip
 PHOTO_MANIFEST_FORMAT = Format(
     name="Photo manifest",
     publisher=None,
