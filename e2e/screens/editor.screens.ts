@@ -76,6 +76,7 @@ test('conflict and publishing', async ({ page, capturePage }) => {
   await capturePage('overview', 1000);
   await getSectionLink(page, 'Publish').click();
   await expect(page.getByRole('link', { name: hostel.name })).toBeVisible(BUILD_TIMEOUT);
+  await expect(page.getByRole('button', { name: /^Publish version/ })).toBeEnabled(BUILD_TIMEOUT);
   await capturePage('publish', 1000);
   await updateHostel(hostel, { isHidden: true });
   await publishDraft();
@@ -104,6 +105,7 @@ test('imports and failures', async ({ page, capturePage }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capturePage('import-running');
   await getSectionLink(page, 'Imports').click();
+  await expect(page.getByRole('table', { name: 'Recent imports' })).toBeVisible();
   await capturePage('imports');
   await page.unrouteAll({ behavior: 'wait' });
 

@@ -31,7 +31,7 @@ export function AccountPage(): ReactNode {
 
   return (
     <Page title={t('title')} subtitle={account?.email} isNarrow>
-      <Button icon={LogOut} onClick={() => signOutTo('/')}>
+      <Button variant="secondary" icon={LogOut} onClick={() => signOutTo('/')}>
         {t('signOut')}
       </Button>
       <PasswordCard />

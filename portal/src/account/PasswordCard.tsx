@@ -50,7 +50,7 @@ export function PasswordCard(): ReactNode {
         />
         {!isPasswordWrong && <ErrorNotice error={change.error} />}
         {change.isSuccess && <Notice tone="success">{t('change.done')}</Notice>}
-        <Button type="submit" variant="secondary" isBusy={change.isPending}>
+        <Button type="submit" isBusy={change.isPending}>
           {t('change.title')}
         </Button>
       </form>

@@ -98,6 +98,6 @@
 }
 
 .bookText {
-  flex: 1 1 12rem;
+  flex: 1 1 8rem;
   min-width: 0;
 }

@@ -21,6 +21,10 @@
     opacity: 0.45;
     pointer-events: none;
   }
+
+  &[aria-busy='true'] {
+    opacity: 0.85;
+  }
 }
 
 .button {

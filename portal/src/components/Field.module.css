@@ -28,6 +28,12 @@
   }
 }
 
+textarea.control {
+  min-height: 4lh;
+  max-height: 60dvh;
+  field-sizing: content;
+}
+
 select.control:not([multiple]) {
   padding-right: 36px;
   background:

@@ -51,10 +51,18 @@ function SectionNavigation(): ReactNode {
   const navigationRef = useRef<HTMLElement>(null);
   const openFeedbackCount = useQuery(overviewQuery).data?.openFeedbackCount;
 
-  // On a narrow screen the links form one scrolling row.
+  // On a narrow screen the links form one scrolling row. The observer also fires once at the start.
   useEffect(() => {
-    const link = navigationRef.current?.querySelector<HTMLElement>('[aria-current]');
-    if (link) navigationRef.current?.scrollTo({ left: link.offsetLeft - link.offsetWidth });
+    const navigation = navigationRef.current!;
+    const observer = new ResizeObserver(() => {
+      const link = navigation.querySelector<HTMLElement>('[aria-current]');
+      if (!link) return;
+      navigation.scrollTo({
+        left: link.offsetLeft - (navigation.clientWidth - link.offsetWidth) / 2,
+      });
+    });
+    observer.observe(navigation);
+    return () => observer.disconnect();
   }, [pathname]);
 
   return (

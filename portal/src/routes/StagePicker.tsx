@@ -34,7 +34,7 @@ function ChosenStages({ guide, draft, walk, updateDraft }: DraftProps): ReactNod
           return (
             <li key={stage.id} className={styles.chosenStage}>
               <span className={styles.number}>{index + 1}</span>
-              <span className={styles.grow}>{name}</span>
+              <span className={styles.stageName}>{name}</span>
               <div className={styles.buttons}>
                 <IconButton
                   icon={ArrowUp}
@@ -97,7 +97,7 @@ export function StagePicker(props: DraftProps): ReactNode {
                 }
                 label={
                   <>
-                    <span className={styles.grow}>{formatName(stage)}</span>
+                    <span className={styles.stageName}>{formatName(stage)}</span>
                     <span className="muted small">{formatDistance(stage.km)}</span>
                   </>
                 }

@@ -10,6 +10,7 @@ import { useFormat } from '../hooks/useFormat';
 import styles from './routes.module.css';
 
 const PLOT = { left: 0, top: 4, right: 600, bottom: 90 };
+const AXIS_FRACTIONS = [0, 0.5, 1];
 
 export function WalkSummary({
   walk: { path, days },
@@ -23,11 +24,12 @@ export function WalkSummary({
   const range = { startKm: days[0]!.startKm, endKm: days.at(-1)!.endKm };
   const elevationsM = sampleElevations(path, range);
   const profile = buildProfileGeometry(elevationsM, PLOT);
+  const lengthKm = sumDaysKm(days);
   const ascentM = sumDaysAscentM(days);
   const highest =
     profile && formatElevation(elevationsM.reduce((first, second) => Math.max(first, second)));
   const figures = [
-    { label: t('figures.distance'), value: formatDistance(sumDaysKm(days)) },
+    { label: t('figures.distance'), value: formatDistance(lengthKm) },
     {
       label: t(kind === 'plan' ? 'figures.days' : 'figures.stages'),
       value: kind !== 'line' && formatNumber(days.length),
@@ -51,24 +53,35 @@ export function WalkSummary({
         ))}
       </dl>
       {profile && (
-        <svg
-          className={styles.profile}
-          viewBox={`0 0 ${PLOT.right} ${PLOT.bottom}`}
-          preserveAspectRatio="none"
-          role="img"
-          aria-label={t('profileLabel', { highest })}
-        >
-          <path d={profile.areaPath} className={styles.profileArea} />
-          {days.slice(1).map(({ startKm }) => {
-            const { x, y } = profile.getPointAt(
-              (startKm - range.startKm) / (range.endKm - range.startKm),
-            );
-            return (
-              <path key={startKm} d={`M${x} ${y}V${PLOT.bottom}`} className={styles.profileStop} />
-            );
-          })}
-          <path d={profile.linePath} className={styles.profileLine} />
-        </svg>
+        <div className="stack tight">
+          <svg
+            className={styles.profile}
+            viewBox={`0 0 ${PLOT.right} ${PLOT.bottom}`}
+            preserveAspectRatio="none"
+            role="img"
+            aria-label={t('profileLabel', { highest })}
+          >
+            <path d={profile.areaPath} className={styles.profileArea} />
+            {days.slice(1).map(({ startKm }) => {
+              const { x, y } = profile.getPointAt(
+                (startKm - range.startKm) / (range.endKm - range.startKm),
+              );
+              return (
+                <path
+                  key={startKm}
+                  d={`M${x} ${y}V${PLOT.bottom}`}
+                  className={styles.profileStop}
+                />
+              );
+            })}
+            <path d={profile.linePath} className={styles.profileLine} />
+          </svg>
+          <div className="row spread muted small" aria-hidden>
+            {AXIS_FRACTIONS.map((fraction) => (
+              <span key={fraction}>{formatDistance(fraction * lengthKm, 0)}</span>
+            ))}
+          </div>
+        </div>
       )}
       {kind !== 'line' && outcome !== 'endsElsewhere' && (
         <p className="muted small">{t(`compostela.${outcome}`, { minKm: COMPOSTELA_MIN_KM })}</p>

@@ -56,7 +56,7 @@
   }
 
   .map {
-    height: clamp(18rem, 100dvh - 29rem, 34rem);
+    height: clamp(18rem, 100dvh - 31rem, 34rem);
   }
 }
 
@@ -153,6 +153,12 @@
 .grow {
   flex: 1;
   min-width: 0;
+}
+
+.stageName {
+  composes: grow;
+  padding-block: var(--space-sm);
+  line-height: 1.3;
 }
 
 .buttons {

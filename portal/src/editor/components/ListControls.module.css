@@ -4,7 +4,9 @@
   gap: var(--space-md);
   & > * {
     flex: 1 1 9rem;
-    max-width: 16rem;
+    @media (width >= 36rem) {
+      max-width: 16rem;
+    }
   }
   & > :has([type='search']) {
     flex: 3 1 18rem;

@@ -73,6 +73,10 @@
   & > div {
     flex: 0 1 9rem;
   }
+  /* A narrower time input hides its minutes. */
+  &:has([type='time']) {
+    flex-wrap: wrap;
+  }
 }
 .results {
   border: 1px solid var(--color-border);

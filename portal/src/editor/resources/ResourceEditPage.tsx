@@ -7,7 +7,7 @@ import { Page } from '../../components/Page';
 import { DraftLoader, RecordForm, useOpenCreatedRecord } from '../forms/RecordForm';
 import { useRecordForm } from '../forms/useRecordForm';
 import { CATEGORY_LABELS, getResourceName, SAVED_TEXTS } from '../labels';
-import { ResourceNotices, SourceList } from './ResourceContext';
+import { ResourceNotices, SourceList } from './ResourceDetails';
 import { ResourceFields } from './ResourceFields';
 import {
   buildResourceChanges,
