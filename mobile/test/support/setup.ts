@@ -8,10 +8,16 @@ configure({ asyncUtilTimeout: 20_000 });
 // would render outside act(). This one runs before it.
 afterEach(cleanupAsync);
 
-// The query cache's garbage collection timers must not keep Jest running.
+// A query's five-minute garbage collection timer would keep its test file in the worker's memory.
+const queryTimers: ReturnType<typeof setTimeout>[] = [];
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs).unref();
+    queryTimers.push(timer);
+    return timer;
+  },
   clearTimeout,
   setInterval,
   clearInterval,
 });
+afterAll(() => queryTimers.forEach(clearTimeout));
