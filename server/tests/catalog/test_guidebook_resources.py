@@ -37,7 +37,6 @@ def test_hostels_that_a_source_reports_closed_are_marked(official_hostels):
         "albergue-de-calvor",
         "albergue-de-barbadelo",
         "albergue-de-ferrol",
-        "albergue-casa-da-pescaderia",
     }
 
 
