@@ -2,6 +2,7 @@
 
 import asyncio
 import queue
+import socket
 import time
 
 import pytest
@@ -30,6 +31,13 @@ def test_value_is_read_until_it_is_deleted(cache):
 
 def test_only_the_first_conditional_write_succeeds(cache):
     assert [cache.set_if_absent("lock", owner, 60) for owner in "ab"] == [True, False]
+
+
+def test_message_to_an_unreachable_server_logs_one_warning(caplog):
+    with socket.socket() as closed_socket:
+        closed_socket.bind(("127.0.0.1", 0))
+        RedisCache(f"redis://127.0.0.1:{closed_socket.getsockname()[1]}").publish("changes", "{}")
+    assert [record.levelname for record in caplog.records] == ["WARNING"]
 
 
 def test_counter_expires_after_its_first_increment(cache):

@@ -1,11 +1,14 @@
 """State and messages that all server processes share."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from typing import Protocol, cast
 
 import redis
 import redis.asyncio
+
+logger = logging.getLogger(__name__)
 
 REDIS_TIMEOUT_S = 2
 REDIS_HEALTH_CHECK_INTERVAL_S = 30
@@ -61,7 +64,11 @@ class RedisCache:
             return int(pipeline.execute()[-1])
 
     def publish(self, channel: str, message: str) -> None:
-        self._client.publish(self._prefix + channel, message)
+        try:
+            self._client.publish(self._prefix + channel, message)
+        except (redis.ConnectionError, redis.TimeoutError) as error:
+            # Messages are hints: a client fetches anyway when it reconnects.
+            logger.warning("Clients were not notified, because REDIS_URL is unreachable: %s", error)
 
     @asynccontextmanager
     async def subscribe(self, channel: str) -> AsyncIterator[AsyncIterator[str]]:
