@@ -1,8 +1,8 @@
-import { addDays, toMadridTime } from '@vieiro/common/time/madrid';
+import { addDays } from '@vieiro/common/time/madrid';
 import { listDayStageIds, type WalkDay } from '@vieiro/common/walk/days';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTime } from '../../hooks/device/useCurrentTime';
+import { useCurrentDate } from '../../hooks/device/useCurrentTime';
 import { useUpcomingEvents } from '../../hooks/live/useEvents';
 import { useEventListings } from '../../hooks/live/useLiveListings';
 import { isEventInRange } from '../../utils/eventDates';
@@ -17,7 +17,7 @@ const UNPLANNED_RANGE_DAYS = 60;
 export const StageEvents = memo(function StageEvents({ day }: { day: WalkDay }): ReactNode {
   const { t } = useTranslation('listings');
   const stageIds = listDayStageIds([day]);
-  const today = toMadridTime(useCurrentTime()).date;
+  const today = useCurrentDate();
   const range =
     day.date && day.date >= today
       ? { first: addDays(day.date, -1), last: addDays(day.date, 1) }

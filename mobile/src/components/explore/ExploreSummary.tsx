@@ -27,7 +27,7 @@ export function ExploreSummary({
   const { colors } = useTheme();
   const { formatDuration } = useFormat();
   const timeMs = useCurrentTime();
-  const { isAvailable, isSelected, position, toggle } = nearMe;
+  const { isAvailable, isSelected, position, toggleSelection } = nearMe;
   const fixAgeMin = position.fix ? (timeMs - position.fix.timestampMs) / MINUTE_MS : 0;
   return (
     <View>
@@ -42,7 +42,12 @@ export function ExploreSummary({
           {countText}
         </AppText>
         {isAvailable && (
-          <Touchable role="switch" aria-checked={isSelected} onPress={toggle} style={styles.switch}>
+          <Touchable
+            role="switch"
+            aria-checked={isSelected}
+            onPress={toggleSelection}
+            style={styles.switch}
+          >
             <View style={[styles.pill, isSelected && { backgroundColor: colors.accentSoft }]}>
               <Navigation
                 size={15}

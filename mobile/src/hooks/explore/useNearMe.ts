@@ -11,7 +11,7 @@ export interface NearMe {
   /** What distances are measured from; null until "near me" is selected and has a fix. */
   origin: Coordinate | null;
   position: PositionState;
-  toggle: () => void;
+  toggleSelection: () => void;
 }
 
 /** Selected by default on the way, but not for a pilgrim who is still planning at home. */
@@ -26,7 +26,7 @@ export function useNearMe(): NearMe {
     isSelected,
     origin: useStableOrigin(isSelected ? fix : null),
     position,
-    toggle: () => {
+    toggleSelection: () => {
       setChoice(!isSelected);
       if (!isSelected) void permission.request();
     },

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Resource, Route } from '@vieiro/common/api/types';
-import type { RouteChoice } from '@vieiro/common/plan/dayPlan';
 import { findNextBeds, type NextBeds } from '@vieiro/common/walk/beds';
 import { useMemo } from 'react';
 import type { LoadedWalk } from '../../lib/walk/loadWalk';
 import { selectPaceKmh, type WalkSource } from '../../store/walkSlice';
+import { selectPlacement } from '../../utils/resourceStage';
 import { useRoutes } from '../content/useRoutes';
 import { useCurrentTime } from '../device/useCurrentTime';
 import { usePublicHolidays } from '../explore/useResources';
@@ -12,24 +12,15 @@ import { useAppSelector } from '../useAppStore';
 import { useActiveWalk } from './useActiveWalk';
 import { useLegBeds, useWalk } from './useWalk';
 
-/** Returns the first route, and its main line before a variant, that passes `lodging`. */
-function findRouteChoice(routes: Route[], { placements }: Resource): RouteChoice | null {
-  const choices = routes.flatMap(({ id: routeId, stageIds, variants }) =>
-    [{ id: null, stageIds }, ...variants].map((line) => ({ ...line, routeId })),
-  );
-  const choice = choices.find(({ stageIds }) =>
-    placements.some(({ stageId }) => stageIds.includes(stageId)),
-  );
-  return choice ? { routeId: choice.routeId, variantId: choice.id, isReversed: false } : null;
-}
-
 function useLodgingSource(lodging: Resource, routes: Route[] | undefined): WalkSource | null {
   const activeWalk = useActiveWalk()?.walk;
   const isOnActiveWalk = activeWalk?.path.legs.some(({ stage }) =>
     lodging.placements.some(({ stageId }) => stageId === stage.id),
   );
   if (activeWalk && isOnActiveWalk) return activeWalk.source;
-  return routes ? findRouteChoice(routes, lodging) : null;
+  const placement = routes && selectPlacement(lodging, routes, null);
+  if (!placement) return null;
+  return { routeId: placement.routeId, variantId: placement.variantId, isReversed: false };
 }
 
 interface NextBedsState {
