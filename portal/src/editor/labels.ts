@@ -160,6 +160,7 @@ const FIELD_LABELS: Partial<Record<string, string>> = {
   photoUrls: 'Photos',
   placements: 'Position along the route',
   priceDate: 'Price last seen',
+  closedUntil: 'Last closed day, if known',
   priceEur: 'Price (€)',
   resource: 'Place',
   resourceId: 'Place',

@@ -37,6 +37,7 @@ def test_hostels_that_a_source_reports_closed_are_marked(official_hostels):
         "albergue-de-calvor",
         "albergue-de-barbadelo",
         "albergue-de-ferrol",
+        "albergue-casa-da-pescaderia",
     }
 
 

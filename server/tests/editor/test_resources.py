@@ -107,3 +107,9 @@ def test_search_filters_sorts_and_pages(editor_client, guide, parameters, expect
     guide.resources.append(build_resource(id="hotel-deza", name={"gl": "Pazo"}, lng=-7.46, **hotel))
     guide.load()
     assert search_ids(editor_client, **parameters) == expected_ids
+
+
+def test_the_last_day_of_a_closure_is_stored(editor_client):
+    changes = {"reportedClosed": True, "closedUntil": "2027-02-05"}
+    fields = update_cafe(editor_client, changes=changes).json()["fields"]
+    assert fields["closedUntil"] == "2027-02-05"

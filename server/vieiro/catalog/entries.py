@@ -180,6 +180,7 @@ class ResourceEntry(Entry):
     price_eur: float | None = Field(default=None, ge=0)
     price_date: dt.date | None = None
     reported_closed: bool | None = None
+    closed_until: dt.date | None = None
     approximate_position: bool | None = None
 
 

@@ -1,5 +1,7 @@
 """The catalog as the reader returns it: validated, with references and texts resolved."""
 
+import datetime as dt
+
 from pydantic import BaseModel, Field
 
 from vieiro.catalog.entries import FestivalEntry, TrackSlice
@@ -63,6 +65,7 @@ class CatalogResource(Resource):
     """A package Resource without placements, with its publishers' identifiers."""
 
     external_ids: list[str]
+    closed_until: dt.date | None = None
 
 
 class Catalog(BaseModel):

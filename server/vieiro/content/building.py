@@ -34,7 +34,7 @@ def build_package(session: Session, version: int, now: dt.datetime) -> ContentPa
     """Also stores the festival events that have come into range since the last build."""
     stages = build_stages(session)
     stages_by_id = {stage.id: stage for stage in stages}
-    resource_content = build_resource_content(session, stages)
+    resource_content = build_resource_content(session, stages, to_local_date(now))
     refresh_events(session, stages, now)
     emergency_numbers = session.scalars(
         select(EmergencyNumberRow).order_by(EmergencyNumberRow.sort_index)

@@ -26,7 +26,7 @@ _FACT_FIELDS = [
     ("price_eur", "price_date"),
     ("rules",),
     ("official",),
-    ("reported_closed",),
+    ("reported_closed", "closed_until"),
 ]
 _SIGHT_FIELDS = [("name",), ("lat", "lng", "approximate_position")]
 _UNION_FIELDS = ["phones", "facilities", "aliases"]

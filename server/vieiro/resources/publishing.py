@@ -27,11 +27,13 @@ class ResourceContent:
     sources: list[Source]
 
 
-def build_resource_content(session: Session, stages: Sequence[Stage]) -> ResourceContent:
+def build_resource_content(
+    session: Session, stages: Sequence[Stage], today: dt.date
+) -> ResourceContent:
     photos = session.scalars(select(PhotoRow).order_by(PhotoRow.id)).all()
     stage_ids = {stage.id for stage in stages}
     return ResourceContent(
-        resources=_list_package_resources(session, stages, photos),
+        resources=_list_package_resources(session, stages, photos, today),
         stage_photos=[
             StagePhoto(stage_id=photo.stage_id, url=get_photo_url(photo), credit=photo.credit)
             for photo in photos
@@ -49,7 +51,7 @@ def get_photo_url(photo: PhotoRow) -> str:
 
 
 def _list_package_resources(
-    session: Session, stages: Sequence[Stage], photos: Sequence[PhotoRow]
+    session: Session, stages: Sequence[Stage], photos: Sequence[PhotoRow], today: dt.date
 ) -> list[Resource]:
     photos_by_resource_id = defaultdict(list)
     for photo in photos:
@@ -61,7 +63,7 @@ def _list_package_resources(
     former_ids = _group_former_ids(session)
     resources = [
         build_package_resource(
-            row, placements, photos_by_resource_id.get(row.id, []), former_ids.get(row.id)
+            row, placements, photos_by_resource_id.get(row.id, []), former_ids.get(row.id), today
         )
         for row, placements in zip(rows, compute_placements(stages, coordinates), strict=True)
         if placements or _is_published_everywhere(row)
@@ -90,6 +92,7 @@ def build_package_resource(
     placements: list[Placement],
     photos: Sequence[PhotoRow],
     former_ids: list[str] | None,
+    today: dt.date,
 ) -> Resource:
     fields = row.build_fields()
     phones = fields.phones or []
@@ -122,7 +125,7 @@ def build_package_resource(
         rules=fields.rules,
         season=fields.season,
         schedule=fields.schedule,
-        reported_closed=fields.reported_closed or None,
+        reported_closed=fields.is_closed_on(today) or None,
         approximate_position=fields.approximate_position or None,
         former_ids=former_ids,
     )

@@ -41,10 +41,15 @@ class ResourceFields(ApiModel):
     price_date: dt.date | None = None
     official: bool | None = None
     reported_closed: bool | None = None
+    closed_until: dt.date | None = Field(default=None, description="The closure's last day.")
 
     @property
     def signposted_name(self) -> str:
         return next(iter(self.name.values())) if self.name else ""
+
+    def is_closed_on(self, date: dt.date) -> bool:
+        has_reopened = self.closed_until is not None and self.closed_until < date
+        return bool(self.reported_closed) and not has_reopened
 
     def to_json(self) -> dict[str, Any]:
         return self.model_dump(mode="json", exclude_none=True)

@@ -22,8 +22,11 @@ const WEBSITE_RULE = {
 };
 
 export function ResourceFields({ isNew }: { isNew: boolean }): ReactNode {
-  const [category, schedule] = useWatch<ResourceValues, ['category', 'schedule']>({
-    name: ['category', 'schedule'],
+  const [category, schedule, isReportedClosed] = useWatch<
+    ResourceValues,
+    ['category', 'schedule', 'reportedClosed']
+  >({
+    name: ['category', 'schedule', 'reportedClosed'],
   });
   return (
     <>
@@ -80,6 +83,7 @@ export function ResourceFields({ isNew }: { isNew: boolean }): ReactNode {
           <FlagInput name="reportedClosed" label="Reported closed: listed with a warning" />
           {!isNew && <FlagInput name="isHidden" />}
         </div>
+        {isReportedClosed && <TextInput name="closedUntil" type="date" />}
       </Card>
     </>
   );

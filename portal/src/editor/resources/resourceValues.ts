@@ -38,6 +38,7 @@ export function toFieldValues(fields: Partial<Schemas['ResourceFields']>) {
     priceDate: fields.priceDate ?? '',
     official: Boolean(fields.official),
     reportedClosed: Boolean(fields.reportedClosed),
+    closedUntil: fields.closedUntil ?? '',
   };
 }
 
@@ -68,6 +69,7 @@ function toApiFields(
     bedCount: parseNumber(values.bedCount),
     priceEur: parseNumber(values.priceEur),
     priceDate: values.priceDate || null,
+    closedUntil: values.closedUntil || null,
   };
 }
 

@@ -73,8 +73,8 @@ resources:
     address: Rúa Pescadería, 4
     website: https://www.caminodesantiago.gal/es/planifica/albergues/albergue-de-peregrinos-casa-da-pescaderia-
     bed_count: 36
-    # Closed from 5 October 2026 to 5 February 2027. A season recurs, so remove it after that day.
-    season: { start: '02-06', end: '10-04' }
+    reported_closed: true
+    closed_until: 2027-02-05
     source_ids: [reat, camino-ahora, xunta-hostels, hostel-facilities]
     external_ids: ['reat:sen-signatura-betanzos-albergue-de-peregrinos-casa-da-pescaderia']
 

@@ -62,6 +62,7 @@ class ResourceChanges(ApiModel):
     price_date: dt.date | None = None
     official: bool | None = None
     reported_closed: bool | None = None
+    closed_until: dt.date | None = None
 
 
 class ResourceCreation(ApiModel):

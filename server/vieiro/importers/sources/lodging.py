@@ -1,6 +1,5 @@
 """The tourism register (REAT) in its three shapes, and the Camino Ahora hostel list."""
 
-import datetime as dt
 import re
 
 from vieiro.content.vocabulary import ResourceCategory
@@ -12,11 +11,9 @@ from vieiro.importers.sources.addresses import clean_address
 from vieiro.importers.sources.values import build_place, parse_hours
 from vieiro.resources.phones import parse_phones
 from vieiro.resources.schemas import Dataset
-from vieiro.resources.seasons import WHOLE_YEAR, build_season, parse_season
+from vieiro.resources.seasons import parse_season
 from vieiro.resources.text import fold_text
 
-_ONE_DAY = dt.timedelta(days=1)
-_MAX_SEASONAL_CLOSURE = dt.timedelta(days=363)
 _PRIVATE_HOME_PATTERN = re.compile(r"\bvivi?endas?\b")
 _CATEGORY_PATTERNS: dict[ResourceCategory, str] = {
     "private_hostel": "albergue",
@@ -90,28 +87,15 @@ def _convert_contact_row(row: Row) -> Place | None:
     return _build_lodging(row, category) if category else None
 
 
-def _parse_availability(row: Row) -> dict[str, object]:
-    """A closure with an end becomes a season, so that the hostel reopens without an import."""
-    season = parse_season(row.get_text("apertura"))
-    first_day, last_day = row.get_date("cierre_desde"), row.get_date("cierre_hasta")
-    is_open_otherwise = season in (None, WHOLE_YEAR)
-    if (
-        is_open_otherwise
-        and first_day
-        and last_day
-        and first_day <= last_day <= first_day + _MAX_SEASONAL_CLOSURE
-    ):
-        start, end = last_day + _ONE_DAY, first_day - _ONE_DAY
-        return {"season": build_season(start.month, start.day, end.month, end.day)}
-    return {"season": season, "reported_closed": first_day is not None}
-
-
 def _convert_hostel_row(row: Row) -> Place:
     return _build_lodging(
         row,
         "private_hostel" if row.get_text("signatura") else "public_hostel",
         official=row.get_text("red_xunta") == "1",
-        **parse_hours(row.get_text("horario_admision")) | _parse_availability(row),
+        **parse_hours(row.get_text("horario_admision"))
+        | {"season": parse_season(row.get_text("apertura"))},
+        reported_closed=bool(row.get_text("cierre_desde")),
+        closed_until=row.get_date("cierre_hasta"),
     )
 
 
