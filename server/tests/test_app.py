@@ -138,3 +138,9 @@ def test_json_with_half_an_emoji_or_nan_is_invalid_input(client, editor, path, b
 
 def test_a_response_is_not_cacheable_by_default(client, pilgrim):
     assert client.get("/diary", headers=pilgrim.headers).headers["Cache-Control"] == "no-store"
+
+
+def test_the_portal_can_read_an_unexpected_error(probe_client):
+    response = probe_client.post("/probe/invalid-row", headers={"Origin": "http://portal.test"})
+    assert response.json()["code"] == "internal_error"
+    assert response.headers["Access-Control-Allow-Origin"] == "http://portal.test"

@@ -8,10 +8,15 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from vieiro.cache_control import NoStoreByDefaultMiddleware
 from vieiro.content.package_cache import PackageCache
-from vieiro.error_handlers import ContentTooLargeMiddleware, register_error_handlers
+from vieiro.error_handlers import (
+    ContentTooLargeMiddleware,
+    handle_unexpected_error,
+    register_error_handlers,
+)
 from vieiro.errors import ErrorResponse
 from vieiro.live.hub import ChangeHub
 from vieiro.routers import ROUTERS
@@ -62,6 +67,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_SIZE_BYTES)
     app.add_middleware(ContentTooLargeMiddleware)
+    # FastAPI's own runs outside CORSMiddleware, and a browser hides a response without its headers.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     app.add_middleware(NoStoreByDefaultMiddleware)
     app.add_middleware(
         CORSMiddleware,

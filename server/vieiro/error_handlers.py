@@ -80,9 +80,9 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error("%s %s failed: %r", request.method, request.url.path, error)
         return render_error(ServiceUnavailableError("The database or the cache is unavailable"))
 
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return render_error(VieiroError("Internal server error"))
+
+async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    return render_error(VieiroError("Internal server error"))
 
 
 def is_plain_text(response_start: Message) -> bool:
