@@ -29,6 +29,8 @@ export interface Switches {
   permissionAnswer: 'granted' | 'refused';
   /** `stalled` holds every database operation until the switch changes; `failing` rejects it. */
   database: 'working' | 'stalled' | 'failing';
+  /** False rejects every link and share, as on a device with no app that handles them. */
+  hasHandlerApps: boolean;
   /** Added to the real time. */
   clockOffsetMs: number;
   textScale: number;
@@ -50,6 +52,7 @@ export const DEFAULT_SWITCHES: Switches = {
   },
   permissionAnswer: 'granted',
   database: 'working',
+  hasHandlerApps: true,
   clockOffsetMs: 0,
   textScale: 1,
   platform: 'ios',

@@ -1,4 +1,5 @@
 import type { Services } from '../../../mobile/src/native/services';
+import type { LogEntry } from '../control';
 import { getSafeAreaMetrics } from '../phone/safeArea';
 import { appendLogEntry, getSimulatedTimeMs, switches } from '../sharedState';
 import { API_URL, PORTAL_URL } from '../urls';
@@ -13,6 +14,11 @@ import {
 } from './persistence';
 import { photoPicker } from './photoPicker';
 import { location, network, permissions } from './sensors';
+
+function openHandlerApp(entry: LogEntry): void {
+  if (!switches.get().hasHandlerApps) throw new Error(`No app handles kind=${entry.kind}`);
+  appendLogEntry(entry);
+}
 
 export async function createPreviewServices(): Promise<Services> {
   const [database, files] = await Promise.all([
@@ -36,11 +42,11 @@ export async function createPreviewServices(): Promise<Services> {
     notifications,
     OnlineMap: null,
     device: { platform, appVersion, preferredLanguageTags: [deviceLanguageTag] },
-    links: { openUrl: async (url) => appendLogEntry({ kind: 'link', url }) },
+    links: { openUrl: async (url) => openHandlerApp({ kind: 'link', url }) },
     share: {
-      shareText: async (text) => appendLogEntry({ kind: 'sharedText', text }),
+      shareText: async (text) => openHandlerApp({ kind: 'sharedText', text }),
       shareFile: async (path, mimeType) =>
-        appendLogEntry({ kind: 'sharedFile', path, mimeType, uri: await files.resolveUri(path) }),
+        openHandlerApp({ kind: 'sharedFile', path, mimeType, uri: await files.resolveUri(path) }),
     },
     clock: { getTimeMs: getSimulatedTimeMs },
     safeAreaMetrics: getSafeAreaMetrics(),

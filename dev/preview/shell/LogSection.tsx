@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { LogEntry } from '../control';
-import { log } from '../sharedState';
-import { Section } from './fields';
+import { log, switches } from '../sharedState';
+import { ChoiceField, Section } from './fields';
 
 interface LogProps {
   onPressNotification: (notificationId: string) => void;
@@ -44,6 +44,7 @@ function LogEntryText({ entry, onPressNotification }: LogProps & { entry: LogEnt
 
 export function LogSection({ onPressNotification }: LogProps) {
   const { entries } = useSyncExternalStore(log.subscribe, log.get);
+  const { hasHandlerApps } = useSyncExternalStore(switches.subscribe, switches.get);
   const items = entries.map((entry, index) => (
     <li key={index}>
       <LogEntryText entry={entry} onPressNotification={onPressNotification} />
@@ -51,6 +52,15 @@ export function LogSection({ onPressNotification }: LogProps) {
   ));
   return (
     <Section title="Links, shares and notifications">
+      <ChoiceField
+        label="Links and shares"
+        value={hasHandlerApps}
+        options={[
+          [true, 'Open'],
+          [false, 'Fail'],
+        ]}
+        onChange={(value) => switches.update({ hasHandlerApps: value })}
+      />
       <ul className="log">{items.length > 0 ? items.reverse() : <li>Nothing yet</li>}</ul>
     </Section>
   );
