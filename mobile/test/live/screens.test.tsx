@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { isNewerVersion } from '../../src/utils/isNewerVersion';
 import { buildPackage, buildResource } from '../support/contentFixtures';
 import { serveContent } from '../support/fakeContentApi';
+import { throwNetworkError } from '../support/fakeHttp';
 import { createFakeDevice } from '../support/fakeServices';
 import { WEATHER_SNAPSHOT } from '../support/fakeWeatherSource';
 import { buildEvent, buildOffer } from '../support/listingFixtures';
@@ -120,6 +121,26 @@ it("opens an offer's business that is newer than the installed package", async (
   });
   await renderApp(services, {});
   await pressTexts('More', 'Offers', 'Free coffee');
+  expect(await screen.findByText('Offer · Until 31 May')).toBeOnTheScreen();
+});
+
+it('loads a business that is not in the installed package once the connection returns', async () => {
+  const resources = [buildResource({ id: 'cafe', name: { gl: 'Café Novo' } })];
+  const { services, http, setNetwork } = await createDevice({
+    '/offers': [buildOffer()],
+    '/content/resources/cafe': buildPackage({ version: 8, resources }),
+  });
+  await renderApp(services, {});
+  await pressTexts('More', 'Offers');
+  const offer = await screen.findByText('Free coffee');
+  const removeHandler = http.addHandler(throwNetworkError);
+  await act(async () => setNetwork({ isConnected: false, isWifi: false }));
+  fireEvent.press(offer);
+  await screen.findByText('That did not load');
+
+  removeHandler();
+  await act(async () => setNetwork({ isConnected: true, isWifi: false }));
+
   expect(await screen.findByText('Offer · Until 31 May')).toBeOnTheScreen();
 });
 

@@ -20,15 +20,14 @@ export function useContentRefresh(): () => void {
   const refreshContent = useCallback(() => {
     if (!isConnected || !isForeground) return;
     if (isInstalled && isWifi) void contentUpdater.update();
-    if (isOnlineOnly) {
-      // After a failure the stored sections stay in use until the next trigger.
-      sectionLoader.refreshSections().catch(() => undefined);
-      void queryClient.refetchQueries({
-        queryKey: [CONTENT_QUERY_KEY],
-        type: 'active',
-        predicate: (query) => query.state.status === 'error',
-      });
-    }
+    // After a failure the stored sections stay in use until the next trigger.
+    if (isOnlineOnly) sectionLoader.refreshSections().catch(() => undefined);
+    // With a package too, since a resource that is newer than the package is fetched.
+    void queryClient.refetchQueries({
+      queryKey: [CONTENT_QUERY_KEY],
+      type: 'active',
+      predicate: (query) => query.state.status === 'error',
+    });
   }, [
     contentUpdater,
     isConnected,
