@@ -46,6 +46,20 @@ export function buildRouteMapLayers(stages: Stage[], color: string): RouteMapLay
   return { focusPoints: lines.flatMap((line) => line.points), lines, towns };
 }
 
+/** Lists each town once, in the order in which names get room: towns of more routes come first. */
+export function mergeRouteTowns(townsByRoute: MapTown[][]): MapTown[] {
+  const entries = new Map<string, { town: MapTown; routeCount: number }>();
+  for (const town of townsByRoute.flat()) {
+    const key = town.ringColor ? town.name : `${town.lat},${town.lng}`;
+    const entry = entries.get(key) ?? { town, routeCount: 0 };
+    entry.routeCount += 1;
+    entries.set(key, entry);
+  }
+  return [...entries.values()]
+    .sort((first, second) => second.routeCount - first.routeCount)
+    .map(({ town }) => town);
+}
+
 function coversStage({ stage, startKm, endKm }: Leg): boolean {
   return stage.trackKm - (endKm - startKm) < KM_TOLERANCE;
 }

@@ -56,6 +56,14 @@ it('keeps the ring of a stage end whose name is covered', () => {
   ).toBeNull();
 });
 
+it('names the first stage end even when other rings surround it', () => {
+  const neighbours = [-30, 0, 30].flatMap((dx) =>
+    [-20, 0, 20].filter((dy) => dx || dy).map((dy) => createTown('Cea', 200 + dx, 200 + dy, 'red')),
+  );
+  const towns = [createTown('Santiago', 200, 200, 'red'), ...neighbours];
+  expect(placeTowns(towns, FRAME, NO_CONSTRAINTS)[0].label).not.toBeNull();
+});
+
 it('prefers a stage end to a village at the same spot', () => {
   const towns = [createTown('Furelos', 202, 200), createTown('Melide', 200, 200, 'red')];
   expect(listNames(towns)).toEqual(['Melide']);

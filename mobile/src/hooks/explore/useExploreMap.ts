@@ -5,7 +5,11 @@ import type { ResourceFilter } from '../../offline/resourceFilter';
 import { listResourcePoints, type ResourcePoint } from '../../offline/resourceSearch';
 import { listStages } from '../../offline/stages';
 import { useTheme } from '../../styles/theme';
-import { buildRouteMapLayers, type RouteMapLayers } from '../../utils/routeMapLayers';
+import {
+  buildRouteMapLayers,
+  mergeRouteTowns,
+  type RouteMapLayers,
+} from '../../utils/routeMapLayers';
 import { useContentQuery } from '../content/useContentQuery';
 import { useRoutes } from '../content/useRoutes';
 
@@ -33,11 +37,7 @@ export function useAllRouteLayers(): Pick<RouteMapLayers, 'lines' | 'towns'> {
       const routeStages = stages?.filter(({ routeId }) => routeId === id) ?? [];
       return buildRouteMapLayers(routeStages, adaptColor(color, scheme));
     });
-    layers.reverse();
-    const towns = layers.flatMap((layer) => layer.towns);
-    const townsByKey = new Map(
-      towns.map((town) => [town.ringColor ? town.name : `${town.lat},${town.lng}`, town]),
-    );
-    return { lines: layers.flatMap((layer) => layer.lines), towns: [...townsByKey.values()] };
+    const towns = mergeRouteTowns(layers.map((layer) => layer.towns));
+    return { lines: layers.reverse().flatMap((layer) => layer.lines), towns };
   }, [routes, scheme, stages]);
 }

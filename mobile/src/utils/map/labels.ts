@@ -130,7 +130,7 @@ export function placeTowns(
   const rings = entries
     .filter(({ town }) => town.ringColor)
     .map(({ point }) => createSquare(point, STAGE_END_STYLE.radius));
-  const obstacles = [...symbols, ...overlays, ...rings];
+  const obstacles = [...symbols, ...overlays];
   const placedRects: Rect[] = [];
   const placedTowns: PlacedTown[] = [];
 
@@ -142,13 +142,17 @@ export function placeTowns(
     // The name of a town that is under a pin goes beside that pin, which no other town may use.
     const anchor = symbols.find((symbol) => containsPoint(symbol, point)) ?? dot;
     const area = containsPoint(frame.viewport, point) ? frame.viewport : frame.bounds;
+    const candidates = listCandidates(town, anchor, expandRect(area, -EDGE_MARGIN_PX)).filter(
+      ({ rect }) =>
+        containsRect(area, rect) &&
+        !overlapsAny(rect, placedRects) &&
+        !overlapsAny(rect, obstacles),
+    );
+    const clearCandidates = candidates.filter(({ rect }) => !overlapsAny(rect, rings));
+    // As a last resort the first town's name displaces other rings, which are then left out.
+    const mayDisplaceRings = placedTowns.length === 0 && clearCandidates.length === 0;
     const label = selectCheapest(
-      listCandidates(town, anchor, expandRect(area, -EDGE_MARGIN_PX)).filter(
-        ({ rect }) =>
-          containsRect(area, rect) &&
-          !overlapsAny(rect, placedRects) &&
-          !overlapsAny(rect, obstacles),
-      ),
+      mayDisplaceRings ? candidates : clearCandidates,
       ({ rect }) =>
         lineGrid.countCells(rect) + (isNearOtherTown(rect, point, entries) ? AMBIGUITY_COST : 0),
     );
