@@ -39,6 +39,10 @@ export function getPersonalRouteKind({ plan, customGeometry }: PersonalRoute): P
   return customGeometry ? 'line' : 'stages';
 }
 
+export function hasGuideChanged({ lostStopNames, lostStageCount }: PersonalWalk): boolean {
+  return lostStopNames.length > 0 || lostStageCount > 0;
+}
+
 /** Returns those of `routes` whose stages `buildPersonalWalk` needs. */
 export function listSourceRoutes({ plan, stageIds }: PersonalRoute, routes: Route[]): Route[] {
   if (plan) return routes.filter((route) => route.id === plan.routeId);

@@ -17,7 +17,7 @@ DESCRIPTION = {
     "gl": "Negocio inventado para probar a guía. Non existe.",
     "es": "Negocio inventado para probar la guía. No existe.",
     "en": "An invented business for trying the guide. It does not exist.",
-    "de": "Ein erfundener Betrieb zum Ausprobieren des Führers. Es gibt ihn nicht.",
+    "de": "Ein erfundener Betrieb zum Ausprobieren der App. Es gibt ihn nicht.",
     "fr": "Un établissement inventé pour essayer le guide. Il n’existe pas.",
     "it": "Un’attività inventata per provare la guida. Non esiste.",
     "pt": "Negócio inventado para experimentar o guia. Não existe.",

@@ -67,5 +67,5 @@ it('shows the number when the device cannot call', async () => {
   const { links } = await openResource({ phone: '+34982000001' });
   jest.mocked(links.openUrl).mockRejectedValue(new Error('No activity handles tel'));
   fireEvent.press(screen.getByRole('button', { name: 'Call' }));
-  expect(await screen.findByText('+34982000001')).toBeOnTheScreen();
+  expect(await screen.findByText('+34 982 000 001')).toBeOnTheScreen();
 });

@@ -23,19 +23,24 @@ const CONTENT = buildPackage({
 });
 const CUSTOM_GEOMETRY = encodeGeometry([getCoordinate(0), getCoordinate(9)]);
 
-async function createOfflineDevice() {
+async function createOfflineDevice(content = CONTENT) {
   const device = await createFakeDevice();
   device.setNetwork({ isConnected: false, isWifi: false });
   await migrateDatabase(device.services.database);
-  await installPackage(device.services.database, CONTENT, { sizeBytes: 1, lang: 'en' });
+  await installPackage(device.services.database, content, { sizeBytes: 1, lang: 'en' });
   return device;
 }
 
-async function openSavedRoute(fields: Partial<PersonalRoute>) {
+async function listSavedRoute(fields: Partial<PersonalRoute>) {
   const { services } = await createOfflineDevice();
   const defaults = { id: 'id', name: 'May', stageIds: [], updatedAt: '2027-05-01T00:00:00Z' };
   await putPersonalRoute(services.database, null, { ...defaults, ...fields });
   await renderApp(services, {});
+  return services;
+}
+
+async function openSavedRoute(fields: Partial<PersonalRoute>) {
+  const services = await listSavedRoute(fields);
   await pressButton(/^May/);
   return services;
 }
@@ -51,6 +56,16 @@ it('opens a saved list of stages from two routes offline', async () => {
 it('says that a saved stage has left the guide', async () => {
   await openSavedRoute({ stageIds: ['french-1', 'french-2'] });
   expect(await screen.findByText(/^1 stage of this route is no longer/)).toBeOnTheScreen();
+});
+
+it('marks a route in the list once a stage of it has left the guide', async () => {
+  await listSavedRoute({ stageIds: ['french-1', 'french-2'] });
+  expect(await screen.findByText('The guide has changed')).toBeOnTheScreen();
+});
+
+it('labels a route of one stage in the singular', async () => {
+  await openSavedRoute({ stageIds: ['french-1'] });
+  expect(await screen.findByText('stage')).toBeOnTheScreen();
 });
 
 it('still offers to delete a route that has no stage left', async () => {
@@ -90,4 +105,26 @@ it('stops the location service when the Today card is not visible', async () => 
   fireEvent.press(screen.getByText('More'));
 
   await waitFor(() => expect(watcherCount).toBe(0));
+});
+
+describe('the length note of a stage', () => {
+  async function openStageWithOfficialLength(km: number) {
+    const stages = [buildLineStage('french-1', { Sarria: 0, Portomarín: 20 }, { km })];
+    const routes = [buildRoute({ stageIds: ['french-1'] })];
+    const { services } = await createOfflineDevice(buildPackage({ routes, stages }));
+    await renderApp(services, {});
+    await pressButton(/^French Way/);
+    fireEvent.press(await screen.findByText('Sarria to Portomarín'));
+    await screen.findByText(/^Highest point/);
+  }
+
+  it('names both lengths when they differ', async () => {
+    await openStageWithOfficialLength(21.4);
+    expect(screen.getByText(/official length is 21.4\skm.*measures 20.0\skm/)).toBeOnTheScreen();
+  });
+
+  it('is absent for a difference under 500 m', async () => {
+    await openStageWithOfficialLength(20.4);
+    expect(screen.queryByText(/official length/)).toBeNull();
+  });
 });

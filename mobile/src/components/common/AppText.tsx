@@ -25,6 +25,9 @@ const variantStyles = StyleSheet.create({
 
 export type TextVariant = keyof typeof variantStyles;
 
+/** For text beside a title or a figure, which it would otherwise outgrow. */
+export const SUPPORTING_MAX_FONT_SCALE = 1.6;
+
 /** Text that is already large grows less, so that a long word still fits a narrow screen. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText, SUPPORTING_MAX_FONT_SCALE } from './AppText';
 
 interface BadgeProps {
   label: string;
@@ -22,7 +22,12 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {Icon && <Icon size={14} color={colors[color]} />}
-      <AppText variant="caption" color={color} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={SUPPORTING_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

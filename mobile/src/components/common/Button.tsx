@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { defineStyles, FLOATING_SHADOW, useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText, SUPPORTING_MAX_FONT_SCALE } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LABEL_COLORS = {
@@ -13,6 +13,12 @@ const LABEL_COLORS = {
   link: 'accent',
   floating: 'onAccent',
 } satisfies Record<string, ColorName>;
+
+const PILL_TEXT_PROPS = { variant: 'button', isCentered: true } as const;
+const LINK_TEXT_PROPS = {
+  variant: 'secondaryStrong',
+  maxFontSizeMultiplier: SUPPORTING_MAX_FONT_SCALE,
+} as const;
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -43,11 +49,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={iconColor} />}
       {!isBusy && Icon && <Icon size={18} color={iconColor} />}
-      <AppText
-        variant={variant === 'link' ? 'secondaryStrong' : 'button'}
-        color={labelColor}
-        isCentered={variant !== 'link'}
-      >
+      <AppText {...(variant === 'link' ? LINK_TEXT_PROPS : PILL_TEXT_PROPS)} color={labelColor}>
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,7 @@ import { SPACING } from '@vieiro/common/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText, SUPPORTING_MAX_FONT_SCALE } from './AppText';
 import { Button } from './Button';
 import type { Action } from './Notice';
 import { WaymarkDrawing } from './WaymarkDrawing';
@@ -28,12 +28,12 @@ export function EmptyState({ Icon, title, text, action }: EmptyStateProps): Reac
           {title}
         </AppText>
         {text && (
-          <AppText color="textMuted" isCentered>
+          <AppText color="textMuted" isCentered maxFontSizeMultiplier={SUPPORTING_MAX_FONT_SCALE}>
             {text}
           </AppText>
         )}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   texts: { gap: SPACING.sm, width: '100%', maxWidth: 340 },
+  action: { minWidth: 160 },
 });

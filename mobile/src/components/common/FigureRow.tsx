@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHasLargeText } from '../../hooks/device/useHasLargeText';
 import { defineStyles } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText, SUPPORTING_MAX_FONT_SCALE } from './AppText';
 
 export interface Figure {
   value: string;
@@ -22,7 +22,11 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
         {figures.map(({ value, label }) => (
           <View key={label} accessible style={[styles.cell, isGrid && styles.gridCell]}>
             <AppText variant="figure">{value}</AppText>
-            <AppText variant="secondary" color="textMuted">
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              maxFontSizeMultiplier={SUPPORTING_MAX_FONT_SCALE}
+            >
               {label}
             </AppText>
           </View>

@@ -12,6 +12,7 @@ import { IconButton } from './IconButton';
 import { SosButton } from './SosButton';
 
 export const HERO_BAR_HEIGHT = 60;
+const MAX_HERO_HEIGHT = 420;
 
 interface HeroScreenProps {
   /** Shown in the bar once the hero has scrolled away. */
@@ -36,7 +37,8 @@ export function HeroScreen({
   const navigation = useNavigation();
   const styles = useStyles();
   const safeTop = useSafeAreaInsets().top;
-  const heroHeight = Math.round(useWindowDimensions().height * heroHeightRatio) + RADIUS.hero;
+  const preferredHeight = Math.round(useWindowDimensions().height * heroHeightRatio);
+  const heroHeight = Math.min(preferredHeight, MAX_HERO_HEIGHT) + RADIUS.hero;
   const barBottom = safeTop + HERO_BAR_HEIGHT;
   const [isHeroHidden, setIsHeroHidden] = useState(false);
   return (
@@ -56,7 +58,7 @@ export function HeroScreen({
         />
         <View style={styles.barTitle}>
           {isHeroHidden && (
-            <AppText variant="heading" numberOfLines={1}>
+            <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
               {title}
             </AppText>
           )}

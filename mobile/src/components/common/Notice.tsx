@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../../hooks/device/useHasLargeText';
 import { useTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText, SUPPORTING_MAX_FONT_SCALE } from './AppText';
 import { Button } from './Button';
 
 const TONES = {
@@ -36,6 +36,8 @@ export function Notice({ text, title, tone = 'info', Icon, action }: NoticeProps
   const hasLargeText = useHasLargeText();
   const { background, foreground } = TONES[tone];
   const NoticeIcon = Icon ?? TONES[tone].Icon;
+  // An error sits in a form's fixed footer, where it must leave room for the fields.
+  const maxFontScale = tone === 'danger' ? SUPPORTING_MAX_FONT_SCALE : 2;
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -45,7 +47,9 @@ export function Notice({ text, title, tone = 'info', Icon, action }: NoticeProps
       {!hasLargeText && <NoticeIcon size={19} color={colors[foreground]} />}
       <View style={styles.texts}>
         {title && <AppText variant="secondaryStrong">{title}</AppText>}
-        <AppText variant="secondary">{text}</AppText>
+        <AppText variant="secondary" maxFontSizeMultiplier={maxFontScale}>
+          {text}
+        </AppText>
         {action && <Button variant="link" {...action} style={styles.action} />}
       </View>
     </View>

@@ -1,4 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -11,7 +10,6 @@ export function RetryButton({ style }: { style?: StyleProp<ViewStyle> }): ReactN
   return (
     <Button
       variant="secondary"
-      Icon={RefreshCw}
       label={t('actions.retry')}
       style={style}
       onPress={retryFailedEntries}

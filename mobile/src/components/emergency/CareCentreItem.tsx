@@ -1,7 +1,9 @@
 import type { Resource } from '@vieiro/common/api/types';
+import { SPACING } from '@vieiro/common/tokens';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useResourceName } from '../../hooks/explore/useResourceName';
 import { useFormat } from '../../hooks/format/useFormat';
 import { hasOutOfHoursCare, type CareCentre } from '../../utils/emergency/careCentres';
@@ -58,8 +60,16 @@ export const CareCentreItem = memo(function CareCentreItem({
         </AppText>
       </AppText>
       {isNearestOutOfHours && (
-        <Badge label={t('centres.nearestOutOfHours')} background="highlight" color="onHighlight" />
+        <View style={styles.badge}>
+          <Badge
+            label={t('centres.nearestOutOfHours')}
+            background="highlight"
+            color="onHighlight"
+          />
+        </View>
       )}
     </PlaceRow>
   );
 });
+
+const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

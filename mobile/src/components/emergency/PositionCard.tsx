@@ -68,7 +68,7 @@ function FixReport({ fix }: { fix: PositionFix }): ReactNode {
         {sentence}
       </AppText>
       <View style={[styles.row, styles.lastRow]}>
-        <AppText selectable variant="figure">
+        <AppText selectable variant="figure" style={styles.coordinates}>
           {formatCoordinates(fix)}
         </AppText>
         <Button variant="link" Icon={Share2} label={t('position.send')} onPress={sendPosition} />
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   lastRow: { marginVertical: -SPACING.sm },
+  coordinates: { paddingVertical: SPACING.sm },
   sentence: { lineHeight: 25 },
 });

@@ -14,8 +14,8 @@ import { FLOATING_SHADOW } from '../../styles/theme';
 import { getListingRowId, type ExploreRow } from '../../utils/explore/rows';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
-import { LocationNotice } from '../common/LocationNotice';
 import { GuideMap } from '../map/GuideMap';
+import { PositionRequestNotice } from '../map/PositionRequestNotice';
 import { buildResourcePin, TYPE_STYLES } from '../resource/resourceStyle';
 import { PinPreview } from './PinPreview';
 
@@ -73,7 +73,9 @@ export function ExploreMap({ results, origin, resetKey, onShowList }: ExploreMap
     setFrame({ resetKey, points: listFramedPoints(pins, rows, origin) });
     setSelectedPinId(null);
   }
-  const { position, focusPoints, isRequested, showPosition } = usePositionFocus(frame.points);
+  const { position, focusPoints, isRequested, showPosition, cancelRequest } = usePositionFocus(
+    frame.points,
+  );
 
   const selectedPin = useMemo(
     () => pins.find(({ id }) => id === selectedPinId),
@@ -99,7 +101,7 @@ export function ExploreMap({ results, origin, resetKey, onShowList }: ExploreMap
         accessibilityLabel={t('mapLabel')}
       />
       <View style={styles.controls}>
-        {isRequested && <LocationNotice position={position} />}
+        {isRequested && <PositionRequestNotice position={position} cancelRequest={cancelRequest} />}
         {selectedPin ? (
           <PinPreview
             pin={selectedPin}

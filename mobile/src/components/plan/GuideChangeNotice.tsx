@@ -1,4 +1,4 @@
-import type { PersonalWalk } from '@vieiro/common/plan/personalRoute';
+import { hasGuideChanged, type PersonalWalk } from '@vieiro/common/plan/personalRoute';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../common/Notice';
@@ -7,7 +7,7 @@ import { Notice } from '../common/Notice';
 export function GuideChangeNotice({ walk }: { walk: PersonalWalk }): ReactNode {
   const { t } = useTranslation('plan');
   const { lostStopNames, lostStageCount } = walk;
-  if (lostStopNames.length === 0 && lostStageCount === 0) return null;
+  if (!hasGuideChanged(walk)) return null;
   const text =
     lostStageCount > 0
       ? t('changed.stages', { count: lostStageCount })

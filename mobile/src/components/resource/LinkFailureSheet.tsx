@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ResourceLinks } from '../../hooks/explore/useResourceLinks';
 import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
 import { Sheet } from '../common/Sheet';
 
 /** Shows the number, position or address that the phone could not open, ready to copy. */
@@ -13,10 +15,21 @@ export function LinkFailureSheet({ links }: { links: ResourceLinks }): ReactNode
       isVisible={links.failedTarget !== null}
       onClose={links.clearFailure}
     >
+      <Card variant="hero">
+        <AppText
+          selectable
+          isCentered
+          variant="figure"
+          color="onHero"
+          maxFontSizeMultiplier={1.2}
+          style={styles.target}
+        >
+          {links.failedTarget}
+        </AppText>
+      </Card>
       <AppText color="textMuted">{t('linkFailure.text')}</AppText>
-      <AppText selectable variant="figure">
-        {links.failedTarget}
-      </AppText>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ target: { fontSize: 24, lineHeight: 32 } });

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSources } from '../../hooks/content/useSources';
 import { useFormat } from '../../hooks/format/useFormat';
-import { AppText } from '../common/AppText';
+import { AppText, SUPPORTING_MAX_FONT_SCALE } from '../common/AppText';
 import { Button } from '../common/Button';
 
 /** Where the record comes from, how old it is, and the way to correct it. */
@@ -30,13 +30,18 @@ export function ResourceFooter({
     resource.priceDate && t('footer.priceDate', { date: formatDateWithYear(resource.priceDate) }),
   ];
   return (
-    <View style={styles.footer}>
-      <AppText variant="caption" color="textMuted">
+    <View>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={SUPPORTING_MAX_FONT_SCALE}
+      >
         {lines.filter(Boolean).join('\n')}
       </AppText>
       <Button
         variant="link"
         Icon={Flag}
+        style={styles.reportButton}
         label={t('footer.report')}
         onPress={() =>
           navigation.navigate('Feedback', { resourceId: resource.id, resourceName: name })
@@ -46,4 +51,4 @@ export function ResourceFooter({
   );
 }
 
-const styles = StyleSheet.create({ footer: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ reportButton: { alignSelf: 'flex-start' } });

@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { AppText } from '../common/AppText';
 import { PhotoPager } from '../common/PhotoPager';
 import { PhotoViewer } from '../common/PhotoViewer';
+import { StatusBarScrim } from '../common/StatusBarScrim';
 import { Touchable } from '../common/Touchable';
 import { ResourceDrawing } from './ResourceDrawing';
 
@@ -64,6 +65,7 @@ export function ResourceHero({ resource, name }: { resource: Resource; name: str
           </Touchable>
         )}
       />
+      <StatusBarScrim />
       {caption ? <HeroCaption text={caption} /> : null}
       <PhotoViewer
         photos={photos}

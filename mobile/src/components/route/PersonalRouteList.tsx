@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { decodeGeometry } from '@vieiro/common/geo/coordinates';
-import { getPersonalRouteKind, type PersonalRoute } from '@vieiro/common/plan/personalRoute';
+import {
+  getPersonalRouteKind,
+  hasGuideChanged,
+  type PersonalRoute,
+} from '@vieiro/common/plan/personalRoute';
 import { sumDaysKm } from '@vieiro/common/walk/days';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +54,7 @@ function PersonalRouteListItem({ personalRoute }: { personalRoute: PersonalRoute
       name={name}
       detail={formatDetail()}
       summary={count > 0 ? figures.join(' · ') : ''}
+      warning={walk && hasGuideChanged(walk) ? t('changed.title') : undefined}
       lines={lines}
       onPress={() => navigation.navigate('PersonalRoute', { personalRouteId })}
     />

@@ -12,7 +12,7 @@ export function RouteFigures({ days }: { days: WalkDay[] }): ReactNode {
     { value: formatDistance(sumDaysKm(days), 0), label: t('figures.distance') },
     {
       value: formatNumber(days.length),
-      label: t(days[0]?.date ? 'figures.days' : 'figures.stages'),
+      label: t(days[0]?.date ? 'figures.days' : 'figures.stages', { count: days.length }),
     },
   ];
   if (ascentM !== null)

@@ -12,6 +12,7 @@ interface RouteListItemProps {
   name: string;
   detail: string;
   summary: string;
+  warning?: string;
   /** Keep the array referentially stable. */
   lines: SketchLine[];
   onPress: () => void;
@@ -21,6 +22,7 @@ export function RouteListItem({
   name,
   detail,
   summary,
+  warning,
   lines,
   onPress,
 }: RouteListItemProps): ReactNode {
@@ -31,10 +33,17 @@ export function RouteListItem({
       <GaliciaSketch lines={lines} size={80} />
       <View style={[styles.texts, !isStacked && styles.fill]}>
         <AppText variant="heading">{name}</AppText>
-        <AppText variant="secondary" color="textMuted">
-          {detail}
-        </AppText>
-        <AppText variant="secondaryStrong">{summary}</AppText>
+        {detail !== '' && (
+          <AppText variant="secondary" color="textMuted">
+            {detail}
+          </AppText>
+        )}
+        {summary !== '' && <AppText variant="secondaryStrong">{summary}</AppText>}
+        {warning && (
+          <AppText variant="secondaryStrong" color="warning">
+            {warning}
+          </AppText>
+        )}
       </View>
       {!isStacked && <ChevronRight size={20} color={colors.textMuted} />}
     </Card>

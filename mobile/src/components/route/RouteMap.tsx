@@ -11,9 +11,8 @@ import type { MapInsets, MapProps } from '../../native/mapProps';
 import { useTheme } from '../../styles/theme';
 import { buildDayMapLayers } from '../../utils/routeMapLayers';
 import { IconButton } from '../common/IconButton';
-import { LocationNotice } from '../common/LocationNotice';
-import { Sheet } from '../common/Sheet';
 import { GuideMap } from '../map/GuideMap';
+import { PositionRequestNotice } from '../map/PositionRequestNotice';
 
 interface RouteMapProps extends Pick<MapProps, 'pins' | 'selectedPinId' | 'onPressPin' | 'marker'> {
   walk: LoadedWalk;
@@ -38,9 +37,12 @@ export function RouteMap({
     () => buildDayMapLayers(walk, day ? [day] : walk.days, scheme),
     [day, scheme, walk],
   );
-  const { position, focusPoints, isRequested, showPosition } = usePositionFocus(layers.focusPoints);
-  const [canShowRefusal, setCanShowRefusal] = useState(false);
-  const isRefused = position.permission.status === 'refused';
+  // A theme change builds new layers, and new focus points would reset the camera.
+  const [frame, setFrame] = useState({ walk, day, points: layers.focusPoints });
+  if (frame.walk !== walk || frame.day !== day) setFrame({ walk, day, points: layers.focusPoints });
+  const { position, focusPoints, isRequested, showPosition, cancelRequest } = usePositionFocus(
+    frame.points,
+  );
   return (
     <View style={styles.container}>
       <GuideMap
@@ -52,9 +54,7 @@ export function RouteMap({
         accessibilityLabel={t('map.label', { name })}
       />
       <View style={[styles.controls, { bottom: insets.bottom + SPACING.md }]}>
-        <View style={styles.notice}>
-          {isRequested && !isRefused && <LocationNotice position={position} />}
-        </View>
+        {isRequested && <PositionRequestNotice position={position} cancelRequest={cancelRequest} />}
         <View style={styles.buttons}>
           {onExpand && (
             <IconButton
@@ -68,20 +68,10 @@ export function RouteMap({
             variant="floating"
             Icon={LocateFixed}
             label={t('map.showPosition')}
-            onPress={() => {
-              setCanShowRefusal(true);
-              showPosition();
-            }}
+            onPress={showPosition}
           />
         </View>
       </View>
-      <Sheet
-        title={t('map.showPosition')}
-        isVisible={canShowRefusal && isRefused}
-        onClose={() => setCanShowRefusal(false)}
-      >
-        <LocationNotice position={position} />
-      </Sheet>
     </View>
   );
 }
@@ -95,6 +85,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  notice: { pointerEvents: 'box-none' },
   buttons: { alignSelf: 'flex-end', flexDirection: 'row', gap: SPACING.sm },
 });

@@ -22,7 +22,7 @@ interface StageListItemProps {
   dayNumber: number;
   /** Already adapted to the colour scheme. */
   color: string;
-  /** Replaces the sparkline. */
+  /** Replaces the sparkline. With large text it goes below the number. */
   trailing?: ReactNode;
   onPress: () => void;
 }
@@ -76,11 +76,14 @@ export function StageListItem({
     </View>
   );
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <View style={[styles.number, { backgroundColor: color }]}>
-        <AppText variant="secondaryStrong" color="onAccent" maxFontSizeMultiplier={1.2}>
-          {dayNumber}
-        </AppText>
+    <Touchable onPress={onPress} style={[styles.row, day.date !== null && styles.planRow]}>
+      <View style={styles.leading}>
+        <View style={[styles.number, { backgroundColor: color }]}>
+          <AppText variant="secondaryStrong" color="onAccent" maxFontSizeMultiplier={1.2}>
+            {dayNumber}
+          </AppText>
+        </View>
+        {hasLargeText && trailing}
       </View>
       <View style={styles.texts}>
         {day.date && (
@@ -109,6 +112,8 @@ const useStyles = defineStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  planRow: { paddingVertical: SPACING.md },
+  leading: { alignItems: 'center', gap: SPACING.md },
   number: {
     width: 28,
     height: 28,

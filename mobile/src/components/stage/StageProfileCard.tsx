@@ -10,6 +10,7 @@ import { useFormat } from '../../hooks/format/useFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ElevationProfile } from './ElevationProfile';
+import { TrackLengthNote } from './TrackLengthNote';
 
 /** Every km counts from the start of the day. */
 interface StageProfileCardProps {
@@ -69,6 +70,7 @@ export const StageProfileCard = memo(function StageProfileCard({
           end: formatElevationAt(lengthKm),
         })}
       />
+      <TrackLengthNote day={day} />
     </Card>
   );
 });

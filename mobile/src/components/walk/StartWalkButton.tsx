@@ -61,11 +61,11 @@ function StartWalkForm({ walk, onStart }: { walk: LoadedWalk; onStart: () => voi
         )}
         <PaceStepper />
       </ListGroup>
+      {hasActiveWalk && <Notice text={t('start.replaces')} />}
+      <Button label={t('start.confirm')} onPress={handleStart} />
       <AppText variant="secondary" color="textMuted">
         {t('start.location')}
       </AppText>
-      {hasActiveWalk && <Notice text={t('start.replaces')} />}
-      <Button label={t('start.confirm')} onPress={handleStart} />
     </>
   );
 }

@@ -12,12 +12,13 @@ const NEARBY_DISTANCE_M = 5000;
 /** About 800 m: half the side of the area that is framed around the position. */
 const CLOSE_UP_DEGREES = 0.007;
 
-interface PositionFocus {
+export interface PositionFocus {
   position: PositionState;
   focusPoints: Coordinate[];
   /** The user has asked for the position since `defaultPoints` last changed. */
   isRequested: boolean;
   showPosition: () => void;
+  cancelRequest: () => void;
 }
 
 interface FocusRequest {
@@ -54,5 +55,6 @@ export function usePositionFocus(defaultPoints: Coordinate[]): PositionFocus {
       setLastRequest({ defaultPoints, target: null });
       void position.permission.request();
     },
+    cancelRequest: () => setLastRequest(null),
   };
 }

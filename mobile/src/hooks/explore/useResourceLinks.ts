@@ -1,6 +1,11 @@
 import type { Coordinate } from '@vieiro/common/geo/coordinates';
 import { useMemo, useState } from 'react';
-import { buildCallUrl, buildDirectionsUrl, buildWebsiteUrl } from '../../utils/resourceLinks';
+import {
+  buildCallUrl,
+  buildDirectionsUrl,
+  buildWebsiteUrl,
+  formatPhone,
+} from '../../utils/resourceLinks';
 import { useServices } from '../useServices';
 
 export interface ResourceLinks {
@@ -23,7 +28,7 @@ export function useResourceLinks(): ResourceLinks {
     }
 
     return {
-      callPhone: (phone) => openUrl(buildCallUrl(phone), phone),
+      callPhone: (phone) => openUrl(buildCallUrl(phone), formatPhone(phone)),
       openDirections: ({ lat, lng }) =>
         openUrl(buildDirectionsUrl({ lat, lng }, device.platform), `${lat}, ${lng}`),
       openWebsite: (website) => openUrl(buildWebsiteUrl(website), website),

@@ -75,7 +75,7 @@ export function EmergencyScreen(): ReactNode {
           ))}
         </View>
       )}
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" style={styles.listTitle}>
         {t(origin ? 'centres.byDistance' : 'centres.byName')}
       </AppText>
       {(!origin || query !== '') && (
@@ -96,7 +96,11 @@ export function EmergencyScreen(): ReactNode {
         keyExtractor={({ resource }) => resource.id}
         renderItem={({ item }) => <>{renderCentre(item)}</>}
         ListHeaderComponent={header}
-        ListEmptyComponent={<Notice text={t('centres.noMatch')} />}
+        ListEmptyComponent={
+          <View style={styles.noMatch}>
+            <Notice text={t('centres.noMatch')} />
+          </View>
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -113,4 +117,6 @@ export function EmergencyScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   header: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  noMatch: { marginTop: SPACING.sm },
+  listTitle: { marginTop: SPACING.xs },
 });

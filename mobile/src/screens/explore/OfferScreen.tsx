@@ -8,6 +8,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { OfferCard } from '../../components/offer/OfferCard';
+import { OfferDirections } from '../../components/offer/OfferDirections';
 import { useLocalizeText } from '../../hooks/format/useLanguage';
 import { useActiveOffers } from '../../hooks/live/useOffers';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -32,6 +33,7 @@ export function OfferScreen({ navigation, route: { params } }: ScreenProps<'Offe
               onPress={() => navigation.navigate('Resource', { resourceId: offer.resourceId })}
             />
           </ListGroup>
+          <OfferDirections resourceId={offer.resourceId} />
         </>
       ) : (
         <EmptyState

@@ -14,6 +14,9 @@ import { useResourceLinks } from '../../hooks/explore/useResourceLinks';
 import { useFormat } from '../../hooks/format/useFormat';
 import { DESIGN_CREDITS, WEATHER_CREDITS, type Credit } from '../../utils/credits';
 
+/** Keeps a host name on one line. */
+const DETAIL_MAX_FONT_SCALE = 1.4;
+
 interface CreditRowProps {
   credit: Credit;
   onOpen: (url: string) => void;
@@ -29,11 +32,15 @@ function CreditRow({
     <View style={styles.row}>
       <View accessible style={styles.texts}>
         <AppText variant="secondaryStrong">{name}</AppText>
-        <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
+        <AppText variant="secondary" maxFontSizeMultiplier={DETAIL_MAX_FONT_SCALE}>
           {credit}
         </AppText>
         {terms ? (
-          <AppText variant="caption" color="textMuted">
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={DETAIL_MAX_FONT_SCALE}
+          >
             {terms}
           </AppText>
         ) : null}

@@ -100,7 +100,7 @@ export function ContentDownloadScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   sosButton: { alignSelf: 'flex-end', marginBottom: -SPACING.lg },
-  content: { gap: 20, paddingHorizontal: SPACING.sm },
+  content: { gap: 20 },
   sketch: { alignItems: 'center' },
-  texts: { gap: SPACING.sm },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
 });
