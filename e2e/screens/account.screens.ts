@@ -3,9 +3,10 @@ import {
   generateCredentials,
   readMailedCode,
   signInPhone,
+  submitSignIn,
 } from '../support/accounts';
 import { addEntry, getButton } from '../support/diary';
-import { expect, test } from '../support/screenshots';
+import { createFormVariants, expect, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
 test('signing up', async ({ page, openApp, captureScreen }) => {
@@ -16,8 +17,9 @@ test('signing up', async ({ page, openApp, captureScreen }) => {
   await getButton(phone, /^Sign in/).click();
   await captureScreen('sign-in');
   await getButton(phone, 'Forgot your password?').click();
-  await getButton(phone, 'Send the code').click();
-  await captureScreen('password-reset-invalid');
+  await captureScreen('password-reset-invalid', {
+    variants: await createFormVariants(getButton(phone, 'Send the code')),
+  });
   await getButton(phone, 'Back to sign-in').click();
   await getButton(phone, 'Create an account').click();
   await page.getByLabel('E-mail').fill(email);
@@ -25,9 +27,14 @@ test('signing up', async ({ page, openApp, captureScreen }) => {
   await phone.setNetwork('offline');
   await getButton(phone, 'Send the code').click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen('registration-offline');
+  await captureScreen('registration-offline', { heightPt: 1100 });
   await phone.setNetwork('cellular');
   await getButton(phone, 'Send the code').click();
+  await getButton(phone, 'Confirm').click();
+  await expect(page.getByText('The code has six digits.')).toBeVisible();
+  await captureScreen('code-invalid', {
+    variants: await createFormVariants(getButton(phone, 'Confirm')),
+  });
   await page.getByLabel('Six-digit code').fill(await readMailedCode(email));
   await captureScreen('code');
   await getButton(phone, 'Confirm').click();
@@ -49,15 +56,20 @@ test('account', async ({ page, openApp, captureScreen }) => {
   await page.getByLabel('New password').fill('a-new-password');
   await getButton(phone, 'Save').click();
   await expect(page.getByText('That is not your current password.')).toBeVisible();
-  await captureScreen('password-change');
+  await captureScreen('password-change', {
+    variants: await createFormVariants(getButton(phone, 'Save')),
+  });
   await page.getByLabel('Current password').fill(account.password);
   await getButton(phone, 'Save').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await captureScreen('password-changed');
   await getButton(phone, 'Continue').click();
 
   await getButton(phone, 'Delete my data').click();
   await captureScreen('deletion');
   await phone.setNetwork('offline');
   await getButton(phone, 'Delete everything').click();
+  await captureScreen('deletion-confirmation');
   await getButton(phone, 'Delete for good').click();
   await expect(page.getByText('Your account still exists')).toBeVisible();
   await captureScreen('deletion-offline');
@@ -77,4 +89,28 @@ test('expired session', async ({ page, openApp, captureScreen }) => {
   await phone.setNetwork('cellular');
   await getButton(phone, 'Close').click();
   await captureScreen('session-expired');
+});
+
+test('wrong password', async ({ page, openApp, captureScreen }) => {
+  await submitSignIn(await openApp({ hasContent: false }), generateCredentials());
+  await expect(page.getByText('The e-mail or the password is wrong.')).toBeVisible();
+  await captureScreen('sign-in-refused', { heightPt: 1100 });
+});
+
+test('account deleted on another device', async ({ page, openApp, captureScreen }) => {
+  const account = await createAccount();
+  const phone = await openApp({ hasContent: false, switches: { hasHandlerApps: false } });
+  await signInPhone(phone, account);
+  await getButton(phone, /^Account/).click();
+  await page.getByRole('link', { name: /^Vieiro on the web/ }).click();
+  await expect(page.getByText('The page did not open.')).toBeVisible();
+  await captureScreen('portal-link-failed');
+
+  await page.request.delete(`${API_URL}/account`, {
+    headers: account.headers,
+    failOnStatusCode: true,
+  });
+  await addEntry(phone, 'A cold start over the bridge.');
+  await expect(page.getByText('This account was deleted').last()).toBeAttached();
+  await captureScreen('deleted-elsewhere');
 });

@@ -9,7 +9,7 @@ import {
   openEditor,
   saveEntry,
 } from '../support/diary';
-import { expect, test } from '../support/screenshots';
+import { createFormVariants, expect, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
 const MORGADE = { lat: 42.7822, lng: -7.5213 };
@@ -37,7 +37,7 @@ test('signed in', async ({ page, openApp, captureScreen }) => {
   await phone.setPosition(GONZAR);
   await addEntry(phone, SECOND_DAY, 2);
   await captureScreen('list');
-  await getButton(phone, /First day/).click();
+  await getButton(phone, /New boots/).click();
   await captureScreen('entry');
   await getButton(phone, 'Photo 2').click();
   await captureScreen('photo-viewer');
@@ -58,8 +58,8 @@ test('anonymous', async ({ page, openApp, captureScreen }) => {
   await openEditor(phone);
   await getButton(phone, 'Take photo').click();
   await page.getByRole('checkbox').click();
-  await getButton(phone, 'Save').click();
-  await captureScreen('editor-refused', { heightPt: 1100 });
+  const variants = await createFormVariants(getButton(phone, 'Save'));
+  await captureScreen('editor-refused', { heightPt: 1100, variants });
   await addPhotos(phone, 10, 400);
   await captureScreen('editor-photo-limit', { heightPt: 1100 });
   await saveEntry(phone);
@@ -71,6 +71,15 @@ test('anonymous', async ({ page, openApp, captureScreen }) => {
   await phone.openTab('Diary');
   await expect(page.getByText('You have an unsaved draft.')).toBeVisible();
   await captureScreen('list-anonymous', { heightPt: 1100 });
+
+  await phone.setSwitches({ hasHandlerApps: false });
+  await getButton(phone, /^Export a copy/).click();
+  await expect(page.getByText('The copy could not be made.')).toBeVisible();
+  await captureScreen('export-failed', { heightPt: 1500 });
+
+  await getButton(phone, 'Continue writing').click();
+  await expect(page.getByText('Your draft is back')).toBeVisible();
+  await captureScreen('editor-draft');
 });
 
 test('sync problems', async ({ page, openApp, captureScreen }) => {

@@ -56,3 +56,27 @@ test('credits', async ({ page, openApp, captureScreen }) => {
   await expect(page.getByText('MeteoGalicia')).toBeAttached();
   await captureScreen('credits', { heightPt: 1400 });
 });
+
+test('on a device that cannot call', async ({ page, openApp, captureScreen }) => {
+  await openApp({ hasContent: false, position: PERUSCALLO, switches: { hasHandlerApps: false } });
+  await page.getByRole('button', { name: /^SOS/ }).click();
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByText('That could not be sent.')).toBeVisible();
+  await captureScreen('send-failed');
+
+  await page.getByRole('button', { name: /^Call 112/ }).click();
+  await expect(page.getByText('No app on this phone can open it.')).toBeVisible();
+  await captureScreen('call-failed');
+});
+
+test('without a fix', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ hasContent: false, permissions: { location: 'granted' } });
+  await page.getByRole('button', { name: /^SOS/ }).click();
+  await expect(page.getByText('Looking for your position')).toBeVisible();
+  await captureScreen('locating');
+
+  await phone.setSwitches({ isLocationEnabled: false });
+  await page.getByRole('searchbox').fill('xyzzy');
+  await expect(page.getByText('No centre by that name.')).toBeVisible();
+  await captureScreen('location-off-no-match', { heightPt: 1700 });
+});

@@ -95,3 +95,45 @@ test('resource pages', async ({ page, openApp, captureScreen }) => {
     await pressBack(page);
   }
 });
+
+test('a link that no app opens', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ isOffline: true, switches: { hasHandlerApps: false } });
+  await phone.openTab('Explore');
+  await openResource(page, 'Ribadiso', 'Public hostel');
+  await page.getByRole('button', { name: 'Call', exact: true }).click();
+  await expect(page.getByText('No app on this phone can open it.')).toBeVisible();
+  await captureScreen('link-failed');
+});
+
+test('map without results or location', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ isOffline: true, permissions: { location: 'refused' } });
+  await phone.openTab('Explore');
+  await page.getByRole('button', { name: 'Map', exact: true }).click();
+  await page.getByRole('searchbox').fill('xyzzy');
+  await expect(page.getByTestId('result-count')).toHaveText(/^0/);
+  await captureScreen('map-no-results');
+
+  await page.getByRole('button', { name: 'Show my position' }).click();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await captureScreen('map-location-refused');
+});
+
+test('a business that is not in the installed guide', async ({ page, openApp, captureScreen }) => {
+  await page.route(`${API_URL}/offers`, async (route) => {
+    const offers: object[] = await (await route.fetch()).json();
+    await route.fulfill({ json: offers.map((offer) => ({ ...offer, resourceId: 'removed' })) });
+  });
+  const phone = await openApp();
+  await phone.openTab('More');
+  await page.getByRole('button', { name: 'Offers', exact: true }).click();
+  const offer = page.getByRole('button', { name: 'Dinner for €10' });
+  await expect(offer).toBeVisible();
+  await phone.setNetwork('offline');
+  await offer.click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen('resource-offline');
+
+  await phone.setNetwork('wifi');
+  await expect(page.getByText('This is no longer in the guide.')).toBeVisible();
+  await captureScreen('resource-removed');
+});

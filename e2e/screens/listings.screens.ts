@@ -1,5 +1,8 @@
+import { selectListingPin } from '../support/explore';
+import { getRelativeDate } from '../support/listings';
 import { expect, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
+import { openStage } from '../support/walk';
 
 test('events', async ({ page, openApp, captureScreen }) => {
   const phone = await openApp();
@@ -17,6 +20,32 @@ test('events', async ({ page, openApp, captureScreen }) => {
   await phone.setNetwork('offline');
   await page.getByRole('checkbox', { name: 'Other' }).click();
   await captureScreen('events-empty-offline');
+});
+
+test('an event near a stage', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ isOffline: true });
+  await openStage(page, 'French Way', 'Sarria to Portomarín');
+  await page.getByRole('radio', { name: 'About' }).click();
+  const concert = page.getByRole('button', { name: 'Bagpipe concert' });
+  await expect(concert).toBeVisible();
+  await captureScreen('stage-events', { focus: concert });
+
+  await concert.click();
+  await phone.setTime(`${getRelativeDate(3)}T12:00Z`);
+  await expect(page.getByText('This event is over or was cancelled')).toBeVisible();
+  await captureScreen('event-over');
+
+  await page.getByRole('button', { name: 'All events' }).click();
+  await page.getByRole('button', { name: 'Date to be confirmed' }).first().click();
+  await expect(page.getByText('Check locally before you plan around it.')).toBeVisible();
+  await captureScreen('event-unconfirmed', { heightPt: 1100 });
+});
+
+test('listings on the map', async ({ openApp, captureScreen }) => {
+  const phone = await openApp();
+  // The query has to match the title in every language.
+  await selectListingPin(phone, 'Events', 'Bagpipe concert', '(demo)');
+  await captureScreen('event-pin');
 });
 
 test('offers', async ({ page, openApp, captureScreen }) => {

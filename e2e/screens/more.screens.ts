@@ -1,4 +1,5 @@
-import { expect, test } from '../support/screenshots';
+import { openResource } from '../support/explore';
+import { createFormVariants, expect, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 
 test('update banner and menu', async ({ page, openApp, captureScreen }) => {
@@ -27,7 +28,7 @@ test('survey and feedback', async ({ page, openApp, captureScreen }) => {
   const ratings = page.getByRole('radio', { name: '4 of 5' });
   await ratings.first().click();
   await sendButton.click();
-  await captureScreen('survey');
+  await captureScreen('survey', { heightPt: 1100 });
 
   for (const rating of await ratings.all()) await rating.click();
   await sendButton.click();
@@ -51,9 +52,27 @@ test('survey and feedback', async ({ page, openApp, captureScreen }) => {
   await message.fill('Too short');
   await sendButton.click();
   await expect(page.getByText('Write at least 10 characters')).toBeVisible();
-  await captureScreen('feedback-invalid');
+  await captureScreen('feedback-invalid', { variants: await createFormVariants(sendButton) });
 
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Discard this?')).toBeVisible();
   await captureScreen('discard');
+});
+
+test('reporting a place', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp();
+  const sendButton = page.getByRole('button', { name: 'Send', exact: true });
+  await phone.openTab('Explore');
+  await openResource(page, 'Casa Inventada (demo)');
+  await page.getByRole('button', { name: 'Report a problem' }).click();
+  await page.getByRole('textbox', { name: 'Your message' }).fill('The gate is locked in winter.');
+  await page.route(`${API_URL}/feedback`, (route) => route.fulfill({ status: 422, json: {} }));
+  await sendButton.click();
+  await expect(page.getByText('The server did not accept it.')).toBeVisible();
+  await captureScreen('feedback-rejected');
+
+  await page.unroute(`${API_URL}/feedback`);
+  await sendButton.click();
+  await expect(page.getByText('It has reached us')).toBeVisible();
+  await captureScreen('feedback-sent');
 });

@@ -1,6 +1,7 @@
 import { encodeGeometry } from '@vieiro/common/geo/coordinates';
 import { randomUUID } from 'node:crypto';
-import { createAccount, signInPhone } from '../support/accounts';
+import { createAccount, signInPhone, submitSignIn, type TestAccount } from '../support/accounts';
+import type { Phone } from '../support/phone';
 import { expect, test } from '../support/screenshots';
 import { API_URL } from '../support/stack';
 import { getButton, setUpSarriaPlan, startWalk } from '../support/walk';
@@ -37,8 +38,22 @@ test('planning', async ({ page, openApp, captureScreen }) => {
   await captureScreen('my-routes');
 });
 
-test('routes from the portal', async ({ page, request, openApp, captureScreen }) => {
+/** Opens the route list of an account that has `routes` on the server. */
+async function signInWithRoutes(
+  phone: Phone,
+  routes: (Record<string, unknown> & { id?: string })[],
+): Promise<TestAccount> {
   const account = await createAccount();
+  for (const { id = randomUUID(), ...data } of routes) {
+    const url = `${API_URL}/personal-routes/${id}`;
+    await phone.page.request.put(url, { data, headers: account.headers, failOnStatusCode: true });
+  }
+  await signInPhone(phone, account);
+  await phone.openTab('Routes');
+  return account;
+}
+
+test('routes from the portal', async ({ page, openApp, captureScreen }) => {
   const points = Array.from({ length: 60 }, (_, index) => ({
     lat: 42.88 + Math.sin(index / 6) / 100,
     lng: -8.54 - index / 500,
@@ -48,16 +63,10 @@ test('routes from the portal', async ({ page, request, openApp, captureScreen })
     ascentM: 230,
     descentM: 190,
   };
-  for (const data of [
+  await signInWithRoutes(await openApp(), [
     { name: 'Two coasts', stageIds: ['portuguese-5', 'portuguese-6', 'fisterra-muxia-1'] },
     { name: 'Sunday hills', stageIds: [], customGeometry: encodeGeometry(points), customProfile },
-  ]) {
-    const url = `${API_URL}/personal-routes/${randomUUID()}`;
-    await request.put(url, { data, headers: account.headers, failOnStatusCode: true });
-  }
-  const phone = await openApp();
-  await signInPhone(phone, account);
-  await phone.openTab('Routes');
+  ]);
 
   await getButton(page, /^Two coasts/).click();
   await captureScreen('stage-list');
@@ -65,4 +74,76 @@ test('routes from the portal', async ({ page, request, openApp, captureScreen })
 
   await getButton(page, /^Sunday hills/).click();
   await captureScreen('custom-line');
+});
+
+test('routes that the guide has changed', async ({ page, openApp, captureScreen }) => {
+  const stops = [
+    { name: 'Sarria', lat: 42.77742, lng: -7.41483, stageId: 'french-3' },
+    { name: 'Paradela', lat: 42.7, lng: -7.57, stageId: 'french-3' },
+    { name: 'Palas de Rei', lat: 42.87322, lng: -7.86897, stageId: 'french-4' },
+  ].map((stop) => ({ ...stop, restDayCount: 0 }));
+  const plan = {
+    routeId: 'french',
+    variantId: null,
+    isReversed: false,
+    startDate: '2027-05-17',
+    stops,
+  };
+  await signInWithRoutes(await openApp(), [
+    { name: 'May', stageIds: ['french-3', 'french-4'], plan },
+    { name: 'Autumn', stageIds: ['removed-stage', 'french-8'] },
+    { name: 'February', stageIds: ['removed-stage'] },
+  ]);
+  await expect(getButton(page, /^February/)).toBeVisible();
+  await captureScreen('changed-routes', { heightPt: 1100 });
+
+  for (const [routeName, screenName] of [
+    [/^May/, 'changed-stop'],
+    [/^Autumn/, 'changed-stage'],
+    [/^February/, 'changed-nothing-left'],
+  ] as const) {
+    await getButton(page, routeName).click();
+    await captureScreen(screenName, { focus: page.getByText('The guide has changed').last() });
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('a walk whose route is deleted on the portal', async ({ page, openApp, captureScreen }) => {
+  const id = randomUUID();
+  const phone = await openApp();
+  const { headers } = await signInWithRoutes(phone, [{ id, name: 'May', stageIds: ['french-3'] }]);
+  await getButton(page, /^May/).click();
+  await startWalk(page);
+  await page.request.delete(`${API_URL}/personal-routes/${id}`, { headers });
+  await phone.relaunch();
+  await expect(page.getByText('The route that you were walking')).toBeVisible();
+  await captureScreen('walk-removed');
+});
+
+test('a plan that is not backed up', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp();
+  await setUpSarriaPlan(page);
+  await getButton(page, 'Show my days').click();
+  await phone.setSwitches({ database: 'failing' });
+  await getButton(page, 'Save plan').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('save-failed');
+  await phone.setSwitches({ database: 'working' });
+  await getButton(page, 'Save plan').click();
+  await expect(getButton(page, 'Export as GPX')).toBeVisible();
+
+  await submitSignIn(phone, await createAccount());
+  await expect(page.getByText('Back up your routes?')).toBeVisible();
+  await captureScreen('adoption');
+  await getButton(page, 'Not now').click();
+  await phone.relaunch();
+  await expect(page.getByText('1 route is only on this phone')).toBeVisible();
+  await captureScreen('not-adopted');
+
+  await phone.setNetwork('offline');
+  await getButton(page, 'Add to my account').click();
+  await captureScreen('adoption-sheet');
+  await getButton(page.getByRole('dialog'), 'Add to my account').click();
+  await expect(page.getByText('1 change is not backed up yet')).toBeVisible();
+  await captureScreen('not-backed-up');
 });

@@ -36,7 +36,7 @@ test('a day on the way', async ({ page, openApp, captureScreen }) => {
   await phone.setPosition({ lat: MORGADE.lat - 0.004, lng: MORGADE.lng });
   await phone.setTime('2027-05-18T20:15+02:00');
   await expect(page.getByText('You would arrive after dark')).toBeVisible();
-  await captureScreen('today-late');
+  await captureScreen('today-late', { heightPt: 1300 });
 });
 
 test('a day without location', async ({ page, openApp, captureScreen }) => {
@@ -97,4 +97,40 @@ test('full or closed', async ({ page, openApp, captureScreen }) => {
   await getButton(page, 'Full or closed?').click();
   await expect(page.getByTestId('bed-option').first()).toBeVisible();
   await captureScreen('next-beds', { heightPt: 1200 });
+});
+
+test('a weather warning', async ({ page, openApp, captureScreen }) => {
+  // The stand-in's warning is for the day after the server's date, so the clock is not moved.
+  await openApp({ position: MORGADE });
+  await getButton(page, /^French Way/).click();
+  await startWalk(page);
+  await captureScreen('today-weather-warning', { focus: page.getByText('Yellow warning') });
+});
+
+test('far from the route', async ({ page, openApp, captureScreen }) => {
+  await openApp({ position: { lat: 48.137, lng: 11.575 }, time: MORNING });
+  await getButton(page, /^French Way/).click();
+  await startWalk(page, 'Sarria');
+  await captureScreen('today-far-away', { focus: page.getByText('You are not near this route') });
+
+  await getButton(page, /^From Sarria/).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('xyzzy');
+  await expect(page.getByText('No village on this way has that name.')).toBeVisible();
+  await captureScreen('village-no-match');
+});
+
+test('stages whose line is not the official one', async ({ page, openApp, captureScreen }) => {
+  await openApp({ isOffline: true, time: MORNING });
+  await openStage(page, 'Winter Way', 'Quiroga to Monforte de Lemos');
+  await captureScreen('stage-track-length', { focus: page.getByText('The official length is') });
+  await page.getByRole('radio', { name: 'Visit' }).click();
+  await captureScreen('stage-visit', { focus: page.getByRole('radio', { name: 'Visit' }) });
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Silver Route/).click();
+  await page.getByRole('radio', { name: 'Via Verín and Allariz' }).click();
+  await getButton(page, /Verín to Xinzo/).click();
+  await expect(page.getByTestId('ahead-timeline')).toBeVisible();
+  await captureScreen('stage-approximate', { heightPt: 1700 });
 });

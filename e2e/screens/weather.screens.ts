@@ -47,3 +47,16 @@ test('choosing a town', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('radio', { name: 'Triacastela' }).click();
   await captureScreen('loading');
 });
+
+test('outside Galicia', async ({ page, openApp, captureScreen }) => {
+  const phone = await openApp({ position: { lat: 48.137, lng: 11.575 } });
+  await phone.openTab('Weather');
+  await expect(page.getByText('There is no forecast for this spot.')).toBeVisible();
+  await captureScreen('outside-galicia');
+
+  await page.route(WEATHER_URL, (route) => route.fulfill({ status: 503, json: {} }));
+  await page.getByRole('button', { name: 'Choose a town' }).click();
+  await page.getByRole('radio', { name: 'Sarria' }).click();
+  await expect(page.getByText('Our server is having trouble')).toBeVisible();
+  await captureScreen('server-error');
+});

@@ -64,13 +64,18 @@ export async function createEditor(): Promise<TestAccount> {
   return toTestAccount(credentials, await postJson('/auth/login', credentials));
 }
 
-/** Signs in through the screens, in English, and ends on the More tab. */
-export async function signInPhone(phone: Phone, { email, password }: Credentials): Promise<void> {
+/** Submits the sign-in form, in English. */
+export async function submitSignIn(phone: Phone, { email, password }: Credentials): Promise<void> {
   const { page } = phone;
   await phone.openTab('More');
   await page.getByRole('button', { name: /^Sign in/ }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByLabel('Password', { exact: true }).press('Enter');
-  await expect(page.getByRole('button', { name: email })).toBeVisible();
+}
+
+/** Signs in on a phone that has nothing to adopt, and ends on the More tab. */
+export async function signInPhone(phone: Phone, credentials: Credentials): Promise<void> {
+  await submitSignIn(phone, credentials);
+  await expect(phone.page.getByRole('button', { name: credentials.email })).toBeVisible();
 }

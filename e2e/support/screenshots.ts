@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { Language } from '@vieiro/common/languages';
 import path from 'node:path';
 import { recordCapture, SCREENSHOT_DIRECTORY } from './contactSheets';
@@ -17,6 +17,8 @@ export interface Variant {
 interface CaptureOptions {
   /** A taller viewport, to show a screen that scrolls. */
   heightPt?: number;
+  /** Scrolled to the middle of the screen in each variant. */
+  focus?: Locator;
   page?: Page;
   /** The first one is restored afterwards. */
   variants?: [Variant, ...Variant[]];
@@ -52,6 +54,18 @@ export function createPhoneVariants(
       apply: createTextSetter('de', 2),
     },
   ];
+}
+
+/** Submits again in each language, since a field's error keeps the language of its validation. */
+export async function createFormVariants(submitButton: Locator): Promise<[Variant, ...Variant[]]> {
+  const button = await submitButton.elementHandle();
+  return createPhoneVariants(async (phone, lang) => {
+    await phone.updateSettings({ lang });
+    await waitUntilSettled(phone.page);
+    await button?.dispatchEvent('click');
+    await waitUntilSettled(phone.page);
+    await button?.waitForElementState('enabled');
+  });
 }
 
 /** Waits for the fonts, then until the document stops changing or the timeout passes. */
@@ -102,10 +116,19 @@ export const test = baseTest.extend<{
 }>({
   captureScreen: ({ page: defaultPage }, provide, testInfo) =>
     provide(
-      async (name, { heightPt, page = defaultPage, variants = createPhoneVariants() } = {}) => {
+      async (
+        name,
+        { heightPt, focus, page = defaultPage, variants = createPhoneVariants() } = {},
+      ) => {
         const area = path.basename(testInfo.file, '.screens.ts');
+        // A handle, because the locator matches only the English text.
+        const focusElement = await focus?.elementHandle();
         for (const variant of variants) {
           await applyVariant(page, variant, heightPt);
+          if (focusElement) {
+            await focusElement.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+            await waitUntilSettled(page);
+          }
           const filePath = path.join(SCREENSHOT_DIRECTORY, area, `${name}.${variant.name}.png`);
           await page.screenshot({ path: filePath, animations: 'disabled' });
           await recordCapture({

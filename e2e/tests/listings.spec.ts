@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressBack, selectListingPin } from '../support/explore';
 import { expect, test } from '../support/fixtures';
 import { callEditorApi, createUniqueText, getRelativeDate, postOffer } from '../support/listings';
 import type { Phone } from '../support/phone';
@@ -45,6 +46,42 @@ test("an offer under Explore's chip opens its business, which shows it", async (
   await expect(page.getByRole('heading', { name: 'Free laundry' })).toBeVisible();
 });
 
+test("an event's pin on Explore's map leads to the event", async ({ page, openApp }) => {
+  const previewRow = await selectListingPin(await openApp(), 'Events', 'Bagpipe concert');
+  await previewRow.click();
+  await expect(page.getByRole('heading', { name: 'Bagpipe concert (demo)' })).toBeVisible();
+});
+
+test("an offer's pin on Explore's map leads to its business", async ({ page, openApp }) => {
+  const previewRow = await selectListingPin(await openApp(), 'Offers', 'Free laundry');
+  await previewRow.click();
+  await expect(page.getByRole('heading', { name: 'Casa Inventada (demo)' })).toBeVisible();
+});
+
+test('an offer has no pin of its own while its business has one', async ({ page, openApp }) => {
+  await selectListingPin(await openApp(), 'Offers', 'Free laundry');
+  await page.getByRole('searchbox').fill('Casa Inventada');
+  await page.getByRole('checkbox', { name: 'Lodging' }).click();
+  await expect(page.getByTestId('result-count')).toHaveText('2 results');
+  const map = page.getByTestId('offline-map');
+  await expect(
+    map.getByRole('button', { name: 'Casa Inventada (demo)', exact: true }),
+  ).toBeVisible();
+  await expect(map.getByRole('button', { name: 'Free laundry' })).toHaveCount(0);
+});
+
+test("with large text, a pin's sheet gives way to the page that it opens", async ({
+  page,
+  openApp,
+}) => {
+  const phone = await openApp({ switches: { textScale: 2 } });
+  const previewRow = await selectListingPin(phone, 'Events', 'Bagpipe concert');
+  await previewRow.click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressBack(page);
+  await expect(previewRow).toBeInViewport({ ratio: 1 });
+});
+
 test('a posted offer raises an alert at once, and pressing it opens the offer', async ({
   page,
   openApp,
@@ -65,6 +102,13 @@ test('a posted offer raises an alert at once, and pressing it opens the offer', 
     });
   await phone.pressNotification(id);
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
+});
+
+test("an alert's offer gives directions to its business", async ({ page, openApp }) => {
+  const phone = await openApp();
+  await phone.pressNotification('demo-laundry');
+  await page.getByRole('button', { name: 'Directions' }).click();
+  expect(await phone.listOpenedUrls()).toEqual([expect.stringContaining('maps.apple.com')]);
 });
 
 test('refused notifications leave alerts off and link to the settings', async ({

@@ -41,6 +41,20 @@ test('a drag moves the map with the finger', async ({ page, openApp }) => {
   expect(distancePx).toBeLessThan(250);
 });
 
+test('the map keeps its zoom when the theme changes', async ({ page, openApp }) => {
+  const phone = await openApp({ isOffline: true, theme: 'light' });
+  const map = await openFullScreenMap(page);
+  const fittedGap = await measureTownGap(map);
+  await pinchFingers(page, await locateTown(map, 'Redondela'), 120, 240);
+  const ring = map.getByTestId('map-town-Redondela');
+  const lightFill = (await ring.getAttribute('fill'))!;
+
+  await phone.updateSettings({ themeMode: 'dark' });
+
+  await expect(ring).not.toHaveAttribute('fill', lightFill);
+  expect(await measureTownGap(map)).toBeGreaterThan(1.5 * fittedGap);
+});
+
 test('a pinch magnifies the map about the fingers', async ({ page, openApp }) => {
   await openApp({ isOffline: true });
   const map = await openFullScreenMap(page);
