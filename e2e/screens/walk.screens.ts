@@ -1,5 +1,5 @@
 import { expect, test } from '../support/screenshots';
-import { API_URL } from '../support/stack';
+import { API_URL, HAS_OPEN_DATA } from '../support/stack';
 import { getButton, MORGADE, openStage, startWalk } from '../support/walk';
 
 const MORNING = '2027-05-18T10:30+02:00';
@@ -120,6 +120,7 @@ test('far from the route', async ({ page, openApp, captureScreen }) => {
 });
 
 test('stages whose line is not the official one', async ({ page, openApp, captureScreen }) => {
+  test.skip(!HAS_OPEN_DATA, 'Needs the surveyed tracks');
   await openApp({ isOffline: true, time: MORNING });
   await openStage(page, 'Winter Way', 'Quiroga to Monforte de Lemos');
   await captureScreen('stage-track-length', { focus: page.getByText('The official length is') });
@@ -133,4 +134,18 @@ test('stages whose line is not the official one', async ({ page, openApp, captur
   await getButton(page, /Verín to Xinzo/).click();
   await expect(page.getByTestId('ahead-timeline')).toBeVisible();
   await captureScreen('stage-approximate', { heightPt: 1700 });
+});
+
+test('the evening before the first day', async ({ page, openApp, captureScreen }) => {
+  await openApp({ time: '2027-05-17T20:30+02:00' });
+  // The request is never answered, so the stage's photo keeps loading.
+  await page.route(`${API_URL}/media/**`, () => {});
+  await getButton(page, /^French Way/).click();
+  const todayCard = await startWalk(page, 'Sarria');
+  await captureScreen('today-evening-before');
+
+  await todayCard.click();
+  const aboutTab = page.getByRole('radio', { name: 'About' });
+  await aboutTab.click();
+  await captureScreen('stage-photo-loading', { focus: aboutTab });
 });

@@ -29,6 +29,20 @@ test('a fix in Arzúa is on the Primitive Way when that is being walked', async 
   await expect(todayCard).toContainText('Primitive Way · Stage 7');
 });
 
+test('a walk that is started in the evening begins the next morning', async ({ page, openApp }) => {
+  await openApp({ time: '2027-05-17T20:30+02:00' });
+  await getButton(page, /^French Way/).click();
+
+  const todayCard = await startWalk(page, 'Sarria');
+
+  await expect(todayCard).toContainText('Tuesday 18 May');
+  await expect(todayCard).not.toContainText('arrive about');
+  await todayCard.click();
+  await expect(page.getByText('Tuesday 18 May · 08:00')).toBeVisible();
+  await expect(page.getByTestId('ahead-timeline')).toBeVisible();
+  await expect(page.getByText('You would arrive after dark')).toHaveCount(0);
+});
+
 test('a fix in Madrid makes no progress', async ({ page, openApp }) => {
   await openApp({ position: MADRID, time: MORNING });
   await getButton(page, /^French Way/).click();

@@ -2,7 +2,7 @@
 import type { Stage } from '../api/types';
 import { computeDistanceM, toRadians, type Coordinate } from '../geo/coordinates';
 import { buildStageTrack } from '../geo/stageTrack';
-import { toMadridTime } from '../time/madrid';
+import { addDays, toMadridTime, type IsoDate } from '../time/madrid';
 import type { WalkDay } from './days';
 import { buildLegTrack, getLegAtKm, getPathCoordinate, type WalkPath } from './path';
 import { buildTrackIndex, buildTrackSegments, projectPositionOntoTrack } from './trackIndex';
@@ -23,6 +23,9 @@ const TOWN_BEFORE_KM = 0.3;
 export const TOWN_AFTER_KM = 1;
 /** In a day's end town, the pilgrim is setting out before this minute and has arrived after it. */
 const ARRIVAL_MINUTE_OF_DAY = 11 * 60;
+
+/** From this minute on, a pilgrim who is still in a day's start town sets out the next morning. */
+const EVENING_MINUTE_OF_DAY = 18 * 60;
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
@@ -133,4 +136,12 @@ export function findCurrentDay(
     walkStartKm < previousDay.endKm - TOWN_BEFORE_KM &&
     toMadridTime(timeMs).minuteOfDay >= ARRIVAL_MINUTE_OF_DAY;
   return { dayIndex: hasArrived ? dayIndex - 1 : dayIndex, hasArrived };
+}
+
+/** Returns the later date on which a pilgrim at `km` sets out on `day`, or null for today. */
+export function getUpcomingStartDate(day: WalkDay, km: number, timeMs: number): IsoDate | null {
+  if (km >= Math.min(day.startKm + TOWN_AFTER_KM, day.endKm - TOWN_BEFORE_KM)) return null;
+  const { date: today, minuteOfDay } = toMadridTime(timeMs);
+  if (day.date !== null && day.date > today) return day.date;
+  return minuteOfDay >= EVENING_MINUTE_OF_DAY ? addDays(today, 1) : null;
 }

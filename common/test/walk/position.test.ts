@@ -6,6 +6,7 @@ import {
   findCurrentDay,
   findStageAtPosition,
   getOffRouteCue,
+  getUpcomingStartDate,
   locateOnPath,
   resolveMarkKm,
 } from '../../src/walk/position';
@@ -130,5 +131,26 @@ describe('the current day in the town between two stages', () => {
 
   it('is the next stage for a pilgrim whose walk starts there', () => {
     expect(findCurrentDay(days, 14, afternoonMs, 14)).toEqual({ dayIndex: 1, hasArrived: false });
+  });
+});
+
+describe('the upcoming start date', () => {
+  const [day] = buildStageWalk([STAGE]).days;
+  const EVENING_MS = Date.parse('2027-05-17T18:00+02:00');
+
+  it('is tomorrow in the start town in the evening', () => {
+    expect(getUpcomingStartDate(day, 0.5, EVENING_MS)).toBe('2027-05-18');
+  });
+
+  it('is absent in the start town in the afternoon', () => {
+    expect(getUpcomingStartDate(day, 0.5, Date.parse('2027-05-17T17:59+02:00'))).toBeNull();
+  });
+
+  it('is absent for a pilgrim who is on the way in the evening', () => {
+    expect(getUpcomingStartDate(day, 1, EVENING_MS)).toBeNull();
+  });
+
+  it('is the date of a day that is planned for later', () => {
+    expect(getUpcomingStartDate({ ...day, date: '2027-05-20' }, 0, EVENING_MS)).toBe('2027-05-20');
   });
 });

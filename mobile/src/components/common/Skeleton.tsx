@@ -1,7 +1,7 @@
 import { RADIUS, SPACING } from '@vieiro/common/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { defineStyles } from '../../styles/theme';
 
 const CARD_HEIGHTS = [176, 100, 156];
@@ -35,6 +35,15 @@ export function CardSkeleton(): ReactNode {
         <View key={height} style={[styles.card, { height }]} />
       ))}
     </View>
+  );
+}
+
+/** Stands in for a picture while it loads; `style` gives its size. */
+export function PhotoSkeleton({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={[styles.card, style]} />
   );
 }
 

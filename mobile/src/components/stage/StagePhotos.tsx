@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { PhotoPager } from '../common/PhotoPager';
 import { PhotoViewer } from '../common/PhotoViewer';
-import { Skeleton } from '../common/Skeleton';
+import { PhotoSkeleton } from '../common/Skeleton';
 import { Touchable } from '../common/Touchable';
 
 function Gallery({ stagePhotos, name }: { stagePhotos: StagePhoto[]; name: string }): ReactNode {
@@ -22,7 +22,7 @@ function Gallery({ stagePhotos, name }: { stagePhotos: StagePhoto[]; name: strin
   const uris = useContentPhotos(stagePhotos.map(({ url }) => url));
   const [index, setIndex] = useState(0);
   const [isViewing, setIsViewing] = useState(false);
-  if (!uris) return <Skeleton />;
+  if (!uris) return <PhotoSkeleton style={styles.frame} />;
   const photos = stagePhotos.flatMap(({ credit }, photoIndex) => {
     const uri = uris[photoIndex];
     const caption = t('stage.photoCredit', { credit });

@@ -1,6 +1,7 @@
 import { estimateArrivalMs, type Departure } from '@vieiro/common/walk/arrival';
 import { hasBoatAhead, type WalkDay } from '@vieiro/common/walk/days';
 import type { PathResource } from '@vieiro/common/walk/placement';
+import { getUpcomingStartDate } from '@vieiro/common/walk/position';
 import { SERVICE_KINDS } from '@vieiro/common/walk/services';
 import { listDayWarnings } from '@vieiro/common/walk/warnings';
 import Sailboat from 'lucide-react-native/icons/sailboat';
@@ -70,12 +71,18 @@ export function AheadPanel({ walk, location, isActive, ...listProps }: AheadPane
   const { t } = useTranslation('walk');
   const { formatDistance, formatTime } = useFormat();
   const [chosenMs, setChosenMs] = useState<number | null>(null);
-  const usualDepartureMs = getUsualDepartureMs(timeMs, day.date);
-  const departure = useDeparture(walk.path, km, location ? timeMs : (chosenMs ?? usualDepartureMs));
+  const upcomingDate = location && getUpcomingStartDate(day, km, timeMs);
+  const isUnderway = location !== null && upcomingDate === null;
+  const usualDepartureMs = getUsualDepartureMs(timeMs, upcomingDate ?? day.date);
+  const departure = useDeparture(
+    walk.path,
+    km,
+    isUnderway ? timeMs : (chosenMs ?? usualDepartureMs),
+  );
 
   function renderOrigin(): ReactNode {
     if (hasBoatAhead(day, km)) return <Notice Icon={Sailboat} text={t('boatLeg')} />;
-    if (!location) {
+    if (!isUnderway) {
       return (
         <DepartureStepper
           departureMs={departure.timeMs}

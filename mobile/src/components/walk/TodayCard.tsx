@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { clampValue } from '@vieiro/common/geo/plane';
+import type { IsoDate } from '@vieiro/common/time/madrid';
 import { RADIUS, SPACING } from '@vieiro/common/tokens';
 import { estimateArrivalMs, type Departure } from '@vieiro/common/walk/arrival';
 import { hasBoatAhead, type WalkDay } from '@vieiro/common/walk/days';
@@ -23,11 +24,11 @@ interface TodayCardProps {
   day: WalkDay;
   departure: Departure;
   hasArrived: boolean;
-  /** The day is planned for a later date and has not been started. */
-  isUpcoming: boolean;
+  /** The date of a day that starts later than today. */
+  upcomingDate: IsoDate | null;
 }
 
-function useDetailText({ walk, day, departure, hasArrived, isUpcoming }: TodayCardProps): string {
+function useDetailText({ walk, day, departure, hasArrived, upcomingDate }: TodayCardProps): string {
   const { t } = useTranslation(['walk', 'guide']);
   const { formatDistance, formatElevation, formatTime } = useFormat();
   const formatFromTo = useFormatFromTo();
@@ -41,13 +42,13 @@ function useDetailText({ walk, day, departure, hasArrived, isUpcoming }: TodayCa
   const time = formatTime(estimateArrivalMs(departure, day.endKm));
   const facts = [
     day.climb && t('today.climbLeft', { elevation: formatElevation(ascentM) }),
-    !isUpcoming && t('today.arriveAbout', { time }),
+    !upcomingDate && t('today.arriveAbout', { time }),
   ];
   return facts.filter(Boolean).join(' · ');
 }
 
 export function TodayCard(props: TodayCardProps): ReactNode {
-  const { walk, day, departure, hasArrived, isUpcoming } = props;
+  const { walk, day, departure, hasArrived, upcomingDate } = props;
   const { t } = useTranslation('walk');
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -61,7 +62,7 @@ export function TodayCard(props: TodayCardProps): ReactNode {
   const walkName = useWalkName()(walk);
   // With large text the card leaves out what it can, so that the services below stay in view.
   const labels = [
-    isUpcoming && day.date ? formatDateWithWeekday(day.date) : t('today.label'),
+    upcomingDate ? formatDateWithWeekday(upcomingDate) : t('today.label'),
     !hasLargeText && walkName,
     t(day.date ? 'today.day' : 'today.stage', { order: dayIndex + 1 }),
   ];

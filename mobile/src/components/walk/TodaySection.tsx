@@ -1,7 +1,6 @@
-import { toMadridTime } from '@vieiro/common/time/madrid';
 import { SPACING } from '@vieiro/common/tokens';
 import { hasBoatAhead } from '@vieiro/common/walk/days';
-import { TOWN_AFTER_KM } from '@vieiro/common/walk/position';
+import { getUpcomingStartDate } from '@vieiro/common/walk/position';
 import { listDayWarnings } from '@vieiro/common/walk/warnings';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,18 +29,17 @@ function ActiveDay({ walk }: { walk: LoadedWalk }): ReactNode {
   const day = walk.days[location?.dayIndex ?? 0]!;
   const km = Math.min(location?.km ?? day.startKm, day.endKm);
   const hasArrived = location?.hasArrived ?? false;
-  const isUpcoming =
-    day.date !== null && day.date > toMadridTime(timeMs).date && km < day.startKm + TOWN_AFTER_KM;
+  const upcomingDate = getUpcomingStartDate(day, km, timeMs);
   const departure = useDeparture(walk.path, km, timeMs);
   const { items } = useDayResources(walk.path, day);
   const warnings = useMemo(() => {
-    if (!items || hasArrived || isUpcoming) return [];
+    if (!items || hasArrived || upcomingDate) return [];
     return listDayWarnings(departure, day, items).filter(({ kind }) => kind !== 'noConfirmedFood');
-  }, [day, departure, hasArrived, isUpcoming, items]);
+  }, [day, departure, hasArrived, upcomingDate, items]);
 
   return (
     <View style={styles.section}>
-      <TodayCard {...{ walk, day, departure, hasArrived, isUpcoming }} />
+      <TodayCard {...{ walk, day, departure, hasArrived, upcomingDate }} />
       <OffRouteNotice cue={location?.offRouteCue} />
       {items && !isFarAway && !hasBoatAhead(day, km) && (
         <NextServices

@@ -50,12 +50,20 @@ export function ContentDownloadScreen(): ReactNode {
     dispatch(updateSettings({ isOnboarded: true }));
   }
 
-  // With large text it replaces the sketch, since below the texts it would be out of view.
+  // With large text it swaps places with the sketch, since below the texts it would be out of view.
   const status = (
     <>
       {(!hasFailed || receivedBytes > 0) && <DownloadProgress />}
       <UpdateFailureNotice />
     </>
+  );
+  const sketch = (
+    <View style={styles.sketch}>
+      <GaliciaSketch
+        lines={sketchLines}
+        size={Math.min(width - 56, height * (hasFailed || hasLargeText ? 0.28 : 0.38))}
+      />
+    </View>
   );
   return (
     <Screen
@@ -74,16 +82,7 @@ export function ContentDownloadScreen(): ReactNode {
       <SosButton style={styles.sosButton} />
       <View style={styles.content}>
         <BrandMark />
-        {hasLargeText ? (
-          status
-        ) : (
-          <View style={styles.sketch}>
-            <GaliciaSketch
-              lines={sketchLines}
-              size={Math.min(width - 56, height * (hasFailed ? 0.28 : 0.38))}
-            />
-          </View>
-        )}
+        {hasLargeText ? status : sketch}
         <View style={styles.texts}>
           <AppText role="heading" variant="title" isCentered>
             {t('download.title')}
@@ -92,7 +91,7 @@ export function ContentDownloadScreen(): ReactNode {
             {t('download.body')}
           </AppText>
         </View>
-        {!hasLargeText && status}
+        {hasLargeText ? sketch : status}
       </View>
     </Screen>
   );
