@@ -34,26 +34,35 @@ function executeBatchStatement(connection: SqlJsConnection, { sql, paramRows }: 
 
 /**
  * Implements the phone's database semantics on sql.js: one serial queue, rollback on error.
- * `afterOperation` runs inside the queue after each successful operation, outside any transaction.
+ * `afterCommit` runs inside the queue with the statements of each successful operation.
  */
 export function createSqlJsDatabase(
   connection: SqlJsConnection,
-  afterOperation?: () => Promise<void>,
+  afterCommit?: (statements: SqlBatchStatement[]) => Promise<void>,
 ): Database {
   let queueTail: Promise<unknown> = Promise.resolve();
+  let executedStatements: SqlBatchStatement[] = [];
 
   function enqueueOperation<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
     const pendingResult = queueTail.then(async () => {
-      const result = await operation();
-      await afterOperation?.();
-      return result;
+      try {
+        const result = await operation();
+        await afterCommit?.(executedStatements);
+        return result;
+      } finally {
+        executedStatements = [];
+      }
     });
     queueTail = pendingResult.catch(() => undefined);
     return pendingResult;
   }
 
   const transaction: SqlExecutor = {
-    execute: async (sql, params = []) => executeStatement(connection, sql, params),
+    async execute<Row>(sql: string, params: SqlValue[] = []) {
+      const rows = executeStatement<Row>(connection, sql, params);
+      executedStatements.push({ sql, paramRows: [params] });
+      return rows;
+    },
   };
 
   function runTransaction<Result>(work: (executor: SqlExecutor) => Promise<Result>) {
@@ -76,6 +85,7 @@ export function createSqlJsDatabase(
     executeBatch: (statements) =>
       runTransaction(async () => {
         statements.forEach((statement) => executeBatchStatement(connection, statement));
+        executedStatements = statements;
       }),
   };
 }

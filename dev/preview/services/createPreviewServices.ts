@@ -6,12 +6,8 @@ import { API_URL, PORTAL_URL } from '../urls';
 import { addDatabaseFaults } from './databaseFaults';
 import { clearImageCaches, ImageView } from './ImageView';
 import { notifications } from './notifications';
-import {
-  openPersistentDatabase,
-  openPersistentFileStore,
-  secureStorage,
-  settingsStorage,
-} from './persistence';
+import { openPersistentFileStore, secureStorage, settingsStorage } from './persistence';
+import { openPersistentDatabase } from './persistentDatabase';
 import { photoPicker } from './photoPicker';
 import { location, network, permissions } from './sensors';
 
