@@ -15,6 +15,40 @@ import { Sheet } from '../common/Sheet';
 import type { SelectionProps } from './ExploreChips';
 import { TOGGLE_ICONS } from './toggleIcons';
 
+function ToggleList({ selection, onChange }: SelectionProps): ReactNode {
+  const { t } = useTranslation('explore');
+  const { colors } = useTheme();
+  const hasWalk = useActiveWalk() !== null;
+  const { toggles } = selection;
+  return (
+    <ListGroup>
+      {EXPLORE_TOGGLES.map((toggle) => {
+        const isChecked = toggles.includes(toggle);
+        const needsWalk = toggle === 'myRoute' && !hasWalk;
+        return (
+          <ListRow
+            key={toggle}
+            role="checkbox"
+            aria-checked={isChecked}
+            disabled={needsWalk && !isChecked}
+            Icon={TOGGLE_ICONS[toggle]}
+            title={t(`toggle.${toggle}`)}
+            detail={t(needsWalk ? 'filters.noWalk' : `toggleDetail.${toggle}`)}
+            onPress={() => onChange({ ...selection, toggles: toggleItem(toggles, toggle) })}
+            trailing={
+              isChecked ? (
+                <SquareCheck size={24} color={colors.accent} />
+              ) : (
+                <Square size={24} strokeWidth={1.25} color={colors.textMuted} />
+              )
+            }
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}
+
 /** The filter button and its sheet. A change applies at once. */
 export const ExploreFilters = memo(function ExploreFilters({
   selection,
@@ -22,9 +56,7 @@ export const ExploreFilters = memo(function ExploreFilters({
   countText,
 }: SelectionProps & { countText: string }): ReactNode {
   const { t } = useTranslation('explore');
-  const { colors } = useTheme();
   const styles = useStyles();
-  const hasWalk = useActiveWalk() !== null;
   const [isOpen, setIsOpen] = useState(false);
   const { query, types, toggles } = selection;
   return (
@@ -41,31 +73,7 @@ export const ExploreFilters = memo(function ExploreFilters({
         style={[styles.button, toggles.length > 0 && styles.activeButton]}
       />
       <Sheet title={t('filters.title')} isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        <ListGroup>
-          {EXPLORE_TOGGLES.map((toggle) => {
-            const isChecked = toggles.includes(toggle);
-            const needsWalk = toggle === 'myRoute' && !hasWalk;
-            return (
-              <ListRow
-                key={toggle}
-                role="checkbox"
-                aria-checked={isChecked}
-                disabled={needsWalk && !isChecked}
-                Icon={TOGGLE_ICONS[toggle]}
-                title={t(`toggle.${toggle}`)}
-                detail={t(needsWalk ? 'filters.noWalk' : `toggleDetail.${toggle}`)}
-                onPress={() => onChange({ ...selection, toggles: toggleItem(toggles, toggle) })}
-                trailing={
-                  isChecked ? (
-                    <SquareCheck size={24} color={colors.accent} />
-                  ) : (
-                    <Square size={24} strokeWidth={1.25} color={colors.textMuted} />
-                  )
-                }
-              />
-            );
-          })}
-        </ListGroup>
+        <ToggleList selection={selection} onChange={onChange} />
         <Button label={t('filters.apply', { countText })} onPress={() => setIsOpen(false)} />
         <Button
           variant="link"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { clampValue } from '@vieiro/common/geo/plane';
 import { hasBoatAhead, type WalkDay } from '@vieiro/common/walk/days';
 import { getPathCoordinate } from '@vieiro/common/walk/path';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatFromTo } from '../../hooks/format/useFormatFromTo';
 import { useDayResources, useDeparture } from '../../hooks/walk/useWalkDay';
@@ -47,10 +47,12 @@ export function DayPage({ walk, day }: { walk: LoadedWalk; day: WalkDay }): Reac
   const km = Math.min(location?.km ?? day.startKm, day.endKm);
   const departure = useDeparture(path, km, progress.timeMs);
 
+  // The pins follow the lists in a background render.
+  const mapItems = useDeferredValue(items);
   const pinnedItems = useMemo(() => {
-    if (tab !== 'ahead' && tab !== 'about') return filterByTab(items ?? [], tab);
-    return selectHighlights(items ?? [], day);
-  }, [day, items, tab]);
+    if (tab !== 'ahead' && tab !== 'about') return filterByTab(mapItems ?? [], tab);
+    return selectHighlights(mapItems ?? [], day);
+  }, [day, mapItems, tab]);
   const pins = useResourcePins(pinnedItems);
 
   function renderTab(): ReactNode {

@@ -1,5 +1,5 @@
 import { SPACING } from '@vieiro/common/tokens';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/format/useFormat';
@@ -11,11 +11,15 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { WeatherIcon } from './WeatherIcon';
 
+/** The hours that fit a phone's width. The others mount in a background render. */
+const INITIAL_HOUR_COUNT = 7;
+
 export function HourlyForecast({ forecast }: { forecast: Forecast }): ReactNode {
   const { t } = useTranslation('weather');
   const { colors } = useTheme();
   const { formatTime } = useFormat();
   const { formatTemperature, formatRain } = useWeatherFormat();
+  const hourCount = useDeferredValue(Infinity, INITIAL_HOUR_COUNT);
   if (forecast.hours.length === 0) return null;
   return (
     <Card style={styles.card}>
@@ -24,7 +28,7 @@ export function HourlyForecast({ forecast }: { forecast: Forecast }): ReactNode 
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.hours}
       >
-        {forecast.hours.map(({ time, tempC, symbol, precipMm }) => {
+        {forecast.hours.slice(0, hourCount).map(({ time, tempC, symbol, precipMm }) => {
           const timeMs = Date.parse(time);
           const rain = precipMm ? `≈${formatRain(precipMm)}` : null;
           const sky = t([`symbol.${symbol}`, 'symbol.unknown']);
