@@ -134,6 +134,6 @@ test('a business that is not in the installed guide', async ({ page, openApp, ca
   await captureScreen('resource-offline');
 
   await phone.setNetwork('wifi');
-  await expect(page.getByText('This is no longer in the guide.')).toBeVisible();
+  await expect(page.getByText('This is no longer in the guide')).toBeVisible();
   await captureScreen('resource-removed');
 });

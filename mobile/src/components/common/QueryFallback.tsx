@@ -7,14 +7,22 @@ import { useTranslation } from 'react-i18next';
 import { useFailureMessage } from '../../hooks/format/useFailureMessage';
 import { classifyContentFailure } from '../../lib/content/contentErrors';
 import { EmptyState } from './EmptyState';
+import type { Action } from './Notice';
 import { Skeleton } from './Skeleton';
 
+interface QueryFallbackProps {
+  query: UseQueryResult<unknown>;
+  /** Offered when the record is gone. */
+  removedAction?: Action;
+}
+
 /** What shows while `query` has no data: a skeleton, its error, or that the record is gone. */
-export function QueryFallback({ query }: { query: UseQueryResult<unknown> }): ReactNode {
+export function QueryFallback({ query, removedAction }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const getFailureMessage = useFailureMessage();
   if (query.isPending || query.isFetching) return <Skeleton />;
-  if (!query.isError) return <EmptyState Icon={Signpost} title={t('removed')} />;
+  if (!query.isError)
+    return <EmptyState Icon={Signpost} title={t('removed')} action={removedAction} />;
   const failure = classifyContentFailure(query.error);
   return (
     <EmptyState

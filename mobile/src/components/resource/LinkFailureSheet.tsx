@@ -15,12 +15,11 @@ export function LinkFailureSheet({ links }: { links: ResourceLinks }): ReactNode
       isVisible={links.failedTarget !== null}
       onClose={links.clearFailure}
     >
-      <Card variant="hero">
+      <Card>
         <AppText
           selectable
           isCentered
           variant="figure"
-          color="onHero"
           maxFontSizeMultiplier={1.2}
           style={styles.target}
         >
