@@ -91,7 +91,7 @@ export function ContentDownloadScreen(): ReactNode {
             {t('download.body')}
           </AppText>
         </View>
-        {hasLargeText ? sketch : status}
+        {hasLargeText ? !hasFailed && sketch : status}
       </View>
     </Screen>
   );
