@@ -33,16 +33,26 @@ export function listItemsAhead(items: PathResource[], km: number): PathResource[
   return items.filter((item) => item.km >= km - LOOK_BACK_KM);
 }
 
+function findNearestService(
+  departure: Departure,
+  items: PathResource[],
+  kind: ServiceKind,
+  lookBackKm: number,
+): Arrival | null {
+  const minKm = departure.km - lookBackKm;
+  const candidates = items.filter(
+    (item) => item.km >= minKm && getServiceKind(item.resource) === kind,
+  );
+  return listNearestArrivals(departure, candidates, 1)[0] ?? null;
+}
+
 /** Returns the nearest service of `kind` ahead that is not known to be closed on arrival. */
 export function findNextService(
   departure: Departure,
   items: PathResource[],
   kind: ServiceKind,
 ): Arrival | null {
-  const candidates = listItemsAhead(items, departure.km).filter(
-    ({ resource }) => getServiceKind(resource) === kind,
-  );
-  return listNearestArrivals(departure, candidates, 1)[0] ?? null;
+  return findNearestService(departure, items, kind, LOOK_BACK_KM);
 }
 
 /** For a pilgrim who has arrived: also finds what lies back in the town that they walked through. */
@@ -51,11 +61,7 @@ export function findServiceInTown(
   items: PathResource[],
   kind: ServiceKind,
 ): Arrival | null {
-  const candidates = items.filter(
-    ({ resource, km }) =>
-      getServiceKind(resource) === kind && km >= departure.km - VILLAGE_RADIUS_KM,
-  );
-  return listNearestArrivals(departure, candidates, 1)[0] ?? null;
+  return findNearestService(departure, items, kind, VILLAGE_RADIUS_KM);
 }
 
 export function listVillagesAhead(

@@ -1,5 +1,7 @@
 import { strFromU8 } from 'fflate';
 
+const NON_ASCII_RUN = /[\x80-\xff]+/g;
+
 /**
  * Without TextDecoder, which Hermes may lack, fflate decodes one character at a time and blocks the
  * screen for seconds on a content package. These built-ins do the same work natively.
@@ -7,5 +9,5 @@ import { strFromU8 } from 'fflate';
  */
 export function decodeUtf8(bytes: Uint8Array): string {
   const latin1Text = strFromU8(bytes, true);
-  return decodeURIComponent(escape(latin1Text));
+  return latin1Text.replace(NON_ASCII_RUN, (run) => decodeURIComponent(escape(run)));
 }
