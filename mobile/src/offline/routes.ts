@@ -18,3 +18,8 @@ export function listRoutes(database: SqlExecutor): Promise<Route[]> {
 export function getRoute(database: SqlExecutor, routeId: string): Promise<Route | null> {
   return selectJsonRow(database, 'SELECT data FROM routes WHERE id = ?', [routeId]);
 }
+
+export async function listFirstRouteStageIds(database: SqlExecutor): Promise<string[]> {
+  const sql = "SELECT data -> 'stageIds' AS data FROM routes WHERE list_index = 0";
+  return (await selectJsonRow<string[]>(database, sql)) ?? [];
+}

@@ -9,7 +9,7 @@ import {
   type CategoryEntry,
   type ResourceOrder,
 } from '../../offline/resourceSearch';
-import { listRoutes } from '../../offline/routes';
+import { listFirstRouteStageIds } from '../../offline/routes';
 import { listCategoryTexts } from '../../utils/explore/categoryTexts';
 import type { ExploreListing } from '../../utils/explore/listing';
 import { buildRows, filterListings, type ExploreRow } from '../../utils/explore/rows';
@@ -82,13 +82,13 @@ export function useExploreResults(
         ? { kind: 'distance', origin }
         : {
             kind: 'route',
-            stageIds: walkStageIds ?? (await listRoutes(database))[0]?.stageIds ?? [],
+            stageIds: walkStageIds ?? (await listFirstRouteStageIds(database)),
           };
       return searchResources(database, filter, order, pageSize);
     },
   });
 
-  // Formatting their dates would delay the first page, which has no listings.
+  // Reading and formatting them would delay the first page, which has no listings.
   const allListings = useLiveListings(selection.query !== '' || selection.types.length > 0);
   const listings = useMemo(
     () => filterListings(allListings, selection, walkStageIds),

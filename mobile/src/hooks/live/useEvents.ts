@@ -17,12 +17,16 @@ export function useEventSync(): void {
 }
 
 /** The events that have not ended, by start. */
-export function useUpcomingEvents(): { events: GuideEvent[]; query: UseQueryResult<unknown> } {
+export function useUpcomingEvents(isEnabled = true): {
+  events: GuideEvent[];
+  query: UseQueryResult<unknown>;
+} {
   const timeMs = useCurrentTime();
   const query = useContentQuery({
     key: [EVENTS_QUERY_KEY],
     sections: ['events'],
     read: listEvents,
+    isEnabled,
   });
   const events = useMemo(
     () => query.data?.filter(({ endsAt }) => Date.parse(endsAt) >= timeMs) ?? [],

@@ -56,8 +56,8 @@ export function useOfferListings(offers: PlacedOffer[]): ExploreListing[] {
 
 /** The upcoming events by start, then the active offers by expiry; none unless `isEnabled`. */
 export function useLiveListings(isEnabled: boolean): ExploreListing[] {
-  const { events } = useUpcomingEvents();
-  const { offers } = useActiveOffers();
+  const { events } = useUpcomingEvents(isEnabled);
+  const { offers } = useActiveOffers(isEnabled);
   const eventListings = useEventListings(isEnabled ? events : NO_ITEMS);
   const offerListings = useOfferListings(isEnabled ? offers : NO_ITEMS);
   return useMemo(() => [...eventListings, ...offerListings], [eventListings, offerListings]);

@@ -27,12 +27,16 @@ export function useOfferSync(): void {
 }
 
 /** The last fetched offers that are valid today. The query fails if none was ever fetched. */
-export function useActiveOffers(): { offers: PlacedOffer[]; query: UseQueryResult<unknown> } {
+export function useActiveOffers(isEnabled = true): {
+  offers: PlacedOffer[];
+  query: UseQueryResult<unknown>;
+} {
   const runtime = useRuntime();
   const today = useCurrentDate();
   const query = useContentQuery({
     key: [OFFERS_QUERY_KEY],
     sections: [],
+    isEnabled,
     read: async (database) => {
       const offers = (await getStoredOffers(database)) ?? (await syncOffers(runtime));
       return Promise.all(

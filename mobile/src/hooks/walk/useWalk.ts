@@ -12,7 +12,10 @@ import { useRuntime } from '../useRuntime';
 export const WALK_QUERY_KEY = 'walk';
 
 /** The data is null if the walk no longer exists. A null `source` loads nothing. */
-export function useWalk(source: WalkSource | null): UseQueryResult<LoadedWalk | null> {
+export function useWalk(
+  source: WalkSource | null,
+  { keepsPreviousData = false } = {},
+): UseQueryResult<LoadedWalk | null> {
   const { sectionLoader } = useRuntime();
   const userId = useAccountId();
   return useContentQuery({
@@ -20,6 +23,7 @@ export function useWalk(source: WalkSource | null): UseQueryResult<LoadedWalk | 
     sections: [],
     read: async (database) => source && loadWalk(database, sectionLoader, source, userId),
     isEnabled: source !== null,
+    keepsPreviousData,
   });
 }
 

@@ -1,5 +1,5 @@
 import type { RouteChoice } from '@vieiro/common/plan/dayPlan';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
@@ -12,8 +12,7 @@ import { VariantPicker } from '../../components/route/VariantPicker';
 import { WalkPage } from '../../components/route/WalkPage';
 import { StageList } from '../../components/stage/StageList';
 import { StartWalkButton } from '../../components/walk/StartWalkButton';
-import { useRouteWithStages } from '../../hooks/content/useRoutes';
-import { buildOfficialWalk } from '../../lib/walk/loadWalk';
+import { useWalk } from '../../hooks/walk/useWalk';
 import type { ScreenProps } from '../../navigation/screenParams';
 
 export function RouteOverviewScreen({
@@ -21,20 +20,18 @@ export function RouteOverviewScreen({
   route: { params },
 }: ScreenProps<'RouteOverview'>): ReactNode {
   const { t } = useTranslation(['guide', 'plan']);
-  const [choice, setChoice] = useState<RouteChoice>({
+  const [requestedChoice, setChoice] = useState<RouteChoice>({
     variantId: null,
     isReversed: false,
     ...params,
   });
-  const routeQuery = useRouteWithStages(params.routeId);
-  const routeWithStages = routeQuery.data;
-  const walk = useMemo(
-    () => routeWithStages && buildOfficialWalk(routeWithStages, choice),
-    [choice, routeWithStages],
-  );
-  if (!routeWithStages || !walk) return <FallbackScreen query={routeQuery} />;
+  // The stages, the map and the planner open the same walk, so they find it loaded.
+  const walkQuery = useWalk(requestedChoice, { keepsPreviousData: true });
+  const walk = walkQuery.data;
+  if (!walk || !('routeId' in walk.source)) return <FallbackScreen query={walkQuery} />;
 
-  const { route } = routeWithStages;
+  const choice = walk.source;
+  const route = walk.routes[0]!;
   return (
     <WalkPage walk={walk}>
       <RouteFigures days={walk.days} />
