@@ -31,7 +31,7 @@ export function WalkSummary({
   const figures = [
     { label: t('figures.distance'), value: formatDistance(lengthKm) },
     {
-      label: t(kind === 'plan' ? 'figures.days' : 'figures.stages'),
+      label: t(kind === 'plan' ? 'figures.days' : 'figures.stages', { count: days.length }),
       value: kind !== 'line' && formatNumber(days.length),
     },
     {
