@@ -1,6 +1,7 @@
 /** The addresses and settings that `npm run dev` and the browser tests share. */
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 
 export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const PYTHON_PATH = path.join(REPOSITORY_DIRECTORY, 'server/.venv/bin/python');
@@ -16,10 +17,13 @@ export const WEB_CLIENTS: { name: keyof Ports; directory: string }[] = [
   { name: 'portal', directory: 'portal' },
 ];
 
-/** Variables that are already set win over the file. */
+/** The environment wins over the file. An empty variable counts as unset, as on the server. */
 export function loadEnvironmentFile(): void {
   const filePath = path.join(REPOSITORY_DIRECTORY, '.env');
-  if (existsSync(filePath)) process.loadEnvFile(filePath);
+  if (!existsSync(filePath)) return;
+  for (const [name, value] of Object.entries(parseEnv(readFileSync(filePath, 'utf8')))) {
+    process.env[name] ||= value;
+  }
 }
 
 function readPort(variableName: string): number | null {
