@@ -6,8 +6,8 @@ import socket
 import time
 
 import pytest
-from celery.contrib.testing.worker import start_worker
 
+from tests.celery_worker import start_test_worker
 from tests.conftest import REDIS_URL
 from vieiro.cache import RedisCache
 from vieiro.changes import CHANGES_CHANNEL, announce_change
@@ -68,6 +68,6 @@ def test_worker_retries_a_failed_task_with_its_payload(namespace, services):
     celery_app = create_celery_app(REDIS_URL)
     celery_app.conf.broker_transport_options["global_keyprefix"] = namespace
     register_task(celery_app, "record_payload", record_payload, services)
-    with start_worker(celery_app, perform_ping_check=False, shutdown_timeout=TIMEOUT_S):
+    with start_test_worker(celery_app, TIMEOUT_S):
         CeleryTaskQueue(celery_app).enqueue("record_payload", {"town": "Arzúa"})
         assert payloads.get(timeout=TIMEOUT_S) == {"town": "Arzúa"}

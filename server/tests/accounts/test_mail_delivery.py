@@ -10,9 +10,9 @@ from dataclasses import replace
 import pytest
 from aiosmtpd.controller import Controller
 from aiosmtplib import SMTPException
-from celery.contrib.testing.worker import start_worker
 from fastapi.testclient import TestClient
 
+from tests.celery_worker import start_test_worker
 from tests.conftest import REDIS_URL
 from vieiro.app import create_app
 from vieiro.mail.mailer import Mail, SmtpMailer, build_message
@@ -60,7 +60,7 @@ def test_code_that_the_worker_mails_creates_the_account(
     worker.conf.broker_transport_options["global_keyprefix"] = namespace
     app = create_app(smtp_settings, replace(services, task_queue=CeleryTaskQueue(worker)))
     with (
-        start_worker(worker, perform_ping_check=False, shutdown_timeout=TIMEOUT_S),
+        start_test_worker(worker, TIMEOUT_S),
         TestClient(app) as client,
     ):
         client.post("/auth/register", json={"email": "sabela@example.com", "language": "gl"})
