@@ -252,3 +252,13 @@ test('the CSV export holds a formula as text', async ({ portal, hostel, request 
 
   expect(csv).toContain(`'=1+1 ${hostel.name}`);
 });
+
+test('a closure is saved with its last day', async ({ portal, hostel }) => {
+  await portal.getByLabel(/^Reported closed/).check();
+  await portal.getByLabel(/^Last closed day/).fill('2027-02-05');
+
+  await saveForm(portal);
+
+  const { fields } = await fetchHostel(hostel);
+  expect(fields).toMatchObject({ reportedClosed: true, closedUntil: '2027-02-05' });
+});

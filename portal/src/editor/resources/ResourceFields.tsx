@@ -80,8 +80,8 @@ export function ResourceFields({ isNew }: { isNew: boolean }): ReactNode {
       <Card title="Status">
         <div>
           <FlagInput name="official" label="Official: in a public network or register" />
-          <FlagInput name="reportedClosed" label="Reported closed: listed with a warning" />
           {!isNew && <FlagInput name="isHidden" />}
+          <FlagInput name="reportedClosed" label="Reported closed: listed with a warning" />
         </div>
         {isReportedClosed && <TextInput name="closedUntil" type="date" />}
       </Card>
